@@ -1,0 +1,7 @@
+import type { ImageRegistry } from './images/image-registry';
+import type { SkiaApi } from './images/skia';
+
+export interface EngineContext {
+  skia: SkiaApi;
+  images: ImageRegistry;
+}

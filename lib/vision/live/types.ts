@@ -1,0 +1,36 @@
+import type { BookDetection, CaptureMode, PageSide, Point, QuarterTurns, Size } from '../geometry/types';
+
+/** A small camera frame as the viewfinder shows it: opaque RGBA, row-major, without row padding. */
+export interface PreviewFrame extends Size {
+  pixels: Uint8Array;
+  timestampMs: number;
+}
+
+export interface LiveOptions {
+  mode: CaptureMode;
+  /** The rotation that made the last captured page upright. It decides between upright and upside down. */
+  preferredQuarterTurns: QuarterTurns;
+}
+
+/** A row-major grid of `columnCount` × `rowCount` vertices, evenly spaced on the flat page. */
+export interface PreviewMesh {
+  side: PageSide;
+  /** The flat page's height over its width. */
+  aspect: number;
+  columnCount: number;
+  rowCount: number;
+  /** Each vertex's position in the frame, normalized (0 to 1). */
+  sourcePoints: Point[];
+}
+
+export interface FrameAnalysis {
+  detection: BookDetection | null;
+  /** One mesh for each detected page. */
+  meshes: PreviewMesh[];
+  /** The mean luminance of the book, or of the frame when there is none, from 0 to 1. */
+  brightness: number;
+  /** From 0 (blurred) to 1 (sharp). Under 0.5, a photo would be too blurred to read. */
+  sharpness: number;
+  /** Describes what is printed on the pages, for `compareSignatures`. Null without a detection. */
+  signature: Float32Array | null;
+}

@@ -1,0 +1,5 @@
+import type { EngineContext } from './engine-context';
+
+export function createPageOperations(_context: EngineContext) {
+  return {};
+}
