@@ -13,6 +13,7 @@ export const books = sqliteTable('books', {
   searchTitle: text().notNull(),
   author: text(),
   language: text().notNull(),
+  /** Null when the first page is the cover. */
   coverPageId: text(),
   pageCount: integer().notNull().default(0),
   source: text({ enum: ['scan', 'import'] }).notNull(),
@@ -63,6 +64,7 @@ export const pages = sqliteTable(
   (table) => [
     index('pages_by_book').on(table.bookId, table.index),
     index('pages_by_state').on(table.state, table.queueOrder),
+    index('pages_by_book_state').on(table.bookId, table.state),
     index('pages_by_raw_image').on(table.rawImagePath),
   ],
 );

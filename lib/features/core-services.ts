@@ -1,0 +1,47 @@
+import { openDatabase, type Database } from '@/lib/database/database';
+import type { PlatformAdapters } from '@/lib/platform/platform';
+
+import { createPageProcessor } from './processing/page-processor';
+import { startPageQueue, type PageQueue } from './processing/page-queue';
+import { createTextRecognizer } from './processing/text-recognizer';
+import type { PageProcessor, TextRecognizer } from './processing/types';
+import { initializeSettings } from './settings/settings';
+import { createBookFileNamer, TEMPORARY_DIRECTORY, type BookFileNamer } from './storage/paths';
+
+export interface PagePipeline {
+  pageProcessor: PageProcessor;
+  textRecognizer: TextRecognizer;
+}
+
+/** What the use cases that change books and pages need. */
+export interface LibraryServices extends Pick<PlatformAdapters, 'fileStore' | 'createUuid'> {
+  database: Database;
+  bookFileNamer: BookFileNamer;
+}
+
+/** What every feature builds on. */
+export interface CoreServices extends PlatformAdapters, PagePipeline, LibraryServices {
+  pageQueue: PageQueue;
+}
+
+export function createPagePipeline(adapters: PlatformAdapters): PagePipeline {
+  const textRecognizer = createTextRecognizer(adapters);
+  return { textRecognizer, pageProcessor: createPageProcessor(adapters, textRecognizer) };
+}
+
+/** Opens the library and resumes the page queue. */
+export async function startCoreServices(
+  adapters: PlatformAdapters,
+  pipeline: PagePipeline,
+): Promise<CoreServices> {
+  const database = await openDatabase(adapters.sqlDriver);
+  await initializeSettings(database, adapters.deviceLanguage);
+  await adapters.fileStore.delete(TEMPORARY_DIRECTORY);
+  const services = {
+    ...adapters,
+    ...pipeline,
+    database,
+    bookFileNamer: createBookFileNamer(adapters.createUuid()),
+  };
+  return { ...services, pageQueue: await startPageQueue(services) };
+}

@@ -1,0 +1,16 @@
+import type { PlatformAdapters } from '@/lib/platform/platform';
+
+import { createPagePipeline, startCoreServices, type CoreServices } from './core-services';
+import { sweepOrphanedFiles } from './storage/file-cleanup';
+
+export type Services = CoreServices;
+
+/** Opens the library and resumes whatever work the last launch left unfinished. */
+export async function startServices(
+  adapters: PlatformAdapters,
+  pipeline = createPagePipeline(adapters),
+): Promise<Services> {
+  const core = await startCoreServices(adapters, pipeline);
+  sweepOrphanedFiles(core).catch((error) => console.warn('The orphaned file sweep failed', error));
+  return core;
+}

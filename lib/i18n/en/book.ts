@@ -1,0 +1,1 @@
+export const bookStrings = {} as const;

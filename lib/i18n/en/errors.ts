@@ -1,0 +1,26 @@
+import type { AppErrorCode } from '@/lib/errors';
+
+export const errorStrings = {
+  storageFull: 'Storage full',
+  titleInvalid: 'Enter a title of 1 to {{limit}} characters',
+  bookNotFound: 'This book was deleted',
+  pageNotFound: 'This page was deleted',
+  libraryTooNew: 'Your books were saved by a newer version of Flatleaf. Update the app to open them.',
+  captureFailed: 'The photo could not be taken. Try again.',
+  imageUnreadable: 'This image is damaged or cannot be read',
+  cornersInvalid: 'The corners do not enclose a page. Adjust the crop.',
+  processingFailed: 'This page could not be flattened',
+  processingInterrupted: 'Flatleaf closed three times while working on this page',
+  recognitionFailed: 'The text on this page could not be recognized',
+  fileEmpty: 'This file is empty',
+  pdfProtected: 'This PDF is protected',
+  pdfUnreadable: 'This file is damaged or is not a PDF',
+  pageLimitExceeded: 'This PDF has {{pageCount}} pages. The limit is {{limit}}.',
+  noReadableText: 'No readable text found',
+  pagesNotReady: 'Some pages are not ready yet',
+  exportFailed: 'The file could not be created',
+  exportInterrupted: 'Flatleaf closed before the export finished',
+  importFailed: 'This file could not be imported',
+  speechFailed: 'Your phone’s speech engine is not responding',
+  unexpected: 'Something went wrong. Try again.',
+} as const satisfies Record<AppErrorCode, string>;

@@ -1,0 +1,1 @@
+export const scannerStrings = {} as const;
