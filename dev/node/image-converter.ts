@@ -1,0 +1,19 @@
+import { createCanvas, ImageData } from '@napi-rs/canvas';
+import decodeHeic from 'heic-decode';
+
+import type { FileStore } from '@/lib/platform/file-store';
+import type { ImageConverter } from '@/lib/platform/image-converter';
+import type { VisionRuntime } from '@/lib/platform/vision-runtime';
+
+import { createSkiaImageConverter } from '../shared/skia-image-converter';
+
+async function transcodeHeic(bytes: Uint8Array): Promise<Uint8Array> {
+  const { data, width, height } = await decodeHeic({ buffer: bytes });
+  const canvas = createCanvas(width, height);
+  canvas.getContext('2d').putImageData(new ImageData(data, width, height), 0, 0);
+  return canvas.encode('jpeg', 100);
+}
+
+export function createNodeImageConverter(fileStore: FileStore, vision: VisionRuntime): ImageConverter {
+  return createSkiaImageConverter(fileStore, vision, transcodeHeic);
+}
