@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/context/theme';
+import { applyOpacity, type Tone } from '@/lib/theme';
+
+import { Icon, type IconName } from './Icon';
+
+const TINT_OPACITY = { light: 0.09, dark: 0.14 };
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone = 'primary', size = 36 }: IconTileProps) {
+  const { colors, scheme } = useTheme();
+  const backgroundColor = applyOpacity(colors[tone], TINT_OPACITY[scheme]);
+  return (
+    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.27, backgroundColor }]}>
+      <Icon name={icon} size={Math.round(size * 0.54)} color={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
