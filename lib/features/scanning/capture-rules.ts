@@ -1,0 +1,144 @@
+import type { CaptureMode } from '@/lib/vision/geometry/types';
+import { compareSignatures } from '@/lib/vision/live/signature';
+import type { FrameAnalysis } from '@/lib/vision/live/types';
+
+import { type DetectionState, MIN_STEADY_DURATION_MS, SEARCHING, updateDetectionState } from './steadiness';
+
+export const MIN_CAPTURE_INTERVAL_MS = 1500;
+const MIN_SHARPNESS = 0.5;
+const MIN_BRIGHTNESS = 0.2;
+/** Signatures that differ by more than this belong to different pages. */
+const PAGE_TURN_DIFFERENCE = 0.5;
+/** A larger change of the signature means that a hand or a page is moving over the book. */
+const CONTENT_MOTION_DIFFERENCE = 0.35;
+
+export type CaptureTrigger = 'tap' | 'auto';
+
+/**
+ * The pages that auto-capture must not take. A `signature` of null stands for pages that the analysis
+ * did not see: the next pages that hold still are assumed to be those.
+ */
+interface ExcludedPages {
+  signature: Float32Array | null;
+  reason: 'captured' | 'undone';
+}
+
+export interface CaptureState {
+  mode: CaptureMode;
+  detection: DetectionState;
+  /** What is printed on the pages in view, and since when it has not changed. */
+  content: { signature: Float32Array; sinceMs: number } | null;
+  latestFrame: Pick<FrameAnalysis, 'signature'> & { timestampMs: number; isSharp: boolean; isDark: boolean };
+  /** By mode, because signatures of one page and of two are not comparable. */
+  excludedPages: Partial<Record<CaptureMode, ExcludedPages>>;
+  lastCapture: { trigger: CaptureTrigger; timestampMs: number } | null;
+}
+
+export type CaptureEvent =
+  | { type: 'frameAnalyzed'; analysis: FrameAnalysis; timestampMs: number }
+  | { type: 'framesStopped' }
+  | { type: 'modeChanged'; mode: CaptureMode }
+  | { type: 'captureStarted'; trigger: CaptureTrigger; timestampMs: number }
+  | { type: 'captureFailed' }
+  | { type: 'captureUndone' };
+
+const NO_BOOK_IN_VIEW = {
+  detection: SEARCHING,
+  content: null,
+  latestFrame: { signature: null, timestampMs: 0, isSharp: false, isDark: false },
+} satisfies Partial<CaptureState>;
+
+export function createCaptureState(mode: CaptureMode): CaptureState {
+  return { ...NO_BOOK_IN_VIEW, mode, excludedPages: {}, lastCapture: null };
+}
+
+function setExcludedPages(state: CaptureState, pages: ExcludedPages | undefined): CaptureState {
+  return { ...state, excludedPages: { ...state.excludedPages, [state.mode]: pages } };
+}
+
+function getSignatureInView({ latestFrame, content }: CaptureState): Float32Array | null {
+  return latestFrame.signature ?? content?.signature ?? null;
+}
+
+/** Returns whether the latest frame shows a detected, sharp book on which nothing moves. */
+function isReadyForPhoto({ detection, content, latestFrame }: CaptureState): boolean {
+  return (
+    detection.status === 'detected' &&
+    latestFrame.signature !== null &&
+    latestFrame.isSharp &&
+    content !== null &&
+    latestFrame.timestampMs - content.sinceMs >= MIN_STEADY_DURATION_MS
+  );
+}
+
+function applyFrame(state: CaptureState, analysis: FrameAnalysis, timestampMs: number): CaptureState {
+  const { signature, sharpness, brightness } = analysis;
+  const detection = updateDetectionState(state.detection, analysis.detection, timestampMs);
+  let content = detection.status === 'searching' ? null : state.content;
+  if (
+    signature &&
+    (!content || compareSignatures(content.signature, signature) > CONTENT_MOTION_DIFFERENCE)
+  ) {
+    content = { signature, sinceMs: timestampMs };
+  }
+  const isSharp = sharpness >= MIN_SHARPNESS;
+  const latestFrame = { signature, timestampMs, isSharp, isDark: brightness < MIN_BRIGHTNESS };
+  const nextState = { ...state, detection, content, latestFrame };
+
+  const excludedPages = state.excludedPages[state.mode];
+  return excludedPages?.signature === null && isReadyForPhoto(nextState)
+    ? setExcludedPages(nextState, { ...excludedPages, signature })
+    : nextState;
+}
+
+export function reduceCaptureState(state: CaptureState, event: CaptureEvent): CaptureState {
+  switch (event.type) {
+    case 'frameAnalyzed':
+      return applyFrame(state, event.analysis, event.timestampMs);
+    case 'framesStopped':
+      return { ...state, ...NO_BOOK_IN_VIEW };
+    case 'modeChanged':
+      return { ...state, ...NO_BOOK_IN_VIEW, mode: event.mode };
+    case 'captureStarted':
+      return setExcludedPages(
+        { ...state, lastCapture: { trigger: event.trigger, timestampMs: event.timestampMs } },
+        { signature: getSignatureInView(state), reason: 'captured' },
+      );
+    case 'captureFailed':
+      return setExcludedPages(state, undefined);
+    case 'captureUndone':
+      return setExcludedPages(state, { signature: getSignatureInView(state), reason: 'undone' });
+  }
+}
+
+/** Returns why auto-capture skips the pages in view, or null if it may take them. */
+export function getExclusionReason(state: CaptureState): ExcludedPages['reason'] | null {
+  const excludedPages = state.excludedPages[state.mode];
+  if (!excludedPages) return null;
+  const signature = getSignatureInView(state);
+  const isPageTurned =
+    excludedPages.signature !== null &&
+    signature !== null &&
+    compareSignatures(excludedPages.signature, signature) > PAGE_TURN_DIFFERENCE;
+  return isPageTurned ? null : excludedPages.reason;
+}
+
+/** Returns whether auto-capture fires on the latest frame. */
+export function shouldAutoCapture(state: CaptureState): boolean {
+  const { lastCapture, latestFrame } = state;
+  const isTooSoon =
+    lastCapture !== null && latestFrame.timestampMs - lastCapture.timestampMs < MIN_CAPTURE_INTERVAL_MS;
+  return !isTooSoon && isReadyForPhoto(state) && getExclusionReason(state) === null;
+}
+
+export function isShutterEnabled(state: CaptureState, isManual: boolean): boolean {
+  return isManual || state.detection.status === 'detected';
+}
+
+/** A tap just after an auto-capture was meant for the same pages, and is ignored. */
+export function shouldAcceptTap(state: CaptureState, isManual: boolean, timestampMs: number): boolean {
+  const { lastCapture } = state;
+  const followsAutoCapture =
+    lastCapture?.trigger === 'auto' && timestampMs - lastCapture.timestampMs < MIN_CAPTURE_INTERVAL_MS;
+  return isShutterEnabled(state, isManual) && !followsAutoCapture;
+}
