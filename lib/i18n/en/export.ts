@@ -1,1 +1,1 @@
-export const exportStrings = {} as const;
+export const exportStrings = { chapterTitle: 'Pages {{firstPage}}–{{lastPage}}' } as const;

@@ -1,0 +1,86 @@
+import { AppError, toAppError } from '@/lib/errors';
+import { discardFiles } from '@/lib/features/storage/file-cleanup';
+import { getStorageLevel, requireFreeSpace } from '@/lib/features/storage/free-space';
+import { getExportDirectory } from '@/lib/features/storage/paths';
+import { describeError } from '@/lib/i18n/describe-error';
+
+import { writeBookEpub, writeExternalPdfEpub, type EpubJobServices } from './epub-job';
+import { createSafeFileName } from './file-name';
+import { findJob, updateJob } from './job-rows';
+import { writeBookPdf, type PdfJobServices } from './pdf-job';
+import type { ExportJobRecord, ExportRequest, JobContext, StepProgress, WrittenFile } from './types';
+
+export type JobServices = PdfJobServices & EpubJobServices;
+
+const getScratchDirectory = (jobId: string) => `${getExportDirectory(jobId)}/scratch`;
+
+function writeFile(services: JobServices, request: ExportRequest, context: JobContext): Promise<WrittenFile> {
+  if (request.kind === 'pdf') return writeBookPdf(services, request.bookId, request.options, context);
+  if (request.bookId !== null) return writeBookEpub(services, request.bookId, request.options, context);
+  return writeExternalPdfEpub(services, request.sourcePath, request.options, context);
+}
+
+async function completeJob(
+  services: JobServices,
+  { id, request, sourcePath }: ExportJobRecord,
+  onProgress: (progress: StepProgress) => void,
+): Promise<void> {
+  const { database, fileStore } = services;
+  const scratchDirectory = getScratchDirectory(id);
+  const partialPath = `${scratchDirectory}/partial`;
+  await database.write((queries) => updateJob(queries, id, { state: 'running' }));
+  await requireFreeSpace(fileStore);
+
+  const { title, ...summary } = await writeFile(services, request, {
+    scratchDirectory,
+    partialPath,
+    async reportProgress(step, completedCount, totalCount) {
+      const job = await database.read((queries) => findJob(queries, id));
+      if (!job) throw new AppError('exportInterrupted', `jobId=${id} was deleted`);
+      onProgress({ step, completedCount, totalCount });
+    },
+  });
+
+  const outputPath = `${getExportDirectory(id)}/${createSafeFileName(title, request.kind)}`;
+  const options = { request, result: { ...summary, byteCount: await fileStore.getSize(partialPath) } };
+  await fileStore.move(partialPath, outputPath);
+  await discardFiles(fileStore, sourcePath ? [scratchDirectory, sourcePath] : [scratchDirectory]);
+  await database.write((queries) => updateJob(queries, id, { state: 'done', outputPath, options }));
+}
+
+/** Marks `job` as failed and deletes its files, except for an external PDF that a retry can use. */
+export async function failJob(
+  { database, fileStore }: Pick<JobServices, 'database' | 'fileStore'>,
+  { id, request, sourcePath }: ExportJobRecord,
+  error: AppError,
+): Promise<void> {
+  const canRetry = error.code !== 'noReadableText' && error.code !== 'pdfUnreadable';
+  const directory = getExportDirectory(id);
+  const paths = (await fileStore.list(directory)).map(({ name }) => `${directory}/${name}`);
+  await discardFiles(
+    fileStore,
+    canRetry && sourcePath ? paths.filter((path) => path !== sourcePath) : [directory],
+  );
+  await database.write((queries) =>
+    updateJob(queries, id, { state: 'failed', error: describeError(error), options: { request, canRetry } }),
+  );
+}
+
+/** Takes a queued job to `done` or `failed`. When its row is deleted meanwhile, it stops and leaves no file. */
+export async function runJob(
+  services: JobServices,
+  jobId: string,
+  onProgress: (progress: StepProgress) => void,
+): Promise<void> {
+  const { database, fileStore } = services;
+  const readJob = () => database.read((queries) => findJob(queries, jobId));
+  const job = await readJob();
+  if (job?.state !== 'queued') return;
+  try {
+    await completeJob(services, job, onProgress);
+  } catch (error) {
+    const isStorageFull = (await getStorageLevel(fileStore)) === 'full';
+    await failJob(services, job, toAppError(error, isStorageFull ? 'storageFull' : 'exportFailed'));
+  }
+  if (!(await readJob())) await discardFiles(fileStore, [getExportDirectory(jobId)]);
+}

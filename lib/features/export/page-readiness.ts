@@ -1,0 +1,53 @@
+import type { Database } from '@/lib/database/database';
+import { listPages, type PageSummary } from '@/lib/features/books/page-queries';
+
+import type { JobContext, UnreadyPagePolicy } from './types';
+
+export interface PageReadiness {
+  ready: PageSummary[];
+  /** Waiting for the page queue, or in it. */
+  pending: PageSummary[];
+  failed: PageSummary[];
+}
+
+export interface PageSelection {
+  bookId: string;
+  pageIds: string[] | null;
+  unreadyPages: UnreadyPagePolicy;
+}
+
+export function groupByReadiness(pages: PageSummary[]): PageReadiness {
+  return {
+    ready: pages.filter(({ state }) => state === 'ready'),
+    pending: pages.filter(({ state }) => state === 'captured' || state === 'processing'),
+    failed: pages.filter(({ state }) => state === 'failed'),
+  };
+}
+
+/** Returns the selected pages that are ready, after waiting for pending ones if `unreadyPages` says so. */
+export async function collectReadyPages(
+  database: Database,
+  { bookId, pageIds, unreadyPages }: PageSelection,
+  { reportProgress }: JobContext,
+): Promise<{ readyPages: PageSummary[]; omittedPageIndexes: number[] }> {
+  const selectedIds = pageIds && new Set(pageIds);
+  let notifyChange = () => {};
+  const unsubscribe = database.subscribe(() => notifyChange());
+  try {
+    for (;;) {
+      // Created before the read, so a change during the read is not missed.
+      const nextChange = new Promise<void>((resolve) => (notifyChange = resolve));
+      const bookPages = await database.read((queries) => listPages(queries, bookId));
+      const pages = bookPages.filter(({ id }) => selectedIds?.has(id) ?? true);
+      const { ready, pending } = groupByReadiness(pages);
+      if (unreadyPages === 'omit' || pending.length === 0) {
+        const omittedPageIndexes = pages.filter(({ state }) => state !== 'ready').map(({ index }) => index);
+        return { readyPages: ready, omittedPageIndexes };
+      }
+      await reportProgress('waiting', pages.length - pending.length, pages.length);
+      await nextChange;
+    }
+  } finally {
+    unsubscribe();
+  }
+}
