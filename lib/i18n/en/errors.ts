@@ -1,6 +1,6 @@
 import type { AppErrorCode } from '@/lib/errors';
 
-export const errorStrings = {
+export const errorStrings: Record<AppErrorCode, string> = {
   storageFull: 'Storage full',
   titleInvalid: 'Enter a title of 1 to {{limit}} characters',
   bookNotFound: 'This book was deleted',
@@ -23,4 +23,4 @@ export const errorStrings = {
   importFailed: 'This file could not be imported',
   speechFailed: 'Your phone’s speech engine is not responding',
   unexpected: 'Something went wrong. Try again.',
-} as const satisfies Record<AppErrorCode, string>;
+};

@@ -1,0 +1,32 @@
+import { Skia } from '@shopify/react-native-skia';
+import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
+
+import type { OperationName, OperationResult, VisionEngine } from '@/lib/vision/engine';
+import type { SkiaApi } from '@/lib/vision/images/skia';
+
+import { createVisionRuntime, type VisionRuntime } from '../vision-runtime';
+import { loadVisionModule } from './generated/vision-worklet';
+
+declare global {
+  /** Exists on a vision worklet runtime, after `installEngine`. */
+  var visionEngine: VisionEngine;
+}
+
+function installEngine(skia: SkiaApi): void {
+  'worklet';
+  globalThis.visionEngine = loadVisionModule().createVisionEngine(skia);
+}
+
+function executeOperation(name: OperationName, operationArguments: unknown[]): OperationResult {
+  'worklet';
+  return globalThis.visionEngine.execute(name, operationArguments);
+}
+
+/** Starts a vision engine on a new background thread. Start one at a time: Skia's bindings have no lock. */
+export async function startDeviceVisionRuntime(threadName: string): Promise<VisionRuntime> {
+  const runtime = createWorkletRuntime({ name: threadName });
+  await runOnRuntimeAsync(runtime, installEngine, Skia);
+  return createVisionRuntime((name, operationArguments) =>
+    runOnRuntimeAsync(runtime, executeOperation, name, operationArguments),
+  );
+}
