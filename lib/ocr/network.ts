@@ -1,0 +1,15 @@
+/** A network's reading of one line image. Its time steps divide the image's width evenly. */
+export interface NetworkOutput {
+  /** The most probable code at each time step. */
+  codes: Int32Array;
+  /** The probability of that code, from 0 to 1. */
+  probabilities: Float32Array;
+}
+
+/** The meaning of one network's codes. */
+export interface Alphabet {
+  /** The CTC blank: no character starts at this time step. */
+  blankCode: number;
+  /** Characters by their comma-separated codes. Han and Hangul characters take several codes. */
+  symbols: Record<string, string>;
+}

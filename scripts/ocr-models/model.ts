@@ -1,0 +1,116 @@
+import { createGraphBuilder, ELEMENT_TYPES, MICROSOFT_DOMAIN, type GraphBuilder } from './graph-builder';
+import type { Layer, LstmLayer, Neuron } from './layers';
+import { addPreprocessing } from './preprocessing';
+
+/** Tesseract stores a 3x3 kernel column by column; ONNX expects it row by row. */
+const KERNEL_INDEXES = [0, 3, 6, 1, 4, 7, 2, 5, 8];
+
+/** LSTM weights are stored unsigned, because the signed kernels saturate on x86 CPUs without VNNI. */
+const WEIGHT_ZERO_POINT = 128;
+
+const getBiases = (neurons: Neuron[]) => neurons.map(({ bias }) => bias);
+const getScales = (neurons: Neuron[]) => neurons.map(({ scale }) => scale);
+
+/** Returns the weights from `start` to `end` as a row-major matrix with one column for each neuron. */
+function getWeightMatrix(neurons: Neuron[], start: number, end: number): number[] {
+  return Array.from({ length: end - start }, (_, row) =>
+    neurons.map(({ weights }) => weights[start + row]),
+  ).flat();
+}
+
+function addConvolution(graph: GraphBuilder, image: string, neurons: Neuron[]): string {
+  const kernels = neurons.flatMap(({ weights, scale }) =>
+    KERNEL_INDEXES.map((index) => weights[index] * scale),
+  );
+  const kernelTensor = graph.addConstant('float32', kernels, [neurons.length, 1, 3, 3]);
+  const biases = graph.addConstant('float32', getBiases(neurons));
+  return graph.addNode('Conv', [image, kernelTensor, biases], { pads: [1, 1, 1, 1] });
+}
+
+/** Maps [time, batch, features] to the same layout. The `down` direction returns only its last step. */
+function addLstm(graph: GraphBuilder, sequence: string, { direction, inputSize, gates }: LstmLayer): string {
+  const neurons = [...gates.input, ...gates.output, ...gates.forget, ...gates.cell];
+  const hiddenSize = gates.cell.length;
+  const addWeights = (start: number, end: number) => {
+    const weights = getWeightMatrix(neurons, start, end).map((weight) => weight + WEIGHT_ZERO_POINT);
+    return graph.addConstant('uint8', weights, [1, end - start, neurons.length]);
+  };
+  const recurrentBiases = neurons.map(() => 0);
+  const zeroPoints = neurons.map(() => WEIGHT_ZERO_POINT);
+  const quantization = [
+    graph.addConstant('float32', getScales(neurons), [1, neurons.length]),
+    graph.addConstant('uint8', zeroPoints, [1, neurons.length]),
+  ];
+  const inputs = [
+    sequence,
+    addWeights(0, inputSize),
+    addWeights(inputSize, inputSize + hiddenSize),
+    graph.addConstant('float32', [...getBiases(neurons), ...recurrentBiases], [1, 2 * neurons.length]),
+    ...['', '', '', ''], // No sequence lengths, initial states or peepholes.
+    ...quantization,
+    ...quantization,
+  ];
+  const output = graph.addNode(
+    'DynamicQuantizeLSTM',
+    inputs,
+    { hidden_size: hiddenSize, direction: direction === 'reverse' ? 'reverse' : 'forward' },
+    { domain: MICROSOFT_DOMAIN, outputIndex: direction === 'down' ? 1 : 0 },
+  );
+  return graph.addNode('Reshape', [output, graph.addConstant('int64', [-1, 1, hiddenSize])]);
+}
+
+/** Maps [1, features, height, width] to [height, width, features]: each column becomes one sequence. */
+function addColumnSequences(graph: GraphBuilder, image: string): string {
+  const features = graph.addNode('Squeeze', [image, graph.addConstant('int64', [0])]);
+  return graph.addNode('Transpose', [features], { perm: [1, 2, 0] });
+}
+
+function addSoftmax(graph: GraphBuilder, sequence: string, neurons: Neuron[]): string {
+  const inputSize = neurons[0].weights.length;
+  // ONNX Runtime folds the cast and the scaling into one constant when it loads the model.
+  const storedWeights = graph.addConstant('int8', getWeightMatrix(neurons, 0, inputSize), [
+    inputSize,
+    neurons.length,
+  ]);
+  const weights = graph.addNode('Mul', [
+    graph.addNode('Cast', [storedWeights], { to: ELEMENT_TYPES.float32 }),
+    graph.addConstant('float32', getScales(neurons)),
+  ]);
+  const features = graph.addNode('Flatten', [sequence]);
+  const logits = graph.addNode('Gemm', [features, weights, graph.addConstant('float32', getBiases(neurons))]);
+  return graph.addNode('Softmax', [logits]);
+}
+
+function addLayer(graph: GraphBuilder, input: string, layer: Layer): string {
+  switch (layer.type) {
+    case 'input':
+      return addPreprocessing(graph, input, layer.height);
+    case 'convolution':
+      return addConvolution(graph, input, layer.neurons);
+    case 'maxPool': {
+      // The convolution's tanh is monotonic, so it runs after pooling, on fewer values.
+      const size = [layer.height, layer.width];
+      return graph.addNode('Tanh', [
+        graph.addNode('MaxPool', [input], { kernel_shape: size, strides: size }),
+      ]);
+    }
+    case 'lstm':
+      return addLstm(graph, layer.direction === 'down' ? addColumnSequences(graph, input) : input, layer);
+    case 'softmax':
+      return addSoftmax(graph, input, layer.neurons);
+  }
+}
+
+/** Returns an ONNX model that maps the RGBA `pixels` of a line to a `NetworkOutput`. */
+export function buildModel(name: string, layers: Layer[]): Uint8Array {
+  const graph = createGraphBuilder();
+  const pixels = graph.addInput('pixels', 'uint8');
+  const distributions = layers.reduce((input, layer) => addLayer(graph, input, layer), pixels);
+  const codes = graph.addNode('ArgMax', [distributions], { axis: 1, keepdims: 0 });
+  const probabilities = graph.addNode('ReduceMax', [distributions, graph.addConstant('int64', [1])], {
+    keepdims: 0,
+  });
+  graph.setOutput('codes', 'int32', graph.addNode('Cast', [codes], { to: ELEMENT_TYPES.int32 }));
+  graph.setOutput('probabilities', 'float32', probabilities);
+  return graph.encodeModel(name);
+}
