@@ -3,7 +3,8 @@ const path = require('node:path');
 const { build } = require('esbuild');
 const serveStatic = require('serve-static');
 
-const serveModuleDirectory = (directory) => serveStatic(path.resolve(__dirname, '../node_modules', directory));
+const serveModuleDirectory = (directory) =>
+  serveStatic(path.resolve(__dirname, '../node_modules', directory));
 
 const VENDOR_HANDLERS = new Map([
   ['canvaskit', serveModuleDirectory('canvaskit-wasm/bin/full')],
@@ -26,7 +27,8 @@ async function serveWorker(workerName, response) {
 /** Serves what Metro cannot bundle: `/vendor/LIBRARY/…` from node_modules, and `/workers/NAME.js`. */
 function serveBrowserScripts(request, response, next) {
   const [, workerName] = /^\/workers\/([\w-]+)\.js$/.exec(request.url) ?? [];
-  if (workerName) return serveWorker(workerName, response).catch((error) => response.writeHead(500).end(error.message));
+  if (workerName)
+    return serveWorker(workerName, response).catch((error) => response.writeHead(500).end(error.message));
 
   const [, vendorName, filePath] = /^\/vendor\/(\w+)(\/.*)$/.exec(request.url) ?? [];
   const serveVendorFile = VENDOR_HANDLERS.get(vendorName);

@@ -58,10 +58,12 @@ const readBlob = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 export async function startBrowserFileStore(): Promise<FileStore> {
   await startFileServer();
   return {
-    getUri: (path) => `${location.origin}${FILE_URL_PREFIX}${splitPath(path).map(encodeURIComponent).join('/')}`,
+    getUri: (path) =>
+      `${location.origin}${FILE_URL_PREFIX}${splitPath(path).map(encodeURIComponent).join('/')}`,
     exists: async (path) => (await findEntry(path)) !== null,
     read: async (path) => readBlob(await readFile(path)),
-    readRange: async (path, offset, length) => readBlob((await readFile(path)).slice(offset, offset + length)),
+    readRange: async (path, offset, length) =>
+      readBlob((await readFile(path)).slice(offset, offset + length)),
     write: (path, bytes) => writeBlob(path, createBlob(bytes)),
     async openWriter(path) {
       const stream = await (await openFile(path, true)).createWritable();

@@ -12,7 +12,8 @@ async function startBrowserServices(): Promise<Services> {
   const adapters = await createBrowserAdapters();
   for (const scenario of scenarios) Object.assign(adapters, scenario.overrideAdapters?.({ ...adapters }));
   const pipeline = createPagePipeline(adapters);
-  for (const scenario of scenarios) Object.assign(pipeline, scenario.overridePipeline?.(adapters, { ...pipeline }));
+  for (const scenario of scenarios)
+    Object.assign(pipeline, scenario.overridePipeline?.(adapters, { ...pipeline }));
 
   const services = await startServices(adapters, pipeline);
   const books = await services.database.read((queries) => listBooks(queries, 'updated'));

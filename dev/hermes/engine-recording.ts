@@ -19,7 +19,8 @@ export interface EngineRecording {
 }
 
 function copyArgument(value: unknown): unknown {
-  if (value instanceof Uint8Array && value.length > MAX_RECORDED_ARGUMENT_BYTE_COUNT) return new Uint8Array(value.length);
+  if (value instanceof Uint8Array && value.length > MAX_RECORDED_ARGUMENT_BYTE_COUNT)
+    return new Uint8Array(value.length);
   if (value?.constructor !== Object) return structuredClone(value);
   return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, copyArgument(item)]));
 }
@@ -41,7 +42,8 @@ export function createEngineRecording(skia: SkiaApi): EngineRecording {
       const input: ReplayInput = { calls, skiaLog, workletCode: workletCode ?? null };
       const replayedCalls = runInHermes<ReplayedCall[]>(require.resolve('./replay-entry'), input);
       const divergedCall = replayedCalls.find(({ result }, index) => result.status !== results[index].status);
-      if (divergedCall) throw new Error(`Hermes diverged from Node: ${JSON.stringify(divergedCall).slice(0, 500)}`);
+      if (divergedCall)
+        throw new Error(`Hermes diverged from Node: ${JSON.stringify(divergedCall).slice(0, 500)}`);
       return replayedCalls;
     },
   };

@@ -25,8 +25,14 @@ export function runInHermes<Result>(entryPath: string, input: unknown): Result {
   try {
     const scriptPath = path.join(directory, 'script.js');
     writeFileSync(scriptPath, script);
-    const output = execFileSync(HERMES_PATH, ['-O', '-w', scriptPath], { encoding: 'utf8', maxBuffer: 2 ** 30 });
-    const outcome = deserializeValue(output.trimEnd().split('\n').at(-1) ?? '') as { result: Result; error?: string };
+    const output = execFileSync(HERMES_PATH, ['-O', '-w', scriptPath], {
+      encoding: 'utf8',
+      maxBuffer: 2 ** 30,
+    });
+    const outcome = deserializeValue(output.trimEnd().split('\n').at(-1) ?? '') as {
+      result: Result;
+      error?: string;
+    };
     if (outcome.error) throw new Error(`entryPath=${entryPath} failed in Hermes: ${outcome.error}`);
     return outcome.result;
   } finally {

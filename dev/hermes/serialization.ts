@@ -1,5 +1,15 @@
 // JSON with typed arrays, for passing values into and out of the Hermes VM. It runs on both sides.
-const ARRAY_TYPES = { Uint8Array, Uint8ClampedArray, Int8Array, Int16Array, Uint16Array, Int32Array, Uint32Array, Float32Array, Float64Array };
+const ARRAY_TYPES = {
+  Uint8Array,
+  Uint8ClampedArray,
+  Int8Array,
+  Int16Array,
+  Uint16Array,
+  Int32Array,
+  Uint32Array,
+  Float32Array,
+  Float64Array,
+};
 const CHUNK_LENGTH = 8192;
 
 interface SerializedArray {
@@ -16,7 +26,9 @@ function serializeArray(array: ArrayBufferView): SerializedArray {
   for (let offset = 0; hasContent && offset < bytes.length; offset += CHUNK_LENGTH) {
     chunks.push(Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + CHUNK_LENGTH)));
   }
-  const arrayType = Object.prototype.toString.call(array).slice('[object '.length, -1) as keyof typeof ARRAY_TYPES;
+  const arrayType = Object.prototype.toString
+    .call(array)
+    .slice('[object '.length, -1) as keyof typeof ARRAY_TYPES;
   return { arrayType, byteLength: bytes.length, content: chunks.join('') };
 }
 

@@ -58,13 +58,17 @@ export function createReplayingSkia(log: SkiaLogEntry[]): SkiaApi {
 
   function replay(key: string): unknown {
     const entry = log[position++];
-    if (entry?.key !== key) throw new Error(`Skia log entry ${position - 1} has key=${entry?.key}, not ${key}`);
+    if (entry?.key !== key)
+      throw new Error(`Skia log entry ${position - 1} has key=${entry?.key}, not ${key}`);
     return entry.isSkiaObject ? stub : entry.value;
   }
 
   const stub = new Proxy(
     {},
-    { get: (_target, key: string) => (log[position]?.key === key && !log[position].isCall ? replay(key) : () => replay(key)) },
+    {
+      get: (_target, key: string) =>
+        log[position]?.key === key && !log[position].isCall ? replay(key) : () => replay(key),
+    },
   );
   return stub as SkiaApi;
 }

@@ -25,8 +25,14 @@ interface DemoBookOptions {
 
 /** Adds the demo book as the scanner would, and waits until its pages are processed. */
 export async function addDemoBook(services: Services, options: DemoBookOptions): Promise<void> {
-  const { bookId, title = 'The Harbour Light', photoNames = ['cover', 'spread-1', 'spread-2', 'spread-3'] } = options;
-  await services.database.write((queries) => insertBook(queries, bookId, { title, language: 'en', source: 'scan' }));
+  const {
+    bookId,
+    title = 'The Harbour Light',
+    photoNames = ['cover', 'spread-1', 'spread-2', 'spread-3'],
+  } = options;
+  await services.database.write((queries) =>
+    insertBook(queries, bookId, { title, language: 'en', source: 'scan' }),
+  );
   for (const name of photoNames) {
     await addPages(services, {
       bookId,

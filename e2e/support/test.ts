@@ -29,6 +29,8 @@ export async function saveScreenshots(page, stateName) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(COLOR_SCHEME_TRANSITION_MS);
-    await page.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY, `${stateName}-${colorScheme}.png`) });
+    await page.screenshot({
+      path: path.join(process.env.SCREENSHOT_DIRECTORY, `${stateName}-${colorScheme}.png`),
+    });
   }
 }

@@ -1,9 +1,12 @@
 import type { PlatformAdapters } from '@/lib/platform/platform';
 
 import { createPagePipeline, startCoreServices, type CoreServices } from './core-services';
+import { startExporter, type Exporter } from './export/exporter';
 import { sweepOrphanedFiles } from './storage/file-cleanup';
 
-export type Services = CoreServices;
+export interface Services extends CoreServices {
+  exporter: Exporter;
+}
 
 /** Opens the library and resumes whatever work the last launch left unfinished. */
 export async function startServices(
@@ -12,5 +15,5 @@ export async function startServices(
 ): Promise<Services> {
   const core = await startCoreServices(adapters, pipeline);
   sweepOrphanedFiles(core).catch((error) => console.warn('The orphaned file sweep failed', error));
-  return core;
+  return { ...core, exporter: await startExporter(core) };
 }

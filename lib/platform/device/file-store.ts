@@ -42,7 +42,8 @@ export function createDeviceFileStore(): FileStore {
       const handle = createEmptyFile(path).open(FileMode.WriteOnly);
       return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
     },
-    importFile: async (sourceUri, path) => new File(sourceUri).move(prepareDestination(path), { overwrite: true }),
+    importFile: async (sourceUri, path) =>
+      new File(sourceUri).move(prepareDestination(path), { overwrite: true }),
     move: async (sourcePath, destinationPath) =>
       getFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true }),
     delete: async (path) => findEntry(path)?.delete(),
