@@ -1,0 +1,91 @@
+import { computeTrimmedMean, getMedian } from '../statistics';
+import { getCenterX } from './glyph-index';
+import type { Baseline, Glyph, LineShape } from './types';
+
+// Distances are in letter heights.
+const KNOT_SPACING = 7;
+const FIT_RADIUS = 10;
+/** A glyph whose bottom is this far from the baseline gets half of the weight. Descenders get almost none. */
+const BASELINE_TOLERANCE = 0.16;
+/** It pulls the slope of a short line towards 0. */
+const SLOPE_DAMPING = 8;
+const FIT_ITERATION_COUNT = 3;
+
+/** Returns the baseline's y coordinate at `x`. Beyond its ends the baseline is level. */
+export function getBaselineY({ left, right, knots }: Baseline, x: number): number {
+  if (x <= left) return knots[0];
+  if (x >= right) return knots[knots.length - 1];
+  const position = ((x - left) / (right - left)) * (knots.length - 1);
+  const index = Math.floor(position);
+  return knots[index] + (position - index) * (knots[index + 1] - knots[index]);
+}
+
+/** Fits a straight line to the points by reweighted least squares, and returns its y coordinate at offset 0. */
+function fitIntercept(offsets: number[], ys: number[]): number {
+  let intercept = 0;
+  let slope = 0;
+  for (let iteration = 0; iteration <= FIT_ITERATION_COUNT; iteration++) {
+    let weightSum = 0;
+    let sumX = 0;
+    let sumY = 0;
+    let sumXX = 0;
+    let sumXY = 0;
+    for (let index = 0; index < offsets.length; index++) {
+      const x = offsets[index];
+      const y = ys[index];
+      const residual = iteration === 0 ? 0 : (y - intercept - slope * x) / BASELINE_TOLERANCE;
+      const weight = 1 / (1 + residual * residual * residual * residual);
+      weightSum += weight;
+      sumX += weight * x;
+      sumY += weight * y;
+      sumXX += weight * x * x;
+      sumXY += weight * x * y;
+    }
+    slope = (weightSum * sumXY - sumX * sumY) / (weightSum * (sumXX + SLOPE_DAMPING) - sumX * sumX);
+    intercept = (sumY - slope * sumX) / weightSum;
+  }
+  return intercept;
+}
+
+function fitBaseline(letters: Glyph[]): Baseline {
+  const letterHeight = getMedian(letters.map(({ height }) => height));
+  const centers = letters.map(getCenterX);
+  const left = Math.min(...centers);
+  const right = Math.max(...centers);
+  const intervalCount = Math.max(1, Math.round((right - left) / (KNOT_SPACING * letterHeight)));
+  const knots: number[] = [];
+  for (let knot = 0; knot <= intervalCount; knot++) {
+    const x = left + (knot * (right - left)) / intervalCount;
+    const offsets: number[] = [];
+    const ys: number[] = [];
+    for (let index = 0; index < letters.length; index++) {
+      const offset = (centers[index] - x) / letterHeight;
+      if (offset < -FIT_RADIUS || offset > FIT_RADIUS) continue;
+      offsets.push(offset);
+      ys.push(letters[index].bottom / letterHeight);
+    }
+    knots.push(offsets.length > 0 ? fitIntercept(offsets, ys) * letterHeight : knots[knot - 1]);
+  }
+  return { left, right, knots };
+}
+
+/** Fits a smooth baseline to the bottoms of `letters`, and measures their heights above it. */
+export function fitLineShape(letters: Glyph[]): LineShape {
+  const baseline = fitBaseline(letters);
+  const heights = letters.map((letter) =>
+    Math.max(1, getBaselineY(baseline, getCenterX(letter)) - letter.top),
+  );
+  return {
+    baseline,
+    xHeight: computeTrimmedMean(heights, 0.15, 0.45),
+    ascent: computeTrimmedMean(heights, 0.88, 0.97),
+  };
+}
+
+/** Returns the fraction of `letters` that rest on the baseline. */
+export function measureAlignment(letters: Glyph[], { baseline, ascent }: LineShape): number {
+  const tolerance = Math.max(1, BASELINE_TOLERANCE * ascent);
+  const isAligned = (letter: Glyph) =>
+    Math.abs(getBaselineY(baseline, getCenterX(letter)) - letter.bottom) <= tolerance;
+  return letters.filter(isAligned).length / letters.length;
+}

@@ -1,0 +1,84 @@
+import { fitLineShape, getBaselineY } from './baseline';
+import { chainLetters } from './chains';
+import { MIN_LETTER_HEIGHT } from './components';
+import { getCenterX, getCenterY, indexGlyphs, type GlyphQuery } from './glyph-index';
+import type { Glyph, LineShape, Span } from './types';
+
+// Distances are in the line's ascents.
+/** The band in which the centre of a line's glyph lies: from a comma below to an accent above. */
+const BAND_BELOW = 0.35;
+const BAND_ABOVE = 1.3;
+const MAX_GLYPH_HEIGHT = 1.9;
+const MIN_LETTER_HEIGHT_RATIO = 0.5;
+const MAX_GLYPH_GAP = 0.9;
+/** How far punctuation extends a line beyond its last letter. It keeps rules and specks out. */
+const MAX_MARK_OVERHANG = 2.6;
+/** In square ascents. A full stop is larger. */
+const MIN_MARK_AREA = 0.008;
+
+/** A line's glyphs. `letters` determine its shape; `glyphs` also holds its punctuation and accents. */
+export interface GlyphLine extends LineShape, Span {
+  letters: Glyph[];
+  glyphs: Glyph[];
+}
+
+/** Returns the glyphs whose centre lies in the line's band, on the whole width of the page. */
+function findBandGlyphs(queryGlyphs: GlyphQuery, { baseline, ascent }: LineShape): Glyph[] {
+  const top = Math.min(...baseline.knots) - BAND_ABOVE * ascent;
+  const bottom = Math.max(...baseline.knots) + BAND_BELOW * ascent;
+  return queryGlyphs({ left: 0, right: Infinity, top, bottom }).filter((glyph) => {
+    if (glyph.height > MAX_GLYPH_HEIGHT * ascent) return false;
+    const rise = (getBaselineY(baseline, getCenterX(glyph)) - getCenterY(glyph)) / ascent;
+    return rise >= -BAND_BELOW && rise <= BAND_ABOVE;
+  });
+}
+
+/** Returns the new `edge` after passing over the adjoining `glyphs`. `direction` is 1 for right, -1 for left. */
+function extendEdge(edge: number, direction: 1 | -1, glyphs: Glyph[], ascent: number): number {
+  const getNearSide = (glyph: Glyph) => (direction === 1 ? glyph.left : -glyph.right);
+  let position = direction * edge;
+  let letterPosition = position;
+  const candidates = glyphs.filter(
+    (glyph) => getNearSide(glyph) + glyph.width > position && glyph.area >= MIN_MARK_AREA * ascent * ascent,
+  );
+  for (const glyph of candidates.sort((a, b) => getNearSide(a) - getNearSide(b))) {
+    if (getNearSide(glyph) - position > MAX_GLYPH_GAP * ascent) break;
+    const farSide = getNearSide(glyph) + glyph.width;
+    if (glyph.height >= MIN_LETTER_HEIGHT_RATIO * ascent) letterPosition = Math.max(letterPosition, farSide);
+    if (farSide - letterPosition <= MAX_MARK_OVERHANG * ascent) position = Math.max(position, farSide);
+  }
+  return direction * position;
+}
+
+function growLine(chain: Glyph[], queryFreeGlyphs: GlyphQuery): GlyphLine {
+  const shape = fitLineShape(chain);
+  const bandGlyphs = findBandGlyphs(queryFreeGlyphs, shape);
+  const left = extendEdge(chain[0].left, -1, bandGlyphs, shape.ascent);
+  const right = extendEdge(Math.max(...chain.map((glyph) => glyph.right)), 1, bandGlyphs, shape.ascent);
+  const glyphs = [
+    ...new Set([...chain, ...bandGlyphs.filter((glyph) => glyph.left >= left && glyph.right <= right)]),
+  ];
+  const addedLetters = glyphs
+    .slice(chain.length)
+    .filter((glyph) => glyph.height >= MIN_LETTER_HEIGHT_RATIO * shape.ascent);
+  const letters = [...chain, ...addedLetters];
+  return { ...(addedLetters.length > 0 ? fitLineShape(letters) : shape), left, right, letters, glyphs };
+}
+
+/** Groups `glyphs` into lines. Long chains come first, and claim the marks and short chains in their band. */
+export function assembleLines(glyphs: Glyph[]): GlyphLine[] {
+  const chains = chainLetters(glyphs.filter(({ height }) => height >= MIN_LETTER_HEIGHT));
+  chains.sort((a, b) => b.length - a.length || b[0].height - a[0].height);
+  const claimedGlyphs = new Set<Glyph>();
+  const isFree = (glyph: Glyph) => !claimedGlyphs.has(glyph);
+  const queryGlyphs = indexGlyphs(glyphs);
+  const lines: GlyphLine[] = [];
+  for (const chain of chains) {
+    const freeLetters = chain.filter(isFree);
+    if (freeLetters.length === 0) continue;
+    const line = growLine(freeLetters, (region) => queryGlyphs(region).filter(isFree));
+    line.glyphs.forEach((glyph) => claimedGlyphs.add(glyph));
+    lines.push(line);
+  }
+  return lines;
+}

@@ -1,0 +1,81 @@
+import type { OcrLanguage } from './languages';
+import type { Baseline, Bounds, Span, TextLine } from './layout/types';
+import { getMedian } from './statistics';
+
+/** The usual height of tall letters in x-heights, and the range in which a measured one is believed. */
+const TYPICAL_ASCENT_RATIO = 1.42;
+const MIN_ASCENT_RATIO = 1.25;
+const MAX_ASCENT_RATIO = 1.65;
+/** Letters of one height are capitals or digits if they exceed the body's x-height by this factor. */
+const MIN_CAPITAL_RATIO = 1.2;
+const MIN_BODY_LETTER_COUNT = 10;
+
+/** In ascents. The networks read blank margins as dashes, so the side padding is small. */
+const SIDE_PADDING = 0.2;
+const DROP_CAP_KERNING = 0.06;
+
+/** The rows that a network expects above and below the baseline, in ascents. */
+const ALPHABETIC_EXTENT = { above: 1.2, below: 0.48 };
+const SQUARE_EXTENT = { above: 1.18, below: 0.22 };
+const DEVANAGARI_EXTENT = { above: 1.15, below: 0.45 };
+
+/** The pixels of the page that make up one line image. `left`, `right`, `above` and `below` are integers. */
+export interface LineCrop extends Span {
+  baseline: Baseline;
+  above: number;
+  below: number;
+  isInverted: boolean;
+  /** A drop cap, reduced to the size of a capital. It fills the crop up to the page's column `textLeft`. */
+  initial: { source: Bounds; target: Bounds; textLeft: number } | null;
+}
+
+/** Returns the x-height of the page's running text, or 0 if it has none. */
+export function measureBodyXHeight(lines: TextLine[]): number {
+  const xHeights = lines
+    .filter(({ letterCount }) => letterCount >= MIN_BODY_LETTER_COUNT)
+    .map(({ xHeight }) => xHeight);
+  return xHeights.length > 0 ? getMedian(xHeights) : 0;
+}
+
+/** Returns the height that tall letters have, or would have, in the type of `line`. */
+function estimateAlphabeticAscent({ xHeight, ascent }: TextLine, bodyXHeight: number): number {
+  if (ascent >= MIN_ASCENT_RATIO * xHeight)
+    return Math.min(ascent, MAX_ASCENT_RATIO * Math.max(xHeight, bodyXHeight));
+  return xHeight >= MIN_CAPITAL_RATIO * bodyXHeight ? ascent : TYPICAL_ASCENT_RATIO * xHeight;
+}
+
+function getLineMetrics(line: TextLine, language: OcrLanguage, bodyXHeight: number) {
+  switch (language) {
+    case 'ja':
+    case 'ko':
+    case 'zh-Hans':
+      return { ...SQUARE_EXTENT, ascent: line.ascent };
+    case 'hi':
+      return { ...DEVANAGARI_EXTENT, ascent: TYPICAL_ASCENT_RATIO * line.xHeight };
+    default:
+      return { ...ALPHABETIC_EXTENT, ascent: estimateAlphabeticAscent(line, bodyXHeight) };
+  }
+}
+
+/** Frames `line` as the network of `language` expects it. */
+export function planLineCrop(line: TextLine, language: OcrLanguage, bodyXHeight: number): LineCrop {
+  const { ascent, ...extent } = getLineMetrics(line, language, bodyXHeight);
+  const padding = SIDE_PADDING * ascent;
+  const crop = {
+    left: Math.floor(line.left - padding),
+    right: Math.ceil(line.right + padding),
+    baseline: line.baseline,
+    above: Math.ceil(extent.above * ascent),
+    below: Math.ceil(extent.below * ascent),
+    isInverted: line.isInverted,
+    initial: null,
+  };
+  const { dropCap } = line;
+  if (!dropCap) return crop;
+
+  const width = (ascent * (dropCap.right - dropCap.left)) / (dropCap.bottom - dropCap.top);
+  const textLeft = Math.floor(line.left - DROP_CAP_KERNING * ascent);
+  const target = { left: padding, top: crop.above - ascent, right: padding + width, bottom: crop.above };
+  const left = Math.round(textLeft - dropCap.gap - target.right);
+  return { ...crop, left, initial: { source: dropCap, target, textLeft } };
+}

@@ -1,0 +1,90 @@
+import type { DecodedCharacter } from './ctc-decoding';
+import type { Span, TextLine } from './layout/types';
+import { normalizeWord } from './normalization';
+import { computeSum } from './statistics';
+
+/** How far from the emitted space its gap may lie, in the line's ascents. */
+const GAP_SEARCH_MARGIN = 0.25;
+
+/** Han characters, kana, and their punctuation and full-width forms: text that is written without spaces. */
+const UNSPACED_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
+
+/** `left` and `right` are in pixels of the page image. */
+export interface Word extends Span {
+  text: string;
+  /** The mean probability of the word's characters. */
+  confidence: number;
+}
+
+/** A line with the words that the network read in it. */
+export interface ReadLine extends TextLine {
+  words: Word[];
+}
+
+export function joinWords(words: Word[]): string {
+  return words.map(({ text }) => text).join(' ');
+}
+
+export function countCharacters(words: Word[]): number {
+  return computeSum(words.map(({ text }) => text.length));
+}
+
+/** Returns the mean probability of all characters in `words`, or 0 if there are none. */
+export function computeConfidence(words: Word[]): number {
+  return (
+    computeSum(words.map(({ text, confidence }) => text.length * confidence)) /
+    Math.max(1, countCharacters(words))
+  );
+}
+
+function splitAtSpaces(characters: DecodedCharacter[]): DecodedCharacter[][] {
+  const groups: DecodedCharacter[][] = [[]];
+  characters.forEach((character, index) => {
+    if (character.text !== ' ') {
+      groups[groups.length - 1].push(character);
+      return;
+    }
+    const neighbours = [characters[index - 1], characters[index + 1]];
+    if (!neighbours.every((neighbour) => UNSPACED_CHARACTER.test(neighbour?.text ?? ''))) groups.push([]);
+  });
+  return groups.filter((group) => group.some(({ text }) => text !== ''));
+}
+
+/** Returns the widest ink-free range that touches `range`, or the middle of `range` if there is none. */
+function findWordGap({ gaps, ascent }: TextLine, range: Span, minLeft: number): Span {
+  const left = range.left - GAP_SEARCH_MARGIN * ascent;
+  const right = range.right + GAP_SEARCH_MARGIN * ascent;
+  const middle = Math.max(minLeft, (range.left + range.right) / 2);
+  let widestGap = { left: middle, right: middle };
+  for (let index = 0; index < gaps.length && gaps[index].left < right; index++) {
+    const gap = gaps[index];
+    if (gap.right <= left || gap.left <= minLeft) continue;
+    if (gap.right - gap.left > widestGap.right - widestGap.left) widestGap = gap;
+  }
+  return widestGap;
+}
+
+/** Groups the `characters` read in `crop` into words. Time steps are coarse, so word edges snap to the ink. */
+export function buildWords(characters: DecodedCharacter[], line: TextLine, crop: Span): Word[] {
+  const toPageX = (fraction: number) => crop.left + fraction * (crop.right - crop.left);
+  const groups = splitAtSpaces(characters);
+  let left = line.dropCap?.left ?? line.left;
+  return groups.map((group, index) => {
+    const nextGroup = groups[index + 1];
+    const gap = nextGroup
+      ? findWordGap(
+          line,
+          { left: toPageX(group[group.length - 1].end), right: toPageX(nextGroup[0].start) },
+          left,
+        )
+      : { left: Math.max(left, line.right), right: line.right };
+    const word = {
+      text: normalizeWord(group.map(({ text }) => text).join('')),
+      left,
+      right: gap.left,
+      confidence: computeSum(group.map(({ probability }) => probability)) / group.length,
+    };
+    left = gap.right;
+    return word;
+  });
+}
