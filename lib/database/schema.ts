@@ -125,6 +125,8 @@ export const importJobs = sqliteTable('import_jobs', {
   splitsSpreads: boolean().notNull(),
   totalPageCount: integer().notNull(),
   importedPageCount: integer().notNull().default(0),
+  /** How often the next page was started, so that a page that crashes the renderer cannot loop. */
+  attemptCount: integer().notNull().default(0),
   state: text({ enum: ['queued', 'stopped', 'failed'] }).notNull(),
   error: text(),
 });

@@ -35,6 +35,7 @@ CREATE TABLE `import_jobs` (
 	`splits_spreads` integer NOT NULL,
 	`total_page_count` integer NOT NULL,
 	`imported_page_count` integer DEFAULT 0 NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
 	`state` text NOT NULL,
 	`error` text,
 	FOREIGN KEY (`book_id`) REFERENCES `books`(`id`) ON UPDATE no action ON DELETE cascade

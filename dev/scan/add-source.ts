@@ -1,0 +1,79 @@
+import { readFile } from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
+
+import { addPages } from '@/lib/features/books/page-order';
+import { listPages } from '@/lib/features/books/page-queries';
+import { MIN_COVERAGE } from '@/lib/features/scanning/steadiness';
+import type { Services } from '@/lib/features/services';
+import { describeError } from '@/lib/i18n/describe-error';
+import { PREVIEW_FRAME_SIZE } from '@/lib/platform/scanner-camera';
+import type { CaptureMode } from '@/lib/vision/geometry/types';
+
+export const SCAN_MODES = ['spread', 'single', 'import'] as const;
+
+interface SourceRequest {
+  bookId: string;
+  mode: (typeof SCAN_MODES)[number];
+  sourcePath: string;
+}
+
+export interface AddedSource {
+  sourcePath: string;
+  errorMessage: string | null;
+  /** The live detector's answer. */
+  detected: boolean;
+  pageIds: string[];
+}
+
+type SourceOutcome = Pick<AddedSource, 'errorMessage' | 'detected'>;
+
+/** Shows the photo to the live detector as one preview frame. */
+async function detectInPreview(
+  { liveVision }: Services,
+  sourcePath: string,
+  mode: CaptureMode,
+): Promise<boolean> {
+  const photo = await liveVision.run('decodeImage', await readFile(sourcePath));
+  const frame = await liveVision.run('readPixels', photo, PREVIEW_FRAME_SIZE.height);
+  await liveVision.run('releaseImage', photo);
+  await liveVision.run('resetTracking');
+  const { detection } = await liveVision.run(
+    'analyzeFrame',
+    { ...frame, timestampMs: 0 },
+    { mode, preferredQuarterTurns: 0 },
+  );
+  return detection !== null && detection.coverage >= MIN_COVERAGE;
+}
+
+async function capturePhoto(
+  services: Services,
+  { bookId, sourcePath }: SourceRequest,
+  mode: CaptureMode,
+): Promise<SourceOutcome> {
+  const detected = await detectInPreview(services, sourcePath, mode);
+  await addPages(services, {
+    bookId,
+    sides: mode === 'spread' ? ['left', 'right'] : ['single'],
+    rawImageKind: 'camera',
+    writeRawImage: (rawImagePath) =>
+      services.fileStore.importFile(pathToFileURL(sourcePath).href, rawImagePath),
+  });
+  return { detected, errorMessage: null };
+}
+
+/** Adds one file to the book, as a shutter tap or as an import. A refusal becomes `errorMessage`. */
+export async function addSource(services: Services, request: SourceRequest): Promise<AddedSource> {
+  const { bookId, mode, sourcePath } = request;
+  const readPages = () => services.database.read((queries) => listPages(queries, bookId));
+  const previousPageCount = (await readPages()).length;
+  const pendingOutcome = capturePhoto(services, request, mode === 'import' ? 'single' : mode);
+  const outcome = await pendingOutcome.catch((error) => ({
+    detected: false,
+    errorMessage: describeError(error),
+  }));
+  return {
+    sourcePath,
+    ...outcome,
+    pageIds: (await readPages()).slice(previousPageCount).map(({ id }) => id),
+  };
+}
