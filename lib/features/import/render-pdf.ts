@@ -4,6 +4,7 @@ import type { PlatformAdapters } from '@/lib/platform/platform';
 import type { Size } from '@/lib/vision/geometry/types';
 import { MAX_PHOTO_SIDE } from '@/lib/vision/images/image-operations';
 
+import { TEMPORARY_DIRECTORY } from '../storage/paths';
 import { isPdfEncrypted } from './pdf-trailer';
 
 export const MAX_IMPORT_PAGE_COUNT = 500;
@@ -73,7 +74,7 @@ export function renderPdf(
   return withPdf(services, pdfPath, async (document) => {
     const { pageCount } = document;
     for (let pageIndex = startIndex; pageIndex < pageCount && (await shouldContinue()); pageIndex++) {
-      const imagePath = `temporary/${services.createUuid()}.jpg`;
+      const imagePath = `${TEMPORARY_DIRECTORY}/${services.createUuid()}.jpg`;
       try {
         const size = await document
           .renderPage(pageIndex, imagePath, RENDER_OPTIONS)
