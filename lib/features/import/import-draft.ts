@@ -83,7 +83,11 @@ export function createImportDraft(services: CoreServices) {
       return discardStagedFiles([file]);
     },
 
-    dismissRefusals: (): void => store.setState({ refusedFiles: [] }),
+    dismissRefusals(dismissedFiles: RefusedFile[]): void {
+      store.setState(({ refusedFiles }) => ({
+        refusedFiles: refusedFiles.filter((file) => !dismissedFiles.includes(file)),
+      }));
+    },
 
     /** Empties the draft and deletes the files that no import has taken over. */
     clear(): Promise<void> {
