@@ -1,0 +1,5 @@
+import { NewBookSheet } from '@/components/scanner/NewBookSheet';
+
+export default function NewBookRoute() {
+  return <NewBookSheet />;
+}

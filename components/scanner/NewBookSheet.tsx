@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput } from 'react-native';
+
+import {
+  Button,
+  getLanguageName,
+  IconButton,
+  LanguagePicker,
+  RouteSheet,
+  SettingsGroup,
+  SettingsRow,
+  TextField,
+} from '@/components/ui';
+import { useServices } from '@/context/services';
+import { useSettings } from '@/hooks/use-library-data';
+import { MAX_TITLE_LENGTH, parseTitle, validateTitle } from '@/lib/features/books/title';
+import { formatDate } from '@/lib/i18n/formatters';
+
+export function NewBookSheet() {
+  const { t } = useTranslation();
+  const { createUuid } = useServices();
+  const settings = useSettings().data;
+  const titleInput = useRef<TextInput>(null);
+  const [title, setTitle] = useState<string>(() =>
+    t('scanner.newBook.defaultTitle', { date: formatDate(new Date()) }),
+  );
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [chosenLanguage, setChosenLanguage] = useState<string | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const language = chosenLanguage ?? settings?.ocrLanguage;
+  const titleProblem = validateTitle(title);
+  // An empty field is not an error while the user is replacing the default title.
+  const shownProblem = hasSubmitted || titleProblem === 'tooLong' ? titleProblem : null;
+
+  function startScanning() {
+    setHasSubmitted(true);
+    if (titleProblem) return;
+    Keyboard.dismiss();
+    router.replace({
+      pathname: '/books/[bookId]/scanner',
+      params: { bookId: createUuid(), title: parseTitle(title), language },
+    });
+  }
+
+  function clearTitle() {
+    setTitle('');
+    titleInput.current?.focus();
+  }
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  return (
+    <RouteSheet
+      title={t('scanner.newBook.heading')}
+      subtitle={t('scanner.newBook.subtitle')}
+      footer={
+        <Button
+          isStretched
+          icon="camera-outline"
+          label={t('scanner.newBook.start')}
+          disabled={!language}
+          onPress={startScanning}
+        />
+      }
+    >
+      <TextField
+        ref={titleInput}
+        label={t('scanner.newBook.title')}
+        value={title}
+        onChangeText={setTitle}
+        error={shownProblem ? t(`scanner.newBook.${shownProblem}`, { limit: MAX_TITLE_LENGTH }) : undefined}
+        autoCapitalize="words"
+        returnKeyType="done"
+        selectTextOnFocus
+        trailing={
+          title !== '' && (
+            <IconButton
+              icon="close-circle"
+              iconSize={18}
+              color="textSecondary"
+              label={t('scanner.newBook.clearTitle')}
+              onPress={clearTitle}
+            />
+          )
+        }
+      />
+      <SettingsGroup>
+        <SettingsRow
+          icon="translate"
+          label={t('common.language')}
+          value={language && getLanguageName(language)}
+          onPress={openPicker}
+        />
+      </SettingsGroup>
+      {language && (
+        <LanguagePicker
+          isOpen={isPickerOpen}
+          onClose={() => setIsPickerOpen(false)}
+          subtitle={t('scanner.newBook.languageSubtitle')}
+          value={language}
+          onChange={setChosenLanguage}
+        />
+      )}
+    </RouteSheet>
+  );
+}
