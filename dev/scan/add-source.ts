@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { importJobs } from '@/lib/database/schema';
 import { addPages } from '@/lib/features/books/page-order';
 import { listPages } from '@/lib/features/books/page-queries';
+import { stageFile } from '@/lib/features/import/staging';
 import { MIN_COVERAGE } from '@/lib/features/scanning/steadiness';
 import type { Services } from '@/lib/features/services';
 import { describeError } from '@/lib/i18n/describe-error';
@@ -61,12 +64,33 @@ async function capturePhoto(
   return { detected, errorMessage: null };
 }
 
+async function importFile(services: Services, { bookId, sourcePath }: SourceRequest): Promise<SourceOutcome> {
+  const { importer, database } = services;
+  const kind = path.extname(sourcePath).toLowerCase() === '.pdf' ? 'pdf' : 'image';
+  const file = await stageFile(services, kind, {
+    uri: pathToFileURL(sourcePath).href,
+    name: path.basename(sourcePath),
+  });
+  const { jobIds } = await importer.start({
+    files: [file],
+    destination: { type: 'existingBook', bookId },
+    splitsSpreads: false,
+  });
+  await importer.waitUntilIdle();
+  const unfinishedJobs = await database.read((queries) => queries.select().from(importJobs));
+  return {
+    detected: false,
+    errorMessage: unfinishedJobs.find(({ id }) => jobIds.includes(id))?.error ?? null,
+  };
+}
+
 /** Adds one file to the book, as a shutter tap or as an import. A refusal becomes `errorMessage`. */
 export async function addSource(services: Services, request: SourceRequest): Promise<AddedSource> {
   const { bookId, mode, sourcePath } = request;
   const readPages = () => services.database.read((queries) => listPages(queries, bookId));
   const previousPageCount = (await readPages()).length;
-  const pendingOutcome = capturePhoto(services, request, mode === 'import' ? 'single' : mode);
+  const pendingOutcome =
+    mode === 'import' ? importFile(services, request) : capturePhoto(services, request, mode);
   const outcome = await pendingOutcome.catch((error) => ({
     detected: false,
     errorMessage: describeError(error),

@@ -54,6 +54,8 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
       const rows = await driver.query(sql, parameters);
       return { rows: method === 'get' ? rows[0] : rows };
     },
+    // The proxy driver reads `casing` only from the third parameter, after the batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 

@@ -95,6 +95,10 @@ export const listenPositions = sqliteTable('listen_positions', {
     .references(() => pages.id, { onDelete: 'cascade' }),
   /** An offset into the page's effective text, in UTF-16 code units. */
   charOffset: integer().notNull(),
+  /** The sentence at the position, which locates it again after the page's text changes. */
+  sentenceText: text().notNull().default(''),
+  /** The sentence was the book's last, and was spoken to its end. */
+  isFinished: boolean().notNull().default(false),
   rate: real().notNull(),
   voiceId: text(),
   updatedAt: timestamp().notNull(),

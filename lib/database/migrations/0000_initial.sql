@@ -45,6 +45,8 @@ CREATE TABLE `listen_positions` (
 	`book_id` text PRIMARY KEY NOT NULL,
 	`page_id` text NOT NULL,
 	`char_offset` integer NOT NULL,
+	`sentence_text` text DEFAULT '' NOT NULL,
+	`is_finished` integer DEFAULT false NOT NULL,
 	`rate` real NOT NULL,
 	`voice_id` text,
 	`updated_at` integer NOT NULL,
