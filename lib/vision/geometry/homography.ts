@@ -33,3 +33,19 @@ export function applyHomography(matrix: Homography, { x, y }: Point): Point {
     y: (matrix[3] * x + matrix[4] * y + matrix[5]) / depth,
   };
 }
+
+export const IDENTITY_HOMOGRAPHY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+
+/** Returns the homography that applies `inner` and then `outer`, scaled so that its last entry is 1. */
+export function multiplyHomographies(outer: Homography, inner: Homography): Homography {
+  const product = outer.map((_, index) => {
+    const column = index % 3;
+    const rowStart = index - column;
+    return (
+      outer[rowStart] * inner[column] +
+      outer[rowStart + 1] * inner[column + 3] +
+      outer[rowStart + 2] * inner[column + 6]
+    );
+  });
+  return product.map((entry) => entry / product[8]);
+}

@@ -1,0 +1,103 @@
+import { interpolatePoints } from '../geometry/vector';
+import type { RgbaImage } from '../images/rendering';
+import { LOGARITHMS } from './cell-image';
+import { interpolateRulings, type Ruling } from './outline';
+
+export const BAND_ROW_COUNT = 24;
+/** A row is higher than a line of text, so one of this many samples down it falls between two lines. */
+const SAMPLES_PER_ROW = 5;
+
+/** The frame between two rulings, sampled so that each column is a ruling. Arrays are row-major. */
+export interface RulingBand {
+  first: Ruling;
+  last: Ruling;
+  columnCount: number;
+  /** The logarithm of each entry's brightest sample. Text vanishes, while a line along a ruling stays. */
+  paper: Float32Array;
+  /** The contrast within each entry: high on print, and low on a margin, the gutter and the page stack. */
+  ink: Float32Array;
+}
+
+/** A straight line through a band. */
+export interface BandLine {
+  /** The column at the middle row. */
+  column: number;
+  /** The columns that the line moves from the middle row to the bottom. */
+  tilt: number;
+}
+
+export function sampleBand(
+  { width, height, pixels }: RgbaImage,
+  first: Ruling,
+  last: Ruling,
+  columnCount: number,
+): RulingBand {
+  const paper = new Float32Array(BAND_ROW_COUNT * columnCount);
+  const ink = new Float32Array(BAND_ROW_COUNT * columnCount);
+  const [maxX, maxY] = [width - 1, height - 1];
+  for (let column = 0; column < columnCount; column++) {
+    const { top, bottom } = interpolateRulings(first, last, column / (columnCount - 1));
+    const stepX = (bottom.x - top.x) / (BAND_ROW_COUNT * SAMPLES_PER_ROW);
+    const stepY = (bottom.y - top.y) / (BAND_ROW_COUNT * SAMPLES_PER_ROW);
+    let x = top.x + stepX / 2;
+    let y = top.y + stepY / 2;
+    for (let index = column; index < BAND_ROW_COUNT * columnCount; index += columnCount) {
+      let brightest = 0;
+      let darkest = 255;
+      for (let sample = 0; sample < SAMPLES_PER_ROW; sample++, x += stepX, y += stepY) {
+        const pixelX = x < 0 ? 0 : x > maxX ? maxX : x | 0;
+        const pixelY = y < 0 ? 0 : y > maxY ? maxY : y | 0;
+        const green = pixels[(pixelY * width + pixelX) * 4 + 1];
+        if (green > brightest) brightest = green;
+        if (green < darkest) darkest = green;
+      }
+      paper[index] = LOGARITHMS[brightest];
+      ink[index] = LOGARITHMS[brightest] - LOGARITHMS[darkest];
+    }
+  }
+  return { first, last, columnCount, paper, ink };
+}
+
+function getRowShift(row: number, tilt: number): number {
+  return Math.round(tilt * ((2 * row + 1) / BAND_ROW_COUNT - 1));
+}
+
+/** Returns, for each column, the mean of `values` along the line through it with `tilt`. */
+export function averageAlongLines(values: Float32Array, tilt: number): Float32Array {
+  const columnCount = values.length / BAND_ROW_COUNT;
+  const sums = new Float32Array(columnCount);
+  for (let row = 0; row < BAND_ROW_COUNT; row++) {
+    const shift = getRowShift(row, tilt);
+    const offset = row * columnCount + shift;
+    const end = Math.min(columnCount, columnCount - shift);
+    for (let column = Math.max(0, -shift); column < end; column++) sums[column] += values[offset + column];
+  }
+  return sums.map((sum) => sum / BAND_ROW_COUNT);
+}
+
+/** Returns, for each column, the line through it along which the mean of `values` has the best `getScore`. */
+export function findBestLines(values: Float32Array, maxTilt: number, getScore: (mean: number) => number) {
+  const lines = Array.from({ length: values.length / BAND_ROW_COUNT }, (_, column) => ({
+    column,
+    tilt: 0,
+    score: -Infinity,
+  }));
+  for (let tilt = -maxTilt; tilt <= maxTilt; tilt++) {
+    const means = averageAlongLines(values, tilt);
+    for (const line of lines) {
+      const score = getScore(means[line.column]);
+      if (score > line.score) {
+        line.score = score;
+        line.tilt = tilt;
+      }
+    }
+  }
+  return lines;
+}
+
+export function getBandRuling({ first, last, columnCount }: RulingBand, { column, tilt }: BandLine): Ruling {
+  return {
+    top: interpolatePoints(first.top, last.top, (column - tilt) / (columnCount - 1)),
+    bottom: interpolatePoints(first.bottom, last.bottom, (column + tilt) / (columnCount - 1)),
+  };
+}
