@@ -21,6 +21,8 @@ const VARIANTS: Record<ButtonVariant, { content: ColorName; fill?: ColorName; bo
 
 interface ButtonProps {
   label: string;
+  /** What a screen reader announces, when `label` needs more context. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -35,6 +37,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'filled',
   icon,
@@ -48,7 +51,7 @@ export function Button({
   const { content, fill, border } = VARIANTS[variant];
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={disabled}
       onPress={isBusy ? undefined : () => onPress()}

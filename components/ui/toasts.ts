@@ -20,3 +20,15 @@ export function showToast(message: string, kind: StatusKind = 'success'): void {
 export function showErrorToast(error: unknown): void {
   showToast(describeError(error), 'error');
 }
+
+/** Shows a toast when `action` rejects, and `successMessage` when it resolves. Returns whether it resolved. */
+export async function reportOutcome(action: Promise<unknown>, successMessage?: string): Promise<boolean> {
+  try {
+    await action;
+  } catch (error) {
+    showErrorToast(error);
+    return false;
+  }
+  if (successMessage) showToast(successMessage);
+  return true;
+}

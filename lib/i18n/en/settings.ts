@@ -1,1 +1,22 @@
-export const settingsStrings = {} as const;
+export const settingsStrings = {
+  title: 'Settings',
+  version: 'Version {{version}}',
+  promise: 'Everything stays on this phone',
+  scanning: 'Scanning',
+  ocrLanguage: 'Default OCR language',
+  ocrLanguageHint: 'For new books. Each book keeps its own language.',
+  enhance: 'Image enhancement',
+  enhanceHint: 'White paper and crisp black text',
+  autoCapture: 'Auto-capture',
+  autoCaptureHint: 'Shoots when the book is steady',
+  listening: 'Listening',
+  about: 'About',
+  storageUsed: 'Storage used',
+  storageFree: '{{size}} free on this phone',
+  storageUnknown: 'Unknown',
+  licenses: 'Licences',
+  licensesSubtitle: 'Open-source parts of Flatleaf',
+  tools: 'Tools',
+  convertToEpub: 'Convert PDF to EPUB',
+  convertToEpubHint: 'Text only, for an e-reader',
+} as const;

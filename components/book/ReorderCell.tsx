@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { createStylesHook } from '@/context/theme';
+import { HOLD_DURATION_MS } from '@/hooks/use-page-drag';
+import { CELL_PADDING, getCellOrigin, type GridLayout } from '@/lib/features/books/page-grid';
+import type { PageSummary } from '@/lib/features/books/page-queries';
+import { DURATIONS_MS, RADII } from '@/lib/theme';
+
+import { PageThumbnail } from './PageThumbnail';
+
+interface ReorderCellProps {
+  page: PageSummary;
+  /** Differs from `page.index` while a move is previewed. */
+  index: number;
+  layout: GridLayout;
+  /** The cell then shows the empty slot where the page would land. */
+  isDragged: boolean;
+  onPress: (page: PageSummary) => void;
+}
+
+export const ReorderCell = memo(function ReorderCell({
+  page,
+  index,
+  layout,
+  isDragged,
+  onPress,
+}: ReorderCellProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { x, y } = getCellOrigin(layout, index);
+  const duration = isDragged ? 0 : DURATIONS_MS.movement;
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(x, { duration }) }, { translateY: withTiming(y, { duration }) }],
+  }));
+
+  return (
+    <Animated.View style={[styles.cell, { width: layout.cellWidth }, positionStyle]}>
+      <Touchable
+        label={t('book.moveTitle', { number: index + 1 })}
+        onPress={() => onPress(page)}
+        // A hold belongs to the drag gesture. This handler keeps its release from counting as a press.
+        onLongPress={() => undefined}
+        delayLongPress={HOLD_DURATION_MS}
+      >
+        <View style={isDragged && styles.hidden}>
+          <PageThumbnail page={page} layout={layout} />
+        </View>
+      </Touchable>
+      {isDragged && <View style={[styles.slot, { height: layout.thumbnailHeight }]} />}
+      <View aria-hidden style={styles.caption}>
+        <Text preset="smallStrong" color={isDragged ? 'primary' : 'textSecondary'}>
+          {index + 1}
+        </Text>
+        <Icon name="drag" size={20} color="textSecondary" />
+      </View>
+    </Animated.View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  cell: { position: 'absolute', top: 0, left: 0, paddingHorizontal: CELL_PADDING },
+  hidden: { opacity: 0 },
+  slot: {
+    position: 'absolute',
+    left: CELL_PADDING,
+    right: CELL_PADDING,
+    borderRadius: RADII.page,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.primary,
+    backgroundColor: colors.primarySoft,
+  },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: 6,
+    paddingLeft: 2,
+  },
+}));
