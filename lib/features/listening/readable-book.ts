@@ -1,0 +1,62 @@
+import { eq } from 'drizzle-orm';
+
+import type { Queries } from '@/lib/database/database';
+import { pages, type Book } from '@/lib/database/schema';
+import { createBookSentences, type BookSentences } from '@/lib/text/book-sentences';
+import { createBookText, type BookText } from '@/lib/text/book-text';
+import { getEffectiveText } from '@/lib/text/effective-text';
+import type { TextPage } from '@/lib/text/page-lines';
+
+import { findBook } from '../books/book-queries';
+
+export interface ReadablePage extends TextPage {
+  /** The page has no text yet, and the queue is going to recognize it. */
+  isPending: boolean;
+}
+
+/** A snapshot of a book's text. A change to the book gives a new snapshot. */
+export interface ReadableBook extends Pick<Book, 'id' | 'title' | 'language'> {
+  pages: ReadablePage[];
+  text: BookText;
+  sentences: BookSentences;
+}
+
+async function listReadablePages(queries: Queries, bookId: string): Promise<ReadablePage[]> {
+  const rows = await queries
+    .select({ id: pages.id, state: pages.state, ocrText: pages.ocrText, correctedText: pages.correctedText })
+    .from(pages)
+    .where(eq(pages.bookId, bookId))
+    .orderBy(pages.index);
+  return rows.map((row) => {
+    // A page that is processed again keeps its previous text until then.
+    const text = getEffectiveText(row);
+    const isKnown = row.state === 'ready' || text !== '';
+    return { id: row.id, text: isKnown ? text : null, isPending: !isKnown && row.state !== 'failed' };
+  });
+}
+
+/** Resolves to null when the book does not exist. */
+export async function findReadableBook(queries: Queries, bookId: string): Promise<ReadableBook | null> {
+  const book = await findBook(queries, bookId);
+  if (!book) return null;
+  const readablePages = await listReadablePages(queries, bookId);
+  const text = createBookText(readablePages);
+  const { id, title, language } = book;
+  return { id, title, language, pages: readablePages, text, sentences: createBookSentences(text) };
+}
+
+export function isSameSnapshot(first: ReadableBook, second: ReadableBook): boolean {
+  return (
+    first.title === second.title &&
+    first.language === second.language &&
+    first.pages.length === second.pages.length &&
+    first.pages.every(({ id, text, isPending }, index) => {
+      const other = second.pages[index];
+      return id === other.id && text === other.text && isPending === other.isPending;
+    })
+  );
+}
+
+export function countPendingBookPages(book: ReadableBook): number {
+  return book.pages.filter(({ isPending }) => isPending).length;
+}
