@@ -6,7 +6,8 @@ import type { ScanSession } from '@/lib/features/scanning/scan-session';
 
 /** Plays the shutter sound and a haptic once a photo is taken, which is when the page may be turned. */
 export function useCaptureFeedback({ store }: ScanSession): void {
-  const player = useAudioPlayer(require('@/assets/sounds/shutter.wav'));
+  // Otherwise iOS ends the audio session after the sound, which cuts off a book that is being read aloud.
+  const player = useAudioPlayer(require('@/assets/sounds/shutter.wav'), { keepAudioSessionActive: true });
 
   useEffect(
     () =>

@@ -15,6 +15,8 @@ const VIEWFINDER_SCALE = 1.5;
 export interface DemoCameraOptions {
   /** Shows the book as a phone that is held sideways sees it. */
   isSideways?: boolean;
+  /** When false, the camera stays on the empty desk. */
+  findsBook?: boolean;
   /** When false, the book stays on its first spread. */
   turnsPages?: boolean;
   /** Shows a file input whose photos replace the demo book. */
@@ -29,7 +31,7 @@ function getContext(canvas: HTMLCanvasElement): CanvasRenderingContext2D {
 
 /** A hand-held camera over the demo book. The page turns after each photo, up to the last spread. */
 export function createDemoCamera(options: DemoCameraOptions = {}): ScannerCamera {
-  const { isSideways = false, turnsPages = true, showsPhotoPicker = false } = options;
+  const { isSideways = false, findsBook = true, turnsPages = true, showsPhotoPicker = false } = options;
   const frameCanvas = Object.assign(document.createElement('canvas'), PREVIEW_FRAME_SIZE);
   let viewfinderCanvas: HTMLCanvasElement | null = null;
   let scenesPromise: Promise<Record<CaptureMode, DemoScene[]>> | null = null;
@@ -75,7 +77,7 @@ export function createDemoCamera(options: DemoCameraOptions = {}): ScannerCamera
     return {
       scene: scenes[isTurning ? index + 1 : index],
       pageTurn: isTurning ? { previousScene: scenes[index], progress } : null,
-      elapsedMs: nowMs - pointedAtMs,
+      elapsedMs: findsBook ? nowMs - pointedAtMs : 0,
       isSideways,
     };
   }
