@@ -1,25 +1,53 @@
+import { toAppError } from '@/lib/errors';
 import type { PlatformAdapters } from '@/lib/platform/platform';
-import { FULL_FRAME_QUAD, NO_MARGIN_CROP } from '@/lib/vision/geometry/quad';
+import type { CaptureMode, PageGeometry } from '@/lib/vision/geometry/types';
+import type { ImageHandle } from '@/lib/vision/images/image-registry';
 
+import { createPageLocator } from './page-location';
 import type { OrientationDetector, PageProcessor } from './types';
 
+interface DecodedPhoto {
+  path: string;
+  image: ImageHandle;
+  pagesByMode: Partial<Record<CaptureMode, PageGeometry[]>>;
+}
+
 export function createPageProcessor(
-  { fileStore }: Pick<PlatformAdapters, 'fileStore' | 'pageVision'>,
-  _orientationDetector: OrientationDetector,
+  { fileStore, pageVision }: Pick<PlatformAdapters, 'fileStore' | 'pageVision'>,
+  orientationDetector: OrientationDetector,
 ): PageProcessor {
+  const locatePages = createPageLocator(pageVision, orientationDetector);
+  let currentPhoto: DecodedPhoto | null = null;
+
+  async function releasePhoto(): Promise<void> {
+    const photo = currentPhoto;
+    currentPhoto = null;
+    if (photo) await pageVision.run('releaseImage', photo.image);
+  }
+
+  async function loadPhoto(path: string): Promise<DecodedPhoto> {
+    if (currentPhoto?.path === path) return currentPhoto;
+    await releasePhoto();
+    const bytes = await fileStore.read(path).catch((error: unknown) => {
+      throw toAppError(error, 'imageUnreadable');
+    });
+    currentPhoto = { path, image: await pageVision.run('decodeImage', bytes), pagesByMode: {} };
+    return currentPhoto;
+  }
+
   return {
-    detectPage: async () => ({ corners: FULL_FRAME_QUAD, edges: null, isFlat: false }),
-    async processPage({ rawImagePath }) {
-      const image = await fileStore.read(rawImagePath);
-      return {
-        image,
-        thumbnail: image,
-        colorThumbnail: image,
-        width: 4,
-        height: 3,
-        marginCrop: NO_MARGIN_CROP,
-      };
+    async detectPage({ rawImagePath, rawImageKind, side }, language) {
+      const { image, pagesByMode } = await loadPhoto(rawImagePath);
+      const mode = side === 'single' ? 'single' : 'spread';
+      const pages = (pagesByMode[mode] ??= await locatePages({ photo: image, rawImageKind, mode, language }));
+      return pages[side === 'right' ? 1 : 0];
     },
-    releasePhoto: async () => undefined,
+
+    async processPage({ rawImagePath }, geometry, marginCrop, enhance) {
+      const { image } = await loadPhoto(rawImagePath);
+      return pageVision.run('extractPage', image, geometry, { marginCrop, enhance });
+    },
+
+    releasePhoto,
   };
 }

@@ -1,0 +1,62 @@
+import { computeQuantile } from '../geometry/statistics';
+import type { Point } from '../geometry/types';
+import { getImageSize } from '../images/rendering';
+import type { SkiaApi, SkImage } from '../images/skia';
+import { fitFlatPage } from './flat-page';
+import { estimateLinePitch, readProfiles } from './line-profiles';
+import { getLinePolyline, traceLines } from './line-tracing';
+import { readFlatPage, WHOLE_PAGE } from './mesh-rendering';
+import { buildPageMesh } from './page-mesh';
+import { findTextMargins } from './text-margins';
+import type { FlatPage, PageOutline, Segment, TextEvidence } from './types';
+
+/** Resolves up to about 100 lines a page. */
+const TRACING_SIZE = { width: 384, height: 640 };
+const TRACING_MESH_RESOLUTION = { columnCount: 25, rowCount: 9 };
+const MAX_TRACING_PASS_COUNT = 3;
+/** With less text than about two full lines, the outline alone determines the surface. */
+const MIN_TEXT_SEGMENT_COUNT = 30;
+/** Tracing loses steep parts of lines, so it is repeated while the steepest segments exceed this slope. */
+const MAX_SETTLED_SLOPE = 0.1;
+const STEEPEST_SEGMENT_QUANTILE = 0.95;
+
+export interface DewarpedPage extends FlatPage {
+  /** The centres of the text lines, in page coordinates (0 to 1). */
+  textLines: Point[][];
+}
+
+/** Traces the text on a small rendering of `page`. `slopes` are the absolute slopes of its segments there. */
+function measureText(skia: SkiaApi, photo: SkImage, page: FlatPage): TextEvidence & { slopes: number[] } {
+  const mesh = buildPageMesh(page, TRACING_MESH_RESOLUTION);
+  const image = readFlatPage(skia, photo, mesh, { size: TRACING_SIZE, region: WHOLE_PAGE });
+  const profiles = readProfiles(image);
+  const linePitch = estimateLinePitch(profiles);
+  const tracedLines = traceLines(profiles, linePitch);
+  const polylines = tracedLines.map(getLinePolyline);
+  const mapToPhoto = ({ x, y }: Point) => page.mapToPhoto({ x: x / image.width, y: y / image.height });
+  return {
+    lines: polylines.map((polyline) => polyline.map(mapToPhoto)),
+    margins: findTextMargins(image, tracedLines, linePitch).map(([top, bottom]): Segment => [
+      mapToPhoto(top),
+      mapToPhoto(bottom),
+    ]),
+    slopes: polylines.flatMap((points) =>
+      points.slice(1).map(({ x, y }, index) => Math.abs((y - points[index].y) / (x - points[index].x))),
+    ),
+  };
+}
+
+/** Flattens the page by its outline, then refines the surface with the text that this first result shows. */
+export function dewarpPage(skia: SkiaApi, photo: SkImage, outline: PageOutline): DewarpedPage {
+  const photoSize = getImageSize(photo);
+  let page = fitFlatPage(outline, photoSize);
+  let lines: Point[][] = [];
+  for (let pass = 0; pass < MAX_TRACING_PASS_COUNT; pass++) {
+    const text = measureText(skia, photo, page);
+    lines = text.lines;
+    if (text.slopes.length < MIN_TEXT_SEGMENT_COUNT) break;
+    page = fitFlatPage(outline, photoSize, { text });
+    if (computeQuantile(text.slopes, STEEPEST_SEGMENT_QUANTILE) <= MAX_SETTLED_SLOPE) break;
+  }
+  return { ...page, textLines: lines.map((line) => line.map(page.mapToPage)) };
+}

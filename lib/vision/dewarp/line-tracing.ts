@@ -1,0 +1,131 @@
+import type { Point } from '../geometry/types';
+import { STRIP_WIDTH } from './line-profiles';
+
+// Sizes as fractions of the line pitch.
+const LINE_BAND_HEIGHT = 0.42;
+const GAP_BAND_HEIGHT = 0.25;
+const GAP_BAND_DISTANCE = 0.45;
+const MAX_LINK_ERROR = 0.22;
+/** The largest root mean square distance of a line's centres from their smoothed course. */
+const MAX_LINE_ROUGHNESS = 0.07;
+
+/** How much darker a line must be than the gaps on both of its sides, as a fraction of their brightness. */
+const MIN_LINE_CONTRAST = 0.05;
+const MAX_SKIPPED_STRIP_COUNT = 1;
+const MIN_LINE_STRIP_COUNT = 9;
+/** The share of the latest step in a line's running slope. */
+const SLOPE_UPDATE_RATE = 0.25;
+/** The number of strips that are averaged into one point of a line's polyline. */
+const STRIPS_PER_POINT = 5;
+
+/** A text line's centre, in pixels, in each strip from `firstStrip` on. */
+export interface TracedLine {
+  firstStrip: number;
+  centers: number[];
+  /** The running change of the centre from one strip to the next. */
+  slope: number;
+}
+
+/** Returns, from the top, the centres of the dark bands of `profile` that have brighter gaps on both sides. */
+function findLineCenters(profile: Int32Array, linePitch: number): number[] {
+  const lineRadius = Math.max(1, Math.round((LINE_BAND_HEIGHT * linePitch) / 2));
+  const gapHeight = Math.max(1, Math.round(GAP_BAND_HEIGHT * linePitch));
+  const inner = Math.max(lineRadius, Math.round(GAP_BAND_DISTANCE * linePitch - gapHeight / 2));
+  const outer = inner + gapHeight;
+  const lineScale = gapHeight / (2 * lineRadius);
+  const centers: number[] = [];
+  let previous = 0;
+  let beforePrevious = 0;
+  for (let y = outer, end = profile.length - outer; y < end; y++) {
+    const line = (profile[y + lineRadius] - profile[y - lineRadius]) * lineScale;
+    const response =
+      profile[y - inner] - profile[y - outer] + profile[y + outer] - profile[y + inner] - 2 * line;
+    if (previous > response && previous >= beforePrevious && previous > line * MIN_LINE_CONTRAST) {
+      const peak = y - 1;
+      const darkerGap = Math.min(
+        profile[peak - inner] - profile[peak - outer],
+        profile[peak + outer] - profile[peak + inner],
+      );
+      const peakLine = (profile[peak + lineRadius] - profile[peak - lineRadius]) * lineScale;
+      if (peakLine < darkerGap * (1 - MIN_LINE_CONTRAST)) {
+        centers.push(peak + (beforePrevious - response) / (2 * (beforePrevious - 2 * previous + response)));
+      }
+    }
+    beforePrevious = previous;
+    previous = response;
+  }
+  return centers;
+}
+
+/** Appends `center`, `stepCount` strips after the last one, and interpolates the strips between. */
+function extendLine(line: TracedLine, center: number, stepCount: number): void {
+  const last = line.centers[line.centers.length - 1];
+  const step = (center - last) / stepCount;
+  for (let index = 1; index <= stepCount; index++) line.centers.push(last + step * index);
+  line.slope += (step - line.slope) * SLOPE_UPDATE_RATE;
+}
+
+/** Links the centres of neighbouring strips. Both the open lines and the centres are ordered from the top. */
+function linkCenters(centersByStrip: number[][], maxLinkError: number): TracedLine[] {
+  const lines: TracedLine[] = [];
+  let openLines: TracedLine[] = [];
+  centersByStrip.forEach((centers, strip) => {
+    const nextOpenLines: TracedLine[] = [];
+    let centerIndex = 0;
+    const startLinesAbove = (limit: number) => {
+      for (; centerIndex < centers.length && centers[centerIndex] < limit; centerIndex++) {
+        const line = { firstStrip: strip, centers: [centers[centerIndex]], slope: 0 };
+        lines.push(line);
+        nextOpenLines.push(line);
+      }
+    };
+    for (let index = 0; index < openLines.length; index++) {
+      const line = openLines[index];
+      const stepCount = strip + 1 - line.firstStrip - line.centers.length;
+      const expectedCenter = line.centers[line.centers.length - 1] + line.slope * stepCount;
+      startLinesAbove(expectedCenter - maxLinkError);
+      const isLinked = centerIndex < centers.length && centers[centerIndex] <= expectedCenter + maxLinkError;
+      if (isLinked) extendLine(line, centers[centerIndex++], stepCount);
+      if (isLinked || stepCount <= MAX_SKIPPED_STRIP_COUNT) nextOpenLines.push(line);
+    }
+    startLinesAbove(Infinity);
+    openLines = nextOpenLines;
+  });
+  return lines;
+}
+
+/** Returns the root mean square distance of each centre from the mean of those two strips to either side. */
+function measureRoughness(centers: number[]): number {
+  let sum = 0;
+  for (let index = 2; index < centers.length - 2; index++) {
+    const error = centers[index] - (centers[index - 2] + centers[index + 2]) / 2;
+    sum += error * error;
+  }
+  return Math.sqrt(sum / (centers.length - 4));
+}
+
+/** Traces the text lines and printed rules of a roughly flat page. */
+export function traceLines(profiles: Int32Array[], linePitch: number): TracedLine[] {
+  const centersByStrip = profiles.map((profile) => findLineCenters(profile, linePitch));
+  return linkCenters(centersByStrip, MAX_LINK_ERROR * linePitch).filter(
+    ({ centers }) =>
+      centers.length >= MIN_LINE_STRIP_COUNT && measureRoughness(centers) <= MAX_LINE_ROUGHNESS * linePitch,
+  );
+}
+
+/** Returns the smoothed course of `line` in pixels. Its end strips are partly blank, and are left out. */
+export function getLinePolyline({ firstStrip, centers }: TracedLine): Point[] {
+  const radius = STRIPS_PER_POINT >> 1;
+  const first = 2;
+  const last = centers.length - 3;
+  const segmentCount = Math.max(1, Math.round((last - first) / STRIPS_PER_POINT));
+  const points: Point[] = [];
+  for (let segment = 0; segment <= segmentCount; segment++) {
+    const middle = first + Math.round((segment * (last - first)) / segmentCount);
+    const windowRadius = segment === 0 || segment === segmentCount ? 1 : radius;
+    let sum = 0;
+    for (let index = middle - windowRadius; index <= middle + windowRadius; index++) sum += centers[index];
+    points.push({ x: (firstStrip + middle + 0.5) * STRIP_WIDTH, y: sum / (2 * windowRadius + 1) });
+  }
+  return points;
+}

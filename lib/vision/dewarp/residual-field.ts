@@ -1,0 +1,119 @@
+import { clamp } from '../geometry/statistics';
+import type { Point } from '../geometry/types';
+import type { PageMapping } from './types';
+
+const COLUMN_COUNT = 25;
+const ROW_COUNT = 17;
+/** The share of a node's value that smoothing passes to the next node. */
+const HORIZONTAL_DECAY = 0.25;
+const VERTICAL_DECAY = 0.55;
+/** The weight, in segments, of the assumption that the slope is zero. It fades the field out away from text. */
+const ZERO_SLOPE_WEIGHT = 0.5;
+/** Each round fits what the previous ones left. At these slopes a segment's weight is halved. */
+const OUTLIER_SLOPES = [0.08, 0.04, 0.03];
+
+interface SlopeSample extends Point {
+  slope: number;
+}
+
+/** Interpolates `field`, whose nodes span the unit square, bilinearly. It is constant outside. */
+function sampleField(field: Float64Array, x: number, y: number): number {
+  const columnPosition = clamp(x, 0, 0.999999) * (COLUMN_COUNT - 1);
+  const rowPosition = clamp(y, 0, 0.999999) * (ROW_COUNT - 1);
+  const index = (rowPosition | 0) * COLUMN_COUNT + (columnPosition | 0);
+  const columnFraction = columnPosition % 1;
+  const upper = field[index] + (field[index + 1] - field[index]) * columnFraction;
+  const lowerIndex = index + COLUMN_COUNT;
+  const lower = field[lowerIndex] + (field[lowerIndex + 1] - field[lowerIndex]) * columnFraction;
+  return upper + (lower - upper) * (rowPosition % 1);
+}
+
+/** Spreads `count` values, `stride` apart, both ways with exponential `decay`. */
+function smoothSeries(
+  field: Float64Array,
+  start: number,
+  stride: number,
+  count: number,
+  decay: number,
+): void {
+  const end = start + (count - 1) * stride;
+  for (let index = start + stride; index <= end; index += stride)
+    field[index] += decay * field[index - stride];
+  // The forward pass would have continued beyond the end, and the backward pass would have returned that.
+  field[end] /= 1 - decay * decay;
+  for (let index = end - stride; index >= start; index -= stride)
+    field[index] += decay * field[index + stride];
+}
+
+function smoothField(field: Float64Array): void {
+  for (let row = 0; row < ROW_COUNT; row++)
+    smoothSeries(field, row * COLUMN_COUNT, 1, COLUMN_COUNT, HORIZONTAL_DECAY);
+  for (let column = 0; column < COLUMN_COUNT; column++)
+    smoothSeries(field, column, COLUMN_COUNT, ROW_COUNT, VERTICAL_DECAY);
+}
+
+/** Fits a smooth slope field to `samples` by robust normalized convolution. */
+function fitSlopeField(samples: SlopeSample[]): Float64Array {
+  const slopes = new Float64Array(COLUMN_COUNT * ROW_COUNT);
+  for (const outlierSlope of OUTLIER_SLOPES) {
+    const errorSums = new Float64Array(slopes.length);
+    const weightSums = new Float64Array(slopes.length);
+    for (const { x, y, slope } of samples) {
+      const error = slope - sampleField(slopes, x, y);
+      const weight = 1 / (1 + (error * error) / (outlierSlope * outlierSlope));
+      const index =
+        Math.round(clamp(y, 0, 1) * (ROW_COUNT - 1)) * COLUMN_COUNT +
+        Math.round(clamp(x, 0, 1) * (COLUMN_COUNT - 1));
+      errorSums[index] += weight * error;
+      weightSums[index] += weight;
+    }
+    smoothField(errorSums);
+    smoothField(weightSums);
+    for (let index = 0; index < slopes.length; index++) {
+      slopes[index] += errorSums[index] / (weightSums[index] + ZERO_SLOPE_WEIGHT);
+    }
+  }
+  return slopes;
+}
+
+/** Integrates each row of `slopes` to vertical offsets that are zero in the middle column. */
+function integrateSlopes(slopes: Float64Array): Float64Array {
+  const offsets = new Float64Array(slopes.length);
+  for (let start = 0; start < slopes.length; start += COLUMN_COUNT) {
+    for (let index = start + 1; index < start + COLUMN_COUNT; index++) {
+      offsets[index] = offsets[index - 1] + (slopes[index - 1] + slopes[index]) / (2 * (COLUMN_COUNT - 1));
+    }
+    const middleOffset = offsets[start + (COLUMN_COUNT >> 1)];
+    for (let index = start; index < start + COLUMN_COUNT; index++) offsets[index] -= middleOffset;
+  }
+  return offsets;
+}
+
+/**
+ * Real pages are not exact cylinders. Returns `page` with the smooth vertical offsets that make `lines`
+ * (in photo coordinates) straight. The page coordinates of `page` run from 0 to 1.
+ */
+export function correctResidual(page: PageMapping, lines: Point[][]): PageMapping {
+  const samples: SlopeSample[] = [];
+  for (const line of lines) {
+    const points = line.map(page.mapToPage);
+    for (let index = 1; index < points.length; index++) {
+      const start = points[index - 1];
+      const end = points[index];
+      if (end.x <= start.x) continue;
+      samples.push({
+        x: (start.x + end.x) / 2,
+        y: (start.y + end.y) / 2,
+        slope: (end.y - start.y) / (end.x - start.x),
+      });
+    }
+  }
+  const offsets = integrateSlopes(fitSlopeField(samples));
+  return {
+    mapToPhoto: ({ x, y }) => page.mapToPhoto({ x, y: y + sampleField(offsets, x, y) }),
+    mapToPage(photoPoint) {
+      const { x, y } = page.mapToPage(photoPoint);
+      return { x, y: y - sampleField(offsets, x, y - sampleField(offsets, x, y)) };
+    },
+  };
+}

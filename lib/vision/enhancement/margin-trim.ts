@@ -1,0 +1,42 @@
+import { MAX_MARGIN_CROP, NO_MARGIN_CROP } from '../geometry/quad';
+import { clamp } from '../geometry/statistics';
+import type { Box, MarginCrop, Size } from '../geometry/types';
+import { findRegions, type Mask } from './masks';
+
+/** A bordering row or column is trimmed when less than this fraction of it is ink. */
+const MIN_INK_DENSITY = 0.01;
+/** The margin that is left around the content, as a fraction of the page. */
+const TRIM_PADDING = 0.03;
+/** A mark of at least this many cells may be a page number, and is kept however empty its row is. */
+const MIN_GLYPH_CELL_COUNT = 2;
+/** About this fraction of a cell with ink is dark. */
+const CELL_INK_COVERAGE = 0.25;
+
+/** Returns the margins before and after the marked entries of `hasContent`, less the padding. */
+function measureMargins(hasContent: boolean[]): [number, number] {
+  const toCrop = (emptyCount: number) =>
+    clamp(emptyCount / hasContent.length - TRIM_PADDING, 0, MAX_MARGIN_CROP);
+  return [toCrop(hasContent.indexOf(true)), toCrop(hasContent.length - 1 - hasContent.lastIndexOf(true))];
+}
+
+/** Returns the trim for a page with the `ink` cells and the `pictures`. A blank page is not trimmed. */
+export function computeMarginTrim(ink: Mask, pictures: Box[], size: Size): MarginCrop {
+  const rowCounts = new Array<number>(size.height).fill(0);
+  const columnCounts = new Array<number>(size.width).fill(0);
+  for (let cell = 0; cell < ink.length; cell++) {
+    if (!ink[cell]) continue;
+    rowCounts[(cell / size.width) | 0]++;
+    columnCounts[cell % size.width]++;
+  }
+  const rows = rowCounts.map((count) => count * CELL_INK_COVERAGE >= MIN_INK_DENSITY * size.width);
+  const columns = columnCounts.map((count) => count * CELL_INK_COVERAGE >= MIN_INK_DENSITY * size.height);
+  const glyphs = findRegions(ink, size).filter(({ cells }) => cells.length >= MIN_GLYPH_CELL_COUNT);
+  for (const box of [...pictures, ...glyphs.map((glyph) => glyph.box)]) {
+    rows.fill(true, box.y, box.y + box.height);
+    columns.fill(true, box.x, box.x + box.width);
+  }
+  if (!rows.includes(true) || !columns.includes(true)) return NO_MARGIN_CROP;
+  const [top, bottom] = measureMargins(rows);
+  const [left, right] = measureMargins(columns);
+  return { top, right, bottom, left };
+}

@@ -1,0 +1,113 @@
+import { AppError } from '../errors';
+import { dewarpPage, type DewarpedPage } from './dewarp/dewarp-page';
+import { createPlainCrop } from './dewarp/flat-page';
+import { drawFlatPage, readFlatPage, WHOLE_PAGE, type PageViewport } from './dewarp/mesh-rendering';
+import { buildPageMesh, FULL_MESH_RESOLUTION } from './dewarp/page-mesh';
+import { choosePageSize, getSizeForAspect, MAX_PAGE_SIDE, measureQuad } from './dewarp/page-size';
+import type { PageMesh } from './dewarp/types';
+import { drawEnhancedPage } from './enhancement/enhanced-rendering';
+import { analyzeFlatPage, analyzePhotographedPage, getAnalysisSize } from './enhancement/page-analysis';
+import { computeQuadArea, isConvexQuad, MAX_MARGIN_CROP } from './geometry/quad';
+import { clamp } from './geometry/statistics';
+import type { MarginCrop, PageGeometry, Point, Quad, Size } from './geometry/types';
+import { getImageSize, renderImage, type RgbaImage } from './images/rendering';
+import type { SkiaApi, SkImage } from './images/skia';
+
+/** The smallest page, as a fraction of its photo. */
+const MIN_PAGE_AREA = 0.002;
+
+export interface FlattenedPage {
+  mesh: PageMesh;
+  /** The size in pixels of the untrimmed page. */
+  size: Size;
+  textLines: Point[][];
+}
+
+export interface ExtractionOptions {
+  /** Null selects the automatic trim. */
+  marginCrop: MarginCrop | null;
+  enhance: boolean;
+}
+
+export interface ExtractedPage {
+  /** The caller disposes it. */
+  image: SkImage;
+  /** A small untrimmed image of the flat page in the photo's colours. */
+  colorPreview: RgbaImage;
+  marginCrop: MarginCrop;
+}
+
+function validateCorners(corners: Quad): void {
+  if (isConvexQuad(corners) && computeQuadArea(corners) >= MIN_PAGE_AREA) return;
+  throw new AppError(
+    'cornersInvalid',
+    `corners=${JSON.stringify(corners)} must be convex, clockwise and cover MIN_PAGE_AREA=${MIN_PAGE_AREA}`,
+  );
+}
+
+/** Models the page at `geometry`. A flat page is only cropped, and keeps its aspect and resolution. */
+export function flattenPage(skia: SkiaApi, photo: SkImage, geometry: PageGeometry): FlattenedPage {
+  const { corners, isFlat } = geometry;
+  validateCorners(corners);
+  const photoSize = getImageSize(photo);
+  const quadSize = measureQuad(corners, photoSize);
+  const page: DewarpedPage = isFlat
+    ? { ...createPlainCrop(corners, photoSize), textLines: [] }
+    : dewarpPage(skia, photo, geometry);
+  const size = isFlat
+    ? getSizeForAspect(page.aspect, Math.min(MAX_PAGE_SIDE, Math.max(quadSize.width, quadSize.height)))
+    : choosePageSize(quadSize, page.aspect);
+  return { mesh: buildPageMesh(page, FULL_MESH_RESOLUTION), size, textLines: page.textLines };
+}
+
+/** The region is aligned to whole pixels, so that a flat scan is copied without resampling. */
+function getTrimmedViewport({ width, height }: Size, marginCrop: MarginCrop): PageViewport {
+  const toPixels = (crop: number, length: number) => Math.floor(clamp(crop, 0, MAX_MARGIN_CROP) * length);
+  const left = toPixels(marginCrop.left, width);
+  const top = toPixels(marginCrop.top, height);
+  const size = {
+    width: width - left - toPixels(marginCrop.right, width),
+    height: height - top - toPixels(marginCrop.bottom, height),
+  };
+  return {
+    size,
+    region: { x: left / width, y: top / height, width: size.width / width, height: size.height / height },
+  };
+}
+
+/** Draws `viewport` of the flat page in the photo's colours, on white. The caller disposes the result. */
+export function renderColorPage(
+  skia: SkiaApi,
+  photo: SkImage,
+  mesh: PageMesh,
+  viewport: PageViewport,
+): SkImage {
+  return renderImage(skia, viewport.size, (canvas) => {
+    canvas.clear(skia.Color('white'));
+    drawFlatPage(skia, canvas, photo, mesh, viewport);
+  });
+}
+
+/** Dewarps, analyzes, trims and enhances the page at `geometry`. */
+export function extractPage(
+  skia: SkiaApi,
+  photo: SkImage,
+  geometry: PageGeometry,
+  options: ExtractionOptions,
+): ExtractedPage {
+  const { mesh, size, textLines } = flattenPage(skia, photo, geometry);
+  const analysisViewport = { size: getAnalysisSize(size.height / size.width), region: WHOLE_PAGE };
+  const colorPreview = readFlatPage(skia, photo, mesh, analysisViewport);
+  const analysis = geometry.isFlat
+    ? analyzeFlatPage(colorPreview)
+    : analyzePhotographedPage(colorPreview, textLines);
+  const marginCrop = options.marginCrop ?? analysis.marginCrop;
+  const viewport = getTrimmedViewport(size, marginCrop);
+  const image = options.enhance
+    ? renderImage(skia, viewport.size, (canvas) => {
+        canvas.clear(skia.Color('white'));
+        drawEnhancedPage(skia, canvas, { photo, mesh, analysis }, viewport);
+      })
+    : renderColorPage(skia, photo, mesh, viewport);
+  return { image, colorPreview, marginCrop };
+}
