@@ -29,9 +29,8 @@ const IGNORED_CHARACTER = /[\u0300-\u036f\u00ad\u200b-\u200d\ufeff\0]/g;
 const WORD_HYPHEN = /([^\s\d-])-+(?:[^\S\n]*\n\s*)?/g;
 /** Chinese and Japanese lines join without a space. */
 const SPACE_AFTER_IDEOGRAPH = /([\u3001-\u30ff\u3400-\u9fff])\s+/g;
-/** The smallest pieces that `foldText` folds independently of their neighbours. */
-const FOLD_SEGMENT =
-  /[\u3001-\u30ff\u3400-\u9fff][\u3099\u309a]?\s*|\s+|[^\s\d][\u0300-\u036f]*[-‐]+(?:[^\S\n]*\n\s*)?|[^][\u0300-\u036f]*/gu;
+/** A character with the marks, hyphens and spaces after it, which `foldText` folds independently of the rest. */
+const FOLD_SEGMENT = /[^][\u0300-\u036f\u3099\u309a]*[-‐]*\s*/gu;
 
 function foldText(text: string): string {
   return text
