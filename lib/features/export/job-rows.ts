@@ -13,6 +13,11 @@ export function isJobActive({ state }: Pick<ExportJob, 'state'>): boolean {
   return state === 'queued' || state === 'running';
 }
 
+/** Returns false for a failed job whose request would fail in the same way again. */
+export function canRetry({ errorCode }: Pick<JobDetails, 'errorCode'>): boolean {
+  return errorCode !== 'noReadableText' && errorCode !== 'pdfUnreadable';
+}
+
 /** Returns the newest job first. */
 export async function listJobs(queries: Queries, condition?: SQL): Promise<ExportJobRecord[]> {
   const rows = await queries.select().from(exportJobs).where(condition).orderBy(desc(exportJobs.createdAt));

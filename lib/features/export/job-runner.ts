@@ -6,7 +6,7 @@ import { describeError } from '@/lib/i18n/describe-error';
 
 import { writeBookEpub, writeExternalPdfEpub, type EpubJobServices } from './epub-job';
 import { createSafeFileName } from './file-name';
-import { findJob, updateJob } from './job-rows';
+import { canRetry, findJob, updateJob } from './job-rows';
 import { writeBookPdf, type PdfJobServices } from './pdf-job';
 import type { ExportJobRecord, ExportRequest, JobContext, StepProgress, WrittenFile } from './types';
 
@@ -54,15 +54,15 @@ export async function failJob(
   { id, request, sourcePath }: ExportJobRecord,
   error: AppError,
 ): Promise<void> {
-  const canRetry = error.code !== 'noReadableText' && error.code !== 'pdfUnreadable';
+  const options = { request, errorCode: error.code };
   const directory = getExportDirectory(id);
   const paths = (await fileStore.list(directory)).map(({ name }) => `${directory}/${name}`);
   await discardFiles(
     fileStore,
-    canRetry && sourcePath ? paths.filter((path) => path !== sourcePath) : [directory],
+    canRetry(options) && sourcePath ? paths.filter((path) => path !== sourcePath) : [directory],
   );
   await database.write((queries) =>
-    updateJob(queries, id, { state: 'failed', error: describeError(error), options: { request, canRetry } }),
+    updateJob(queries, id, { state: 'failed', error: describeError(error), options }),
   );
 }
 

@@ -51,3 +51,11 @@ export async function collectReadyPages(
     unsubscribe();
   }
 }
+
+/** Returns whether a job with `unreadyPages` can have any of these pages. */
+export function hasExportablePage(
+  { ready, pending }: PageReadiness,
+  unreadyPages: UnreadyPagePolicy,
+): boolean {
+  return ready.length > 0 || (unreadyPages === 'wait' && pending.length > 0);
+}

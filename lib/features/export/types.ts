@@ -1,4 +1,5 @@
 import type { ExportJob } from '@/lib/database/schema';
+import type { AppErrorCode } from '@/lib/errors';
 
 export type ExportKind = ExportJob['kind'];
 export type PdfQuality = 'standard' | 'small';
@@ -39,8 +40,8 @@ export interface JobDetails {
   request: ExportRequest;
   /** Is set when the job is done. */
   result?: ExportSummary & { byteCount: number };
-  /** Is set when the job has failed: false when the same request would fail again. */
-  canRetry?: boolean;
+  /** Is set when the job has failed. */
+  errorCode?: AppErrorCode;
 }
 
 export type ExportJobRecord = Omit<ExportJob, 'options'> & JobDetails;

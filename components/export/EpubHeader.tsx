@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '@/components/ui';
+
+export function EpubHeader({ onBack }: { onBack?: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Header
+      title={t('export.epub.title')}
+      subtitle={t('export.epub.subtitle')}
+      icon="book-open-outline"
+      onBack={onBack}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, CardRow, Icon, IconTile, Screen, Section, Spinner, Text } from '@/components/ui';
+import { useServices } from '@/context/services';
+import type { ExportFlow } from '@/hooks/use-export-flow';
+import { useBooks } from '@/hooks/use-library-data';
+import { createBookDraft, pickPdfDraft, type EpubDraft } from '@/lib/features/export/epub-source';
+import { MAX_IMPORT_PAGE_COUNT } from '@/lib/features/import/render-pdf';
+import { describeError } from '@/lib/i18n/describe-error';
+import { SPACING } from '@/lib/theme';
+
+import { EpubHeader } from './EpubHeader';
+import { PreviousJob } from './PreviousJob';
+import { SourceArtwork } from './SourceArtwork';
+
+interface EpubSourceScreenProps {
+  flow: ExportFlow;
+  onChoose: (draft: EpubDraft | null) => void;
+}
+
+export function EpubSourceScreen({ flow, onChoose }: EpubSourceScreenProps) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { data: books, error: booksError } = useBooks('updated');
+  const picking = useMutation({
+    mutationFn: () => pickPdfDraft(services),
+    onSuccess: (draft) => onChoose(draft),
+  });
+  const error = picking.error ?? booksError;
+  const chevron = <Icon name="chevron-right" size={20} color="textSecondary" />;
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {error && <Banner kind="error" message={describeError(error)} />}
+      <PreviousJob flow={flow} />
+      <CardRow
+        tone="primary"
+        title={t(picking.isPending ? 'export.epub.checkingPdf' : 'export.epub.choosePdf')}
+        subtitle={t('export.epub.choosePdfHint', { limit: MAX_IMPORT_PAGE_COUNT })}
+        leading={<IconTile icon="folder-open-outline" size={48} />}
+        trailing={picking.isPending ? <Spinner /> : chevron}
+        onPress={picking.isPending ? undefined : picking.mutate}
+      />
+      <Section title={t('export.epub.books')}>
+        {books?.length === 0 && <Text color="textSecondary">{t('export.epub.noBooks')}</Text>}
+      </Section>
+    </View>
+  );
+
+  return (
+    <Screen header={<EpubHeader />}>
+      <FlashList
+        data={books}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={listHeader}
+        renderItem={({ item: book }) => (
+          <View style={styles.row}>
+            <CardRow
+              title={book.title}
+              subtitle={t('common.pageCount', { count: book.pageCount })}
+              leading={<SourceArtwork book={book} />}
+              trailing={chevron}
+              onPress={() => onChoose(createBookDraft(book))}
+            />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: SPACING.lg },
+  listHeader: { gap: SPACING.xl },
+  row: { paddingTop: SPACING.sm },
+});
