@@ -1,5 +1,5 @@
-/** Han, kana and their full-width punctuation: scripts that put no spaces between words. */
-const UNSPACED_CHARACTERS = '\\u3001-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\uff00-\\uffef';
+import { UNSPACED_CHARACTERS } from './characters';
+
 const TOKEN_PATTERN = new RegExp(`[${UNSPACED_CHARACTERS}]|[^\\s${UNSPACED_CHARACTERS}]+`, 'g');
 
 export interface WordToken {

@@ -1,51 +1,47 @@
+import type { EpubParagraph } from '@/lib/epub/chapters';
 import { buildEpub } from '@/lib/epub/epub-writer';
 import { getPage } from '@/lib/features/books/page-queries';
 import type { CoreServices } from '@/lib/features/core-services';
-import { renderPdf } from '@/lib/features/import/render-pdf';
 import { i18n } from '@/lib/i18n';
-import { joinBlockText } from '@/lib/ocr/types';
+import { createBookText } from '@/lib/text/book-text';
 import { getEffectiveText } from '@/lib/text/effective-text';
 
+import { recognizeExternalPdf } from './external-pdf-text';
 import { collectReadyPages } from './page-readiness';
 import type { EpubOptions, JobContext, WrittenFile } from './types';
 
-export type EpubJobServices = Pick<
-  CoreServices,
-  'database' | 'fileStore' | 'pdfRenderer' | 'textRecognizer' | 'createUuid'
->;
-
-const yieldToInterface = () => new Promise((resolve) => setTimeout(resolve));
-
-/** `pageTexts` has an entry for each page of the source. */
+/** `pageTexts` has an entry for each page of the source: null for a page that is left out. */
 async function writeEpub(
-  { fileStore, createUuid }: EpubJobServices,
-  pageTexts: string[],
+  { fileStore, createUuid }: CoreServices,
+  pageTexts: (string | null)[],
   { title, author, language }: EpubOptions,
   { partialPath, reportProgress }: JobContext,
 ): Promise<void> {
-  const paragraphs = pageTexts.flatMap((text, pageIndex) =>
-    text ? { text, pageIndex, isHeading: false } : [],
-  );
+  const pageCount = pageTexts.length;
+  const bookText = createBookText(pageTexts.map((text, index) => ({ id: String(index), text })));
+  const paragraphs: EpubParagraph[] = [];
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    await reportProgress('findingParagraphs', pageIndex, pageCount);
+    paragraphs.push(...bookText.getParagraphs(pageIndex));
+  }
+
   const epub = await buildEpub(
     { uuid: createUuid(), title, author, language, modifiedAt: new Date() },
     {
       paragraphs,
-      pageCount: pageTexts.length,
+      pageCount,
       formatChapterTitle: ({ firstPage, lastPage }) =>
         firstPage === lastPage
           ? i18n.t('common.pageNumber', { number: firstPage })
           : i18n.t('export.chapterTitle', { firstPage, lastPage }),
     },
-    async (completedFileCount, totalFileCount) => {
-      await reportProgress('saving', completedFileCount, totalFileCount);
-      await yieldToInterface();
-    },
+    (completedFileCount, totalFileCount) => reportProgress('saving', completedFileCount, totalFileCount),
   );
   await fileStore.write(partialPath, epub);
 }
 
 export async function writeBookEpub(
-  services: EpubJobServices,
+  services: CoreServices,
   bookId: string,
   options: EpubOptions,
   context: JobContext,
@@ -53,9 +49,9 @@ export async function writeBookEpub(
   const { database } = services;
   const selection = { bookId, pageIds: null, unreadyPages: options.unreadyPages };
   const { readyPages, omittedPageIndexes } = await collectReadyPages(database, selection, context);
-  const pageTexts: string[] = Array(readyPages.length + omittedPageIndexes.length).fill('');
-  for (const [completedCount, { id, index }] of readyPages.entries()) {
-    await context.reportProgress('findingParagraphs', completedCount, readyPages.length);
+  const pageTexts: (string | null)[] = Array(readyPages.length + omittedPageIndexes.length).fill(null);
+  await context.reportProgress('findingParagraphs', 0, pageTexts.length);
+  for (const { id, index } of readyPages) {
     pageTexts[index] = getEffectiveText(await database.read((queries) => getPage(queries, id)));
   }
   await writeEpub(services, pageTexts, options, context);
@@ -63,19 +59,12 @@ export async function writeBookEpub(
 }
 
 export async function writeExternalPdfEpub(
-  services: EpubJobServices,
+  services: CoreServices,
   sourcePath: string,
   options: EpubOptions,
   context: JobContext,
 ): Promise<WrittenFile> {
-  const pageTexts: string[] = [];
-  await renderPdf(services, sourcePath, {
-    async onPage({ imagePath, pageIndex, pageCount }) {
-      await context.reportProgress('recognizing', pageIndex, pageCount);
-      const { blocks } = await services.textRecognizer.recognize(imagePath, options.language);
-      pageTexts.push(joinBlockText(blocks));
-    },
-  });
+  const pageTexts = await recognizeExternalPdf(services, sourcePath, options.language, context);
   await writeEpub(services, pageTexts, options, context);
   return { title: options.title, pageCount: pageTexts.length, omittedPageIndexes: [] };
 }

@@ -9,13 +9,11 @@ import { discardFiles, discardFilesOnError } from '@/lib/features/storage/file-c
 import { EXPORTS_DIRECTORY, getExportDirectory } from '@/lib/features/storage/paths';
 
 import { deleteJob, findJob, isJobActive, listJobs, listJobsOfKind, updateJob } from './job-rows';
-import { failJob, runJob, type JobServices } from './job-runner';
+import { failJob, runJob } from './job-runner';
 import type { ExportJobRecord, ExportRequest, StepProgress } from './types';
 
 /** A file outlives its share sheet, because on Android the receiving app reads it later. */
 export const MAX_JOB_AGE_MS = 24 * 60 * 60 * 1000;
-
-export type ExporterServices = JobServices & Pick<CoreServices, 'shareSheet'>;
 
 export interface ExporterState {
   /** Null while no job runs. */
@@ -38,7 +36,7 @@ export interface Exporter {
 }
 
 /** Fails the jobs that were active when the app closed, and deletes old jobs and files without a job. */
-async function recoverJobs(services: ExporterServices): Promise<void> {
+async function recoverJobs(services: CoreServices): Promise<void> {
   const { database, fileStore } = services;
   const keptJobIds = new Set<string>();
   for (const job of await database.read((queries) => listJobs(queries))) {
@@ -59,7 +57,7 @@ async function recoverJobs(services: ExporterServices): Promise<void> {
   await discardFiles(fileStore, jobIds.filter((id) => !keptJobIds.has(id)).map(getExportDirectory));
 }
 
-async function insertJob({ database, fileStore, createUuid }: ExporterServices, newRequest: ExportRequest) {
+async function insertJob({ database, fileStore, createUuid }: CoreServices, newRequest: ExportRequest) {
   const id = createUuid();
   const directory = getExportDirectory(id);
   await discardFilesOnError(fileStore, [directory], async () => {
@@ -89,7 +87,7 @@ async function insertJob({ database, fileStore, createUuid }: ExporterServices, 
   return id;
 }
 
-export async function startExporter(services: ExporterServices): Promise<Exporter> {
+export async function startExporter(services: CoreServices): Promise<Exporter> {
   const { database, fileStore, shareSheet } = services;
   const store = createStore<ExporterState>(() => ({ progress: null }));
   const mutex = new Mutex();

@@ -1,27 +1,26 @@
 import { AppError, toAppError } from '@/lib/errors';
+import type { CoreServices } from '@/lib/features/core-services';
 import { discardFiles } from '@/lib/features/storage/file-cleanup';
 import { getStorageLevel, requireFreeSpace } from '@/lib/features/storage/free-space';
 import { getExportDirectory } from '@/lib/features/storage/paths';
 import { describeError } from '@/lib/i18n/describe-error';
 
-import { writeBookEpub, writeExternalPdfEpub, type EpubJobServices } from './epub-job';
+import { writeBookEpub, writeExternalPdfEpub } from './epub-job';
 import { createSafeFileName } from './file-name';
-import { canRetry, findJob, updateJob } from './job-rows';
-import { writeBookPdf, type PdfJobServices } from './pdf-job';
+import { canRetry, findJob, hasJob, updateJob } from './job-rows';
+import { writeBookPdf } from './pdf-job';
 import type { ExportJobRecord, ExportRequest, JobContext, StepProgress, WrittenFile } from './types';
-
-export type JobServices = PdfJobServices & EpubJobServices;
 
 const getScratchDirectory = (jobId: string) => `${getExportDirectory(jobId)}/scratch`;
 
-function writeFile(services: JobServices, request: ExportRequest, context: JobContext): Promise<WrittenFile> {
+function writeFile(services: CoreServices, request: ExportRequest, context: JobContext): Promise<WrittenFile> {
   if (request.kind === 'pdf') return writeBookPdf(services, request.bookId, request.options, context);
   if (request.bookId !== null) return writeBookEpub(services, request.bookId, request.options, context);
   return writeExternalPdfEpub(services, request.sourcePath, request.options, context);
 }
 
 async function completeJob(
-  services: JobServices,
+  services: CoreServices,
   { id, request, sourcePath }: ExportJobRecord,
   onProgress: (progress: StepProgress) => void,
 ): Promise<void> {
@@ -35,8 +34,8 @@ async function completeJob(
     scratchDirectory,
     partialPath,
     async reportProgress(step, completedCount, totalCount) {
-      const job = await database.read((queries) => findJob(queries, id));
-      if (!job) throw new AppError('exportInterrupted', `jobId=${id} was deleted`);
+      const exists = await database.read((queries) => hasJob(queries, id));
+      if (!exists) throw new AppError('exportInterrupted', `jobId=${id} was deleted`);
       onProgress({ step, completedCount, totalCount });
     },
   });
@@ -50,7 +49,7 @@ async function completeJob(
 
 /** Marks `job` as failed and deletes its files, except for an external PDF that a retry can use. */
 export async function failJob(
-  { database, fileStore }: Pick<JobServices, 'database' | 'fileStore'>,
+  { database, fileStore }: Pick<CoreServices, 'database' | 'fileStore'>,
   { id, request, sourcePath }: ExportJobRecord,
   error: AppError,
 ): Promise<void> {
@@ -68,7 +67,7 @@ export async function failJob(
 
 /** Takes a queued job to `done` or `failed`. When its row is deleted meanwhile, it stops and leaves no file. */
 export async function runJob(
-  services: JobServices,
+  services: CoreServices,
   jobId: string,
   onProgress: (progress: StepProgress) => void,
 ): Promise<void> {

@@ -12,10 +12,8 @@ import type { JobContext, PdfOptions, PdfQuality, WrittenFile } from './types';
 const JPEG_QUALITIES: Record<PdfQuality, number> = { standard: 0.85, small: 0.6 };
 const MAX_IMAGE_SIDE = 1600;
 
-export type PdfJobServices = Pick<CoreServices, 'database' | 'fileStore' | 'imageConverter'>;
-
 async function loadPdfPage(
-  { database, fileStore, imageConverter }: PdfJobServices,
+  { database, fileStore, imageConverter }: CoreServices,
   pageId: string,
   { quality, hasTextLayer }: PdfOptions,
   scratchDirectory: string,
@@ -41,7 +39,7 @@ async function loadPdfPage(
 }
 
 export async function writeBookPdf(
-  services: PdfJobServices,
+  services: CoreServices,
   bookId: string,
   options: PdfOptions,
   context: JobContext,

@@ -59,7 +59,10 @@ export interface JobContext {
   scratchDirectory: string;
   /** Where the job writes its file. It gets its final name only once it is complete. */
   partialPath: string;
-  /** Publishes progress. Rejects when the job was cancelled or its book was deleted. */
+  /**
+   * Publishes progress. Rejects when the job was cancelled or its book was deleted. It asks the database for
+   * that, so the interface gets a turn without a timer, which would stop in Android's background.
+   */
   reportProgress(step: ExportStep, completedCount: number, totalCount: number): Promise<void>;
 }
 
