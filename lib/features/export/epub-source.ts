@@ -6,6 +6,7 @@ import { readSettings } from '@/lib/features/settings/settings';
 import { discardFilesOnError } from '@/lib/features/storage/file-cleanup';
 import { requireFreeSpace } from '@/lib/features/storage/free-space';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/paths';
+import { i18n } from '@/lib/i18n';
 
 import type { ExportRequest, UnreadyPagePolicy } from './types';
 
@@ -42,7 +43,7 @@ export async function pickPdfDraft(
     const { ocrLanguage } = await database.read(readSettings);
     return {
       source: { type: 'pdf', sourcePath, fileName: file.name, pageCount },
-      title: getTitleFromFileName(file.name),
+      title: getTitleFromFileName(file.name, i18n.t('import.untitled')),
       author: '',
       language: ocrLanguage,
     };

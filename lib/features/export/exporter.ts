@@ -71,17 +71,15 @@ async function insertJob({ database, fileStore, createUuid }: CoreServices, newR
     const sourcePath = request.bookId === null ? request.sourcePath : null;
     await database.write(async (queries) => {
       if (bookId !== null) await getBook(queries, bookId);
-      await queries
-        .insert(exportJobs)
-        .values({
-          id,
-          kind,
-          bookId,
-          sourcePath,
-          options: { request },
-          state: 'queued',
-          createdAt: new Date(),
-        });
+      await queries.insert(exportJobs).values({
+        id,
+        kind,
+        bookId,
+        sourcePath,
+        options: { request },
+        state: 'queued',
+        createdAt: new Date(),
+      });
     });
   });
   return id;

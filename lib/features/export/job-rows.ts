@@ -35,7 +35,9 @@ export async function findJob(queries: Queries, jobId: string): Promise<ExportJo
 
 /** Reads no `options`, which grow with the page count. */
 export async function hasJob(queries: Queries, jobId: string): Promise<boolean> {
-  return Boolean(await queries.select({ id: exportJobs.id }).from(exportJobs).where(eq(exportJobs.id, jobId)).get());
+  return Boolean(
+    await queries.select({ id: exportJobs.id }).from(exportJobs).where(eq(exportJobs.id, jobId)).get(),
+  );
 }
 
 export async function updateJob(queries: Queries, jobId: string, change: JobChange): Promise<void> {

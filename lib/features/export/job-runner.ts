@@ -13,7 +13,11 @@ import type { ExportJobRecord, ExportRequest, JobContext, StepProgress, WrittenF
 
 const getScratchDirectory = (jobId: string) => `${getExportDirectory(jobId)}/scratch`;
 
-function writeFile(services: CoreServices, request: ExportRequest, context: JobContext): Promise<WrittenFile> {
+function writeFile(
+  services: CoreServices,
+  request: ExportRequest,
+  context: JobContext,
+): Promise<WrittenFile> {
   if (request.kind === 'pdf') return writeBookPdf(services, request.bookId, request.options, context);
   if (request.bookId !== null) return writeBookEpub(services, request.bookId, request.options, context);
   return writeExternalPdfEpub(services, request.sourcePath, request.options, context);
