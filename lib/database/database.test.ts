@@ -31,7 +31,9 @@ it('enforces foreign keys', async () => {
   const database = await openDatabase(await openNodeSqlDriver());
   const position = { bookId: 'missing', pageId: 'missing', charOffset: 0, rate: 1, updatedAt: new Date() };
 
-  await expect(database.write((queries) => queries.insert(listenPositions).values(position))).rejects.toMatchObject({
+  await expect(
+    database.write((queries) => queries.insert(listenPositions).values(position)),
+  ).rejects.toMatchObject({
     cause: { message: 'FOREIGN KEY constraint failed' },
   });
 });

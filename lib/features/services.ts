@@ -3,9 +3,11 @@ import type { PlatformAdapters } from '@/lib/platform/platform';
 import { createPagePipeline, startCoreServices, type CoreServices } from './core-services';
 import { startExporter, type Exporter } from './export/exporter';
 import { startImporter, type Importer } from './import/importer';
+import { createPlayer, type Player } from './listening/player';
 import { sweepOrphanedFiles } from './storage/file-cleanup';
 
 export interface Services extends CoreServices {
+  player: Player;
   importer: Importer;
   exporter: Exporter;
 }
@@ -17,5 +19,10 @@ export async function startServices(
 ): Promise<Services> {
   const core = await startCoreServices(adapters, pipeline);
   sweepOrphanedFiles(core).catch((error) => console.warn('The orphaned file sweep failed', error));
-  return { ...core, importer: await startImporter(core), exporter: await startExporter(core) };
+  return {
+    ...core,
+    player: createPlayer(core),
+    importer: await startImporter(core),
+    exporter: await startExporter(core),
+  };
 }

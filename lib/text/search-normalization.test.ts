@@ -21,14 +21,19 @@ const MATCHING_CASES = [
   ['यह किताब है', 'किताब', 'किताब'],
 ];
 
-const textArbitrary = fc.string({ unit: fc.constantFrom(...'aAeéÉßİıΣσ1 \n-.’图か한', 'e\u0301', 'が', '😀'), maxLength: 30 });
+const textArbitrary = fc.string({
+  unit: fc.constantFrom(...'aAeéÉßİıΣσ1 \n-.’图か한', 'e\u0301', 'が', '😀'),
+  maxLength: 30,
+});
 
 it.each(MATCHING_CASES)('matches %j with the query %j', (text, query) => {
   expect(normalizeForSearch(text)).toContain(normalizeForSearch(query));
 });
 
 it.each(MATCHING_CASES)('locates the match in %j for the query %j', (text, query, expectedMatch) => {
-  expect(findMatchRanges(text, query).map(({ start, end }) => text.slice(start, end))).toEqual([expectedMatch]);
+  expect(findMatchRanges(text, query).map(({ start, end }) => text.slice(start, end))).toEqual([
+    expectedMatch,
+  ]);
 });
 
 it('keeps Japanese voicing marks, which change the word', () => {
@@ -37,7 +42,10 @@ it('keeps Japanese voicing marks, which change the word', () => {
 
 it('gives the same result for composed and decomposed text', () => {
   fc.assert(
-    fc.property(textArbitrary, (text) => normalizeForSearch(text.normalize('NFD')) === normalizeForSearch(text)),
+    fc.property(
+      textArbitrary,
+      (text) => normalizeForSearch(text.normalize('NFD')) === normalizeForSearch(text),
+    ),
     { seed: 1 },
   );
 });

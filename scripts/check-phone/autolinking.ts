@@ -12,7 +12,10 @@ const ONNX_RUNTIME_VERSION = '1.24.3';
 function listLinkedModules(platform: PhonePlatform): string[] {
   const runAutolinking = (command: string, platformName: string) =>
     JSON.parse(runNodeScript('expo/bin/autolinking', [command, '--platform', platformName, '--json']));
-  const expoModules: { packageName: string }[] = runAutolinking('resolve', platform === 'ios' ? 'apple' : platform).modules;
+  const expoModules: { packageName: string }[] = runAutolinking(
+    'resolve',
+    platform === 'ios' ? 'apple' : platform,
+  ).modules;
   const reactNativeModules = Object.keys(runAutolinking('react-native-config', platform).dependencies);
   return [...expoModules.map(({ packageName }) => packageName), ...reactNativeModules];
 }
@@ -22,7 +25,8 @@ function listExpectedModules(platform: PhonePlatform): string[] {
     platform === 'android'
       ? ['build.gradle', 'build.gradle.kts'].some((name) => existsSync(`${directory}/android/${name}`))
       : [directory, `${directory}/ios`].some(
-          (candidate) => existsSync(candidate) && readdirSync(candidate).some((name) => name.endsWith('.podspec')),
+          (candidate) =>
+            existsSync(candidate) && readdirSync(candidate).some((name) => name.endsWith('.podspec')),
         );
   const dependencies = Object.keys(packageJson.dependencies).filter((name) => name !== 'react-native');
   return [
@@ -34,8 +38,14 @@ function listExpectedModules(platform: PhonePlatform): string[] {
 function checkOnnxRuntimeVersion(): void {
   const gradle = readFileSync(`${ONNX_RUNTIME_DIRECTORY}/android/build.gradle`, 'utf8');
   const podspec = readFileSync(`${ONNX_RUNTIME_DIRECTORY}/onnxruntime-react-native.podspec`, 'utf8');
-  assert.ok(gradle.includes(`onnxruntime-android:${ONNX_RUNTIME_VERSION}@aar`), 'Gradle does not pin ONNX Runtime');
-  assert.ok(podspec.includes(`"onnxruntime-c", "${ONNX_RUNTIME_VERSION}"`), 'The podspec does not pin ONNX Runtime');
+  assert.ok(
+    gradle.includes(`onnxruntime-android:${ONNX_RUNTIME_VERSION}@aar`),
+    'Gradle does not pin ONNX Runtime',
+  );
+  assert.ok(
+    podspec.includes(`"onnxruntime-c", "${ONNX_RUNTIME_VERSION}"`),
+    'The podspec does not pin ONNX Runtime',
+  );
 }
 
 /** Checks that each dependency and local module with native code is linked, and from which source. */
@@ -46,6 +56,9 @@ export async function checkAutolinking(): Promise<void> {
     assert.deepEqual(missingModules, [], `Autolinking misses modules on ${platform}`);
   }
   // The prebuilt expo-camera links ML Kit, which uploads metrics.
-  assert.ok(packageJson.expo.autolinking.android.buildFromSource.includes('expo-camera'), 'expo-camera is prebuilt');
+  assert.ok(
+    packageJson.expo.autolinking.android.buildFromSource.includes('expo-camera'),
+    'expo-camera is prebuilt',
+  );
   checkOnnxRuntimeVersion();
 }

@@ -31,13 +31,27 @@ export async function checkBundles(outputDirectory: string): Promise<void> {
   // The Hermes compiler ships only for x86-64 on Linux.
   const bytecodeOptions = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  runNodeScript('expo/bin/cli', ['export', ...platformOptions, ...bytecodeOptions, '--source-maps', '--output-dir', outputDirectory]);
+  runNodeScript('expo/bin/cli', [
+    'export',
+    ...platformOptions,
+    ...bytecodeOptions,
+    '--source-maps',
+    '--output-dir',
+    outputDirectory,
+  ]);
 
   const { fileMetadata } = readJson<ExportMetadata>(path.join(outputDirectory, 'metadata.json'));
   for (const platform of PLATFORMS) {
     const { bundle, assets } = fileMetadata[platform];
-    checkSources(platform, readJson<{ sources: string[] }>(path.join(outputDirectory, `${bundle}.map`)).sources);
+    checkSources(
+      platform,
+      readJson<{ sources: string[] }>(path.join(outputDirectory, `${bundle}.map`)).sources,
+    );
     const modelCount = assets.filter(({ ext }) => ext === 'onnx').length;
-    assert.equal(modelCount, OCR_LANGUAGES.length, `The ${platform} export lacks models from ${MODELS_DIRECTORY}`);
+    assert.equal(
+      modelCount,
+      OCR_LANGUAGES.length,
+      `The ${platform} export lacks models from ${MODELS_DIRECTORY}`,
+    );
   }
 }

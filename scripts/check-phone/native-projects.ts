@@ -16,10 +16,18 @@ const isRemoval = (tag: string): boolean => tag.includes('tools:node="remove"');
 function checkAndroidProject(readFile: ReadProjectFile): void {
   const manifest = readFile('android/app/src/main/AndroidManifest.xml');
   const requestedTags = listPermissionTags(manifest).filter((tag) => !isRemoval(tag));
-  assert.deepEqual(requestedTags.filter((tag) => FORBIDDEN_ANDROID_PERMISSION.test(tag)), []);
+  assert.deepEqual(
+    requestedTags.filter((tag) => FORBIDDEN_ANDROID_PERMISSION.test(tag)),
+    [],
+  );
   assert.match(manifest, /android:allowBackup="false"/);
-  const removedTags = listPermissionTags(readFile('android/app/src/release/AndroidManifest.xml')).filter(isRemoval);
-  assert.ok(removedTags.some((tag) => tag.includes('permission.INTERNET')), 'The release manifest keeps INTERNET');
+  const removedTags = listPermissionTags(readFile('android/app/src/release/AndroidManifest.xml')).filter(
+    isRemoval,
+  );
+  assert.ok(
+    removedTags.some((tag) => tag.includes('permission.INTERNET')),
+    'The release manifest keeps INTERNET',
+  );
   assert.match(readFile('android/gradle.properties'), /^expo\.camera\.barcode-scanner-enabled=false$/m);
 }
 

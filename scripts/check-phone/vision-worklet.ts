@@ -27,7 +27,10 @@ function compileWorklet(): string {
     configFile: false,
     presets: [require.resolve('expo/internal/babel-preset')],
     envName: 'production',
-    caller: Object.assign({ name: 'metro' }, { bundler: 'metro', platform: 'ios', engine: 'hermes', isDev: false }),
+    caller: Object.assign(
+      { name: 'metro' },
+      { bundler: 'metro', platform: 'ios', engine: 'hermes', isDev: false },
+    ),
   });
   const moduleExports: { loadVisionModule?: CompiledWorklet } = {};
   runInNewContext(transformed?.code ?? '', { exports: moduleExports, require, global: globalThis });
@@ -40,7 +43,10 @@ function compileWorklet(): string {
 function assertEquivalent(actual: unknown, expected: unknown, valuePath: string): void {
   const message = `${valuePath} differs between Hermes and Node`;
   if (typeof expected === 'number') {
-    assert.ok(Math.abs(Number(actual) - expected) <= MAX_NUMBER_DIFFERENCE, `${message}: ${actual}, ${expected}`);
+    assert.ok(
+      Math.abs(Number(actual) - expected) <= MAX_NUMBER_DIFFERENCE,
+      `${message}: ${actual}, ${expected}`,
+    );
   } else if (expected instanceof Uint8Array) {
     assert.ok(actual instanceof Uint8Array && Buffer.compare(actual, expected) === 0, message);
   } else if (typeof expected === 'object' && expected !== null) {
@@ -61,7 +67,12 @@ export async function checkVisionWorklet(documentDirectory: string): Promise<voi
   await addSource(services, { bookId, mode: 'spread', sourcePath: 'dev/demo-book/spread-1.jpg' });
   await services.pageQueue.waitUntilIdle();
   const pages = await services.database.read((queries) => listPages(queries, bookId));
-  assert.deepEqual(pages.map(({ state }) => state), ['ready', 'ready']);
+  assert.deepEqual(
+    pages.map(({ state }) => state),
+    ['ready', 'ready'],
+  );
 
-  replayInHermes(compileWorklet()).forEach(({ name, result }, index) => assertEquivalent(result, results[index], name));
+  replayInHermes(compileWorklet()).forEach(({ name, result }, index) =>
+    assertEquivalent(result, results[index], name),
+  );
 }

@@ -10,17 +10,21 @@ it.each(['', '   ', 'x'.repeat(121)])('refuses the title "%s"', async (title) =>
   await expect(renameBook(services, bookId, title)).rejects.toMatchObject({ code: 'titleInvalid' });
 });
 
-it.each(["Robert'); DROP TABLE books;--", '📚'.repeat(120)])('stores the title %s as typed', async (title) => {
-  const { services, bookId } = await createLibraryFixture();
+it.each(["Robert'); DROP TABLE books;--", '📚'.repeat(120)])(
+  'stores the title %s as typed',
+  async (title) => {
+    const { services, bookId } = await createLibraryFixture();
 
-  await renameBook(services, bookId, ` ${title} `);
+    await renameBook(services, bookId, ` ${title} `);
 
-  expect(await services.database.read((queries) => getBook(queries, bookId))).toMatchObject({ title });
-});
+    expect(await services.database.read((queries) => getBook(queries, bookId))).toMatchObject({ title });
+  },
+);
 
 it('sorts titles without regard to case and accents', async () => {
   const { services } = await createLibraryFixture();
-  for (const title of ['zebra', 'Émile']) await createBook(services, { title, language: 'en', source: 'scan' });
+  for (const title of ['zebra', 'Émile'])
+    await createBook(services, { title, language: 'en', source: 'scan' });
 
   const books = await services.database.read((queries) => listBooks(queries, 'title'));
 

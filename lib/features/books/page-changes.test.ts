@@ -32,13 +32,17 @@ it('keeps the image when OCR runs again', async () => {
 });
 
 it('drops a correction when the user agrees', async () => {
-  const { after } = await changeCorrectedPage((services, pageId) => requeuePage(services, pageId, { dropsCorrection: true }));
+  const { after } = await changeCorrectedPage((services, pageId) =>
+    requeuePage(services, pageId, { dropsCorrection: true }),
+  );
 
   expect(after.correctedText).toBeNull();
 });
 
 it('applies manual margins and keeps the correction', async () => {
-  const { after } = await changeCorrectedPage((services, pageId) => recropPage(services, pageId, MANUAL_CROP));
+  const { after } = await changeCorrectedPage((services, pageId) =>
+    recropPage(services, pageId, MANUAL_CROP),
+  );
 
   expect(after).toMatchObject({ marginCrop: MANUAL_CROP.marginCrop, correctedText: 'Corrected' });
 });
@@ -68,11 +72,15 @@ it('refuses concave corners', async () => {
   const { services, pageIds } = await createLibraryFixture({ spreadCount: 1 });
   const corners = FULL_FRAME_QUAD.with(2, { x: 0.1, y: 0.1 });
 
-  await expect(recropPage(services, pageIds[0], { corners, marginCrop: null })).rejects.toMatchObject({ code: 'cornersInvalid' });
+  await expect(recropPage(services, pageIds[0], { corners, marginCrop: null })).rejects.toMatchObject({
+    code: 'cornersInvalid',
+  });
 });
 
 it('replaces the photo of only the retaken page', async () => {
-  const { before, after, facingPage } = await changeCorrectedPage((services, pageId) => retakePage(services, pageId, RETAKE));
+  const { before, after, facingPage } = await changeCorrectedPage((services, pageId) =>
+    retakePage(services, pageId, RETAKE),
+  );
 
   expect(after.rawImagePath).not.toBe(before.rawImagePath);
   expect(facingPage.rawImagePath).toBe(before.rawImagePath);
@@ -82,6 +90,9 @@ it.each([
   { ocrConfidence: 0.49, hasCorrection: false, expected: true },
   { ocrConfidence: 0.5, hasCorrection: false, expected: false },
   { ocrConfidence: 0.1, hasCorrection: true, expected: false },
-])('flags "check text" as $expected at confidence $ocrConfidence, corrected $hasCorrection', ({ expected, ...page }) => {
-  expect(needsTextCheck({ state: 'ready', ...page })).toBe(expected);
-});
+])(
+  'flags "check text" as $expected at confidence $ocrConfidence, corrected $hasCorrection',
+  ({ expected, ...page }) => {
+    expect(needsTextCheck({ state: 'ready', ...page })).toBe(expected);
+  },
+);

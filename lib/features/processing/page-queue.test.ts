@@ -1,6 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { createDeferred, createLibraryFixture, startTestServices, waitUntil } from '@/dev/testing/library-fixture';
+import {
+  createDeferred,
+  createLibraryFixture,
+  startTestServices,
+  waitUntil,
+} from '@/dev/testing/library-fixture';
 import { pages } from '@/lib/database/schema';
 import { FULL_FRAME_QUAD, rotateQuad } from '@/lib/vision/geometry/quad';
 
@@ -73,13 +78,19 @@ it('marks the page as failed when processPage rejects', async () => {
     pageProcessor.error = new Error('Out of memory');
   });
 
-  expect(await readPage(pageId)).toMatchObject({ state: 'failed', errorMessage: 'This page could not be flattened' });
+  expect(await readPage(pageId)).toMatchObject({
+    state: 'failed',
+    errorMessage: 'This page could not be flattened',
+  });
 });
 
 it('goes on to the next page after a failure', async () => {
   const { services, addSpread, readPages } = await createLibraryFixture();
 
-  await addSpread({ sides: ['single'], writeRawImage: (path) => services.fileStore.write(path, new Uint8Array()) });
+  await addSpread({
+    sides: ['single'],
+    writeRawImage: (path) => services.fileStore.write(path, new Uint8Array()),
+  });
   await addSpread({ sides: ['single'] });
   await services.pageQueue.waitUntilIdle();
 

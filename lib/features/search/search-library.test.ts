@@ -7,14 +7,17 @@ async function createSearchFixture(correctedText) {
   const { services, bookId, pageIds } = await createLibraryFixture({ spreadCount: 1 });
   await saveCorrectedText(services, pageIds[1], correctedText);
   const search = (query) => services.database.read((queries) => searchLibrary(queries, query));
-  const findPageIndexes = async (query) => (await search(query)).flatMap(({ pageHits }) => pageHits.map(({ pageIndex }) => pageIndex));
+  const findPageIndexes = async (query) =>
+    (await search(query)).flatMap(({ pageHits }) => pageHits.map(({ pageIndex }) => pageIndex));
   return { services, bookId, pageIds, search, findPageIndexes };
 }
 
 it('lists the book and its matching pages in order', async () => {
   const { bookId, search } = await createSearchFixture(null);
 
-  expect(await search('FERRY')).toMatchObject([{ bookId, matchesTitle: false, pageHits: [{ pageIndex: 0 }, { pageIndex: 1 }] }]);
+  expect(await search('FERRY')).toMatchObject([
+    { bookId, matchesTitle: false, pageHits: [{ pageIndex: 0 }, { pageIndex: 1 }] },
+  ]);
 });
 
 it('matches a title', async () => {
