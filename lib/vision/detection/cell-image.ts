@@ -1,6 +1,7 @@
 import type { Size } from '../geometry/types';
-import { renderImage, renderPixels } from '../images/rendering';
-import { BlendMode, FilterMode, MipmapMode, TileMode, type SkiaApi, type SkImage } from '../images/skia';
+import { readBlurredPixels } from '../images/blur';
+import { renderImage } from '../images/rendering';
+import { BlendMode, FilterMode, MipmapMode, type SkiaApi, type SkImage } from '../images/skia';
 
 /** The side of a cell in frame pixels: wider than a printed stroke, narrower than a page margin. */
 export const CELL_SIZE = 4;
@@ -42,11 +43,8 @@ function renderCellMaxima(skia: SkiaApi, frame: SkImage, size: Size): SkImage {
 export function readCellImage(skia: SkiaApi, frame: SkImage): CellImage {
   const size = { width: frame.width() / CELL_SIZE, height: frame.height() / CELL_SIZE };
   const maxima = renderCellMaxima(skia, frame, size);
-  const blur = skia.ImageFilter.MakeBlur(BLUR_SIGMA_CELLS, BLUR_SIGMA_CELLS, TileMode.Clamp, null);
-  const paint = skia.Paint();
-  paint.setImageFilter(blur);
-  const { pixels } = renderPixels(skia, size, (canvas) => canvas.drawImage(maxima, 0, 0, paint));
-  for (const resource of [paint, blur, maxima]) resource.dispose();
+  const { pixels } = readBlurredPixels(skia, maxima, BLUR_SIGMA_CELLS);
+  maxima.dispose();
 
   const cellCount = size.width * size.height;
   const lightness = new Float32Array(cellCount);
