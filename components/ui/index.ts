@@ -32,6 +32,7 @@ export * from './SegmentedControl';
 export * from './SettingsGroup';
 export * from './SettingsRow';
 export * from './Sheet';
+export * from './Slider';
 export * from './Spinner';
 export * from './SwitchIndicator';
 export * from './Tag';
