@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ContinueListeningCard } from '@/components/player/ContinueListeningCard';
 import { ActionMenu, Banner, useOverlay } from '@/components/ui';
 import { useRemainingPageCount } from '@/hooks/use-remaining-work';
 import type { Settings } from '@/lib/database/schema';
@@ -36,6 +37,7 @@ export function BookList({ books, sort }: { books: BookSummary[]; sort: Settings
             {remainingPageCount > 0 && (
               <Banner icon="progress-clock" message={t('library.working', { count: remainingPageCount })} />
             )}
+            <ContinueListeningCard />
             <SortBar bookCount={books.length} sort={sort} />
           </View>
         }
