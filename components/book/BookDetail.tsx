@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getLanguageName, Header, IconButton, Screen, useOverlay } from '@/components/ui';
-import { useBookProgress } from '@/hooks/use-remaining-work';
 import type { BookSummary } from '@/lib/features/books/book-queries';
 import type { PageSummary } from '@/lib/features/books/page-queries';
 import { findNextProblemIndex, hasProblem } from '@/lib/features/books/page-status';
@@ -26,7 +25,6 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
   const pageOverlay = useOverlay<PageOverlayName, PageSummary>();
   const [markedPageId, setMarkedPageId] = useState<string>();
   const [reorderStartIndex, setReorderStartIndex] = useState<number | null>(null);
-  const { importState, remainingPageCount } = useBookProgress(book);
   const problemCount = pages.filter(hasProblem).length;
 
   function revealPage(index: number) {
@@ -42,8 +40,8 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
   const startReordering = () => setReorderStartIndex(gridRef.current?.getFirstVisibleIndex() ?? 0);
 
   const progressText =
-    remainingPageCount > 0
-      ? t('library.pagesLeft', { count: remainingPageCount })
+    book.pendingPageCount > 0
+      ? t('library.pagesLeft', { count: book.pendingPageCount })
       : getLanguageName(book.language);
 
   return (
@@ -65,7 +63,7 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
           }
           footer={problemCount > 0 && <ProblemBar problemCount={problemCount} onNext={revealNextProblem} />}
         >
-          {pages.length === 0 && importState === 'complete' ? (
+          {pages.length === 0 ? (
             <EmptyBook bookId={book.id} />
           ) : (
             <PageGrid
@@ -78,7 +76,6 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
                 <BookOverview
                   book={book}
                   pages={pages}
-                  isImporting={importState === 'running'}
                   onReorder={startReordering}
                   onDeletePage={(page) => pageOverlay.open('delete', page)}
                 />

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { BookCover, CardRow, IconButton, ProgressBar, Text } from '@/components/ui';
 import { useServices } from '@/context/services';
-import { useBookProgress } from '@/hooks/use-remaining-work';
 import type { BookSummary } from '@/lib/features/books/book-queries';
 import { formatRecentDate } from '@/lib/i18n/formatters';
 import { SPACING } from '@/lib/theme';
@@ -12,19 +11,14 @@ import { SPACING } from '@/lib/theme';
 export function BookRow({ book, onOpenMenu }: { book: BookSummary; onOpenMenu: () => void }) {
   const { t } = useTranslation();
   const { fileStore } = useServices();
-  const { importState, totalPageCount, remainingPageCount } = useBookProgress(book);
-  const pagesLeftText = t('library.pagesLeft', { count: remainingPageCount });
-  const details =
-    importState === 'complete'
-      ? { pages: t('common.pageCount', { count: book.pageCount }), status: formatRecentDate(book.updatedAt) }
-      : {
-          pages: t('library.partialPageCount', { pageCount: book.pageCount, totalPageCount }),
-          status: t(`library.importState.${importState}`),
-        };
+  const pagesLeftText = t('library.pagesLeft', { count: book.pendingPageCount });
   return (
     <CardRow
       title={book.title}
-      subtitle={t('library.bookDetails', details)}
+      subtitle={t('library.bookDetails', {
+        pages: t('common.pageCount', { count: book.pageCount }),
+        date: formatRecentDate(book.updatedAt),
+      })}
       leading={<BookCover uri={book.coverImagePath && fileStore.getUri(book.coverImagePath)} />}
       trailing={
         <IconButton
@@ -38,9 +32,9 @@ export function BookRow({ book, onOpenMenu }: { book: BookSummary; onOpenMenu: (
       onPress={() => router.push(`/books/${book.id}`)}
       onLongPress={onOpenMenu}
     >
-      {remainingPageCount > 0 && (
+      {book.pendingPageCount > 0 && (
         <View style={styles.progress}>
-          <ProgressBar label={pagesLeftText} progress={1 - remainingPageCount / totalPageCount} />
+          <ProgressBar label={pagesLeftText} progress={1 - book.pendingPageCount / book.pageCount} />
           <Text preset="captionStrong" color="primary">
             {pagesLeftText}
           </Text>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, MIN_TOUCH_TARGET, RADII, SPACING } from '@/lib/theme';
+import { useTheme } from '@/context/theme';
+import { applyOpacity, MIN_TOUCH_TARGET, RADII, SPACING } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -10,8 +11,8 @@ import { STATUS_APPEARANCES, type StatusKind } from './status-appearances';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const FILL_OPACITY = 0.09;
-const BORDER_OPACITY = 0.28;
+const FILL_OPACITY = 0.08;
+const BORDER_OPACITY = 0.21;
 
 interface BannerProps {
   kind?: StatusKind;
@@ -26,10 +27,11 @@ interface BannerProps {
 
 export function Banner({ kind = 'info', message, icon, action, onDismiss, children }: BannerProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { tone, icon: defaultIcon } = STATUS_APPEARANCES[kind];
   const colorStyle = {
-    backgroundColor: getTint(tone, FILL_OPACITY),
-    borderColor: getTint(tone, BORDER_OPACITY),
+    backgroundColor: applyOpacity(colors[tone], FILL_OPACITY),
+    borderColor: applyOpacity(colors[tone], BORDER_OPACITY),
   };
   return (
     <View role={kind === 'error' ? 'alert' : 'status'} style={[styles.banner, colorStyle]}>

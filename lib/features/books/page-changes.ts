@@ -6,8 +6,8 @@ import { pages, type Page } from '@/lib/database/schema';
 import { AppError } from '@/lib/errors';
 import { getEffectiveText, type PageTexts } from '@/lib/text/effective-text';
 import { normalizeForSearch } from '@/lib/text/search-normalization';
-import { isConvexQuad, MAX_MARGIN_CROP } from '@/lib/vision/geometry/quad';
-import type { MarginCrop, PageSide, Quad } from '@/lib/vision/geometry/types';
+import { areQuadsEqual, isConvexQuad, MAX_MARGIN_CROP } from '@/lib/vision/geometry/quad';
+import type { MarginCrop, PageGeometry, PageSide, Quad } from '@/lib/vision/geometry/types';
 
 import type { LibraryServices } from '../core-services';
 import { createRequeueChange } from '../processing/requeue';
@@ -83,6 +83,11 @@ export async function retryFailedPages({ database }: LibraryServices, bookId: st
   );
 }
 
+/** Returns the geometry of `page` at `corners`. Detected edges fit only the detected corners. */
+export function getCropGeometry(page: Page, corners: Quad): PageGeometry {
+  return { corners, edges: areQuadsEqual(page.corners, corners) ? page.edges : null, isFlat: page.isFlat };
+}
+
 function validateCrop({ corners, marginCrop }: ManualCrop): void {
   const areMarginsValid = Object.values(marginCrop ?? {}).every(
     (value) => value >= 0 && value <= MAX_MARGIN_CROP,
@@ -101,14 +106,11 @@ export async function recropPage(
   validateCrop(crop);
   await database.write((queries) =>
     updatePage(queries, pageId, (page) => {
-      const keepsCorners = page.corners.every(
-        ({ x, y }, index) => x === crop.corners[index].x && y === crop.corners[index].y,
-      );
+      const keepsCorners = areQuadsEqual(page.corners, crop.corners);
       return {
         ...getRequeueColumns(page, crop),
         nextStep: keepsCorners && page.nextStep === 'detect' ? 'detect' : 'process',
-        corners: crop.corners,
-        edges: keepsCorners ? page.edges : null,
+        ...getCropGeometry(page, crop.corners),
         marginCrop: crop.marginCrop ?? page.marginCrop,
         isMarginCropManual: crop.marginCrop !== null,
       };

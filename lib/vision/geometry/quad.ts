@@ -37,3 +37,7 @@ export function isConvexQuad(quad: Quad): boolean {
     return (next.x - corner.x) * (opposite.y - next.y) - (next.y - corner.y) * (opposite.x - next.x) > 0;
   });
 }
+
+export function areQuadsEqual(first: Quad, second: Quad): boolean {
+  return first.every(({ x, y }, index) => x === second[index].x && y === second[index].y);
+}
