@@ -4,7 +4,7 @@ import { RADII } from '@/lib/theme';
 
 import { Rotated } from './Rotated';
 
-export const TOOL_BUTTON_WIDTH = 72;
+export const TOOL_BUTTON_WIDTH = 76;
 
 interface ToolButtonProps extends Omit<TouchableProps, 'children' | 'style' | 'aria-checked'> {
   icon: IconName;

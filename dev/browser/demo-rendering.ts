@@ -31,7 +31,7 @@ function applyHandMotion(context: CanvasRenderingContext2D, { elapsedMs, isSidew
   const getShake = (periodMs: number) => SHAKE_AMPLITUDE * Math.sin((2 * Math.PI * elapsedMs) / periodMs);
   context.translate(
     width * (0.5 + getShake(1700) + getShake(430) / 3),
-    height * (0.5 + 0.75 * distance) + width * (getShake(2300) + getShake(370) / 3),
+    height * (0.5 + 0.9 * distance) + width * (getShake(2300) + getShake(370) / 3),
   );
   context.rotate(getShake(2900) + 0.1 * distance + (isSideways ? Math.PI / 2 : 0));
 }

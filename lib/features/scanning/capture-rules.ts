@@ -6,7 +6,7 @@ import { type DetectionState, MIN_STEADY_DURATION_MS, SEARCHING, updateDetection
 
 export const MIN_CAPTURE_INTERVAL_MS = 1500;
 const MIN_SHARPNESS = 0.5;
-const MIN_BRIGHTNESS = 0.2;
+const MIN_BRIGHTNESS = 0.15;
 /** Signatures that differ by more than this belong to different pages. */
 const PAGE_TURN_DIFFERENCE = 0.5;
 /** A larger change of the signature means that a hand or a page is moving over the book. */
