@@ -1,16 +1,18 @@
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
+import type { ScanState } from '@/lib/features/scanning/scan-state';
 import type { Point, Size } from '@/lib/vision/geometry/types';
 
 import { FlatPreview } from './FlatPreview';
 import { RotatedLayer } from './RotatedLayer';
-import { useScanState } from './scan-session-context';
 import { useCaptureProgress } from './use-capture-progress';
 
 const FLIGHT_DURATION_MS = 560;
 /** The pages lift, fly, and fade once they have landed. */
 const KEYFRAMES = [0, 0.25, 0.85, 1];
+
+const selectCapturedView = (state: ScanState) => state.lastPhoto?.liveView ?? null;
 
 interface CaptureFlightProps {
   /** The size of the preview strip, which is the parent. */
@@ -21,7 +23,6 @@ interface CaptureFlightProps {
 
 /** Flies a copy of the captured pages from the preview strip into the thumbnail. */
 export function CaptureFlight({ size, offset }: CaptureFlightProps) {
-  const liveView = useScanState((state) => state.lastPhoto?.liveView ?? null);
   const progress = useCaptureProgress(FLIGHT_DURATION_MS);
   const flightStyle = useAnimatedStyle(() => {
     const getValue = (values: number[]) => interpolate(progress.get(), KEYFRAMES, values);
@@ -38,7 +39,7 @@ export function CaptureFlight({ size, offset }: CaptureFlightProps) {
   return (
     <Animated.View aria-hidden style={[styles.flight, flightStyle]}>
       <RotatedLayer size={size}>
-        {(uprightSize) => <FlatPreview liveView={liveView} {...uprightSize} />}
+        {(uprightSize) => <FlatPreview selectLiveView={selectCapturedView} {...uprightSize} />}
       </RotatedLayer>
     </Animated.View>
   );

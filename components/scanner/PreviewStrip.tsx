@@ -18,6 +18,8 @@ const PLACEHOLDER_PAGES: Record<CaptureMode, { side: PageSide; aspect: number }[
   single: [{ side: 'single', aspect: Math.SQRT2 }],
 };
 
+const selectLiveView = (state: ScanState) => state.liveView;
+
 function selectPreviewStatus({ liveView, rules, isTakingPhoto }: ScanState): PagePreviewStatus {
   if (!liveView?.meshes.length) return 'empty';
   if (rules.detection.status !== 'detected') return 'stabilizing';
@@ -28,7 +30,7 @@ function selectPreviewStatus({ liveView, rules, isTakingPhoto }: ScanState): Pag
 export function PreviewStrip(size: Size) {
   const { t } = useTranslation();
   const { target } = useScanSession();
-  const liveView = useScanState((state) => state.liveView);
+  const liveView = useScanState(selectLiveView);
   const mode = useScanState((state) => state.rules.mode);
   const status = useScanState(selectPreviewStatus);
   const pages = liveView?.meshes.length ? liveView.meshes : PLACEHOLDER_PAGES[mode];
@@ -41,7 +43,7 @@ export function PreviewStrip(size: Size) {
       role="img"
       aria-label={t(status === 'empty' ? 'scanner.previewEmpty' : 'scanner.preview')}
     >
-      <FlatPreview liveView={liveView} {...size} />
+      <FlatPreview selectLiveView={selectLiveView} {...size} />
       {layoutPreviewPages(pages, size).map((box, index) => (
         <PreviewOverlay key={index} {...box} status={isUnused(pages[index].side) ? 'unused' : status} />
       ))}

@@ -10,7 +10,7 @@ const EXPOSURE_DURATION_MS = 350;
 const PAGE_TURN_DELAY_MS = 1400;
 const PAGE_TURN_DURATION_MS = 800;
 /** The viewfinder's resolution over that of a frame. */
-const VIEWFINDER_SCALE = 1.5;
+const VIEWFINDER_SCALE = Math.min(1.5, window.devicePixelRatio);
 
 export interface DemoCameraOptions {
   /** Shows the book as a phone that is held sideways sees it. */

@@ -75,7 +75,11 @@ function drawScene(context: CanvasRenderingContext2D, scene: DemoScene, isSidewa
   context.save();
   applyFraming(context, scene, isSideways);
   context.fillStyle = deskPatterns.get(scene) ?? 'black';
-  context.fillRect(-3 * width, -3 * height, 7 * width, 7 * height);
+  // The desk is drawn only around the photo, and overlaps its edge by a pixel.
+  context.beginPath();
+  context.rect(-3 * width, -3 * height, 7 * width, 7 * height);
+  context.rect(1, 1, width - 2, height - 2);
+  context.fill('evenodd');
   context.drawImage(scene.bitmap, 0, 0);
   context.restore();
 }

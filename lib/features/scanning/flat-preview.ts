@@ -1,14 +1,8 @@
-import type { Box, Point, Size } from '@/lib/vision/geometry/types';
+import { drawMesh } from '@/lib/vision/dewarp/mesh-rendering';
+import type { Box, Size } from '@/lib/vision/geometry/types';
 import { createImageFromPixels } from '@/lib/vision/images/rendering';
-import {
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  type SkCanvas,
-  type SkiaApi,
-  TileMode,
-  VertexMode,
-} from '@/lib/vision/images/skia';
+import { withResources } from '@/lib/vision/images/resources';
+import { FilterMode, MipmapMode, type SkCanvas, type SkiaApi, TileMode } from '@/lib/vision/images/skia';
 import type { PreviewFrame, PreviewMesh } from '@/lib/vision/live/types';
 
 const PAGE_GAP = 4;
@@ -26,26 +20,6 @@ export function layoutPreviewPages(pages: Pick<PreviewMesh, 'aspect'>[], size: S
   });
 }
 
-function createVertices(skia: SkiaApi, mesh: PreviewMesh, frame: Size, box: Box) {
-  const { columnCount, rowCount, sourcePoints } = mesh;
-  const positions: Point[] = [];
-  const indices: number[] = [];
-  for (let row = 0; row < rowCount; row += 1) {
-    for (let column = 0; column < columnCount; column += 1) {
-      const index = positions.length;
-      positions.push({
-        x: box.x + (box.width * column) / (columnCount - 1),
-        y: box.y + (box.height * row) / (rowCount - 1),
-      });
-      if (row === 0 || column === 0) continue;
-      const above = index - columnCount;
-      indices.push(above - 1, above, index, above - 1, index, index - 1);
-    }
-  }
-  const texturePoints = sourcePoints.map(({ x, y }) => ({ x: x * frame.width, y: y * frame.height }));
-  return skia.MakeVertices(VertexMode.Triangles, positions, texturePoints, undefined, indices);
-}
-
 /** Draws the pages of `frame` flattened by `meshes`, where `layoutPreviewPages` puts them in `size`. */
 export function drawFlatPreview(
   skia: SkiaApi,
@@ -53,14 +27,18 @@ export function drawFlatPreview(
   { frame, meshes }: { frame: PreviewFrame; meshes: PreviewMesh[] },
   size: Size,
 ): void {
-  const image = createImageFromPixels(skia, frame);
-  const shader = image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None);
-  const paint = skia.Paint();
-  paint.setShader(shader);
-  layoutPreviewPages(meshes, size).forEach((box, index) => {
-    const vertices = createVertices(skia, meshes[index], frame, box);
-    canvas.drawVertices(vertices, BlendMode.SrcOver, paint);
-    vertices.dispose();
+  withResources((track) => {
+    const image = track(createImageFromPixels(skia, frame));
+    const paint = track(skia.Paint());
+    paint.setShader(
+      track(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)),
+    );
+    layoutPreviewPages(meshes, size).forEach((box, index) => {
+      canvas.save();
+      canvas.translate(box.x, box.y);
+      canvas.scale(box.width, box.height);
+      drawMesh(skia, canvas, meshes[index], frame, paint);
+      canvas.restore();
+    });
   });
-  for (const resource of [paint, shader, image]) resource.dispose();
 }

@@ -1,4 +1,5 @@
 import type { DetectedPage, Point, Size } from '@/lib/vision/geometry/types';
+import { interpolatePoints } from '@/lib/vision/geometry/vector';
 
 /** Every edge gets the same number of points, so that one outline can be eased into the next. */
 const EDGE_POINT_COUNT = 17;
@@ -6,10 +7,7 @@ const EDGE_POINT_COUNT = 17;
 function resampleEdge(edge: Point[]): Point[] {
   return Array.from({ length: EDGE_POINT_COUNT }, (_, index) => {
     const position = (index * (edge.length - 1)) / (EDGE_POINT_COUNT - 1);
-    const start = edge[Math.floor(position)];
-    const end = edge[Math.ceil(position)];
-    const fraction = position % 1;
-    return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+    return interpolatePoints(edge[Math.floor(position)], edge[Math.ceil(position)], position % 1);
   });
 }
 

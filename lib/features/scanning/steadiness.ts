@@ -1,4 +1,5 @@
 import type { BookDetection, Quad } from '@/lib/vision/geometry/types';
+import { computeDistance } from '@/lib/vision/geometry/vector';
 
 export const MIN_COVERAGE = 0.3;
 export const MIN_STEADY_DURATION_MS = 500;
@@ -27,7 +28,7 @@ export type DetectionState =
 export const SEARCHING: DetectionState = { status: 'searching' };
 
 function getCornerDrift(first: Quad, second: Quad): number {
-  return Math.max(...first.map(({ x, y }, index) => Math.hypot(x - second[index].x, y - second[index].y)));
+  return Math.max(...first.map((corner, index) => computeDistance(corner, second[index])));
 }
 
 /** Extends `latest` backwards while the corners stay within `maxDrift`, up to the steady duration. */
