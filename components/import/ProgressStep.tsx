@@ -25,7 +25,7 @@ import type { ImportProgress } from '@/lib/features/import/import-status';
 import { BatchSummaryCard } from './BatchSummaryCard';
 import { StoppedImportBanner } from './StoppedImportBanner';
 
-/** Pages pass through the steps one after another, so several steps run at once. */
+/** Pages pass through the steps one after another, so two steps run at once. */
 function ImportSteps({ progress, total }: { progress: ImportProgress; total: number }) {
   const { t } = useTranslation();
   const createStep = (label: string, done: number, hasStarted: boolean): ProcessingStep => {
@@ -36,15 +36,15 @@ function ImportSteps({ progress, total }: { progress: ImportProgress; total: num
       detail: t('import.progress.fraction', { done, total }),
     };
   };
-  const { addedPageCount, cleanedPageCount, finishedPageCount } = progress;
+  const { addedPageCount, finishedPageCount } = progress;
   return (
     <ProcessingSteps
       label={t('import.progress.label')}
       progress={finishedPageCount / total}
       steps={[
+        { label: t('import.progress.check'), status: 'done' },
         createStep(t('import.progress.add'), addedPageCount, true),
-        createStep(t('import.progress.clean'), cleanedPageCount, addedPageCount > 0),
-        createStep(t('import.progress.recognize'), finishedPageCount, cleanedPageCount > 0),
+        createStep(t('import.progress.recognize'), finishedPageCount, addedPageCount > 0),
       ]}
     />
   );

@@ -1,7 +1,7 @@
-import { and, count, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 
 import type { Queries } from '@/lib/database/database';
-import { importJobs, pages, type ImportJob } from '@/lib/database/schema';
+import { importJobs, pages, type ImportJob, type Page } from '@/lib/database/schema';
 import type { AppErrorCode } from '@/lib/errors';
 
 import type { ImportBatch } from './import-request';
@@ -25,7 +25,6 @@ export interface ImportProgress {
   /** Null once every page is added. */
   unfinished: UnfinishedImport | null;
   addedPageCount: number;
-  cleanedPageCount: number;
   /** Pages that the queue is done with, whether ready or failed. */
   finishedPageCount: number;
   /** Failed pages in the batch's books. */
@@ -78,24 +77,15 @@ export async function readImportProgress(queries: Queries, batch: ImportBatch): 
       .where(inArray(importJobs.id, batch.jobIds))
       .orderBy(importJobs.order),
   );
-  const groups = await queries
-    .select({ state: pages.state, nextStep: pages.nextStep, pageCount: count() })
-    .from(pages)
-    .where(
-      and(inArray(pages.bookId, batch.bookIds), ne(pages.rawImageKind, 'camera'), ne(pages.state, 'ready')),
-    )
-    .groupBy(pages.state, pages.nextStep);
-  const sumPages = (selection: typeof groups) =>
-    selection.reduce((total, group) => total + group.pageCount, 0);
-  const pendingGroups = groups.filter(({ state }) => state !== 'failed');
-  const uncleanedGroups = pendingGroups.filter(({ nextStep }) => nextStep !== 'recognize');
+  const isImportedPage = and(inArray(pages.bookId, batch.bookIds), ne(pages.rawImageKind, 'camera'));
+  const countPagesInStates = (...states: Page['state'][]) =>
+    queries.$count(pages, and(isImportedPage, inArray(pages.state, states)));
   const addedPageCount = batch.pageCount - (unfinished?.remainingPageCount ?? 0);
-  // An existing book can have pending pages from an earlier import.
   return {
     unfinished,
     addedPageCount,
-    cleanedPageCount: Math.max(0, addedPageCount - sumPages(uncleanedGroups)),
-    finishedPageCount: Math.max(0, addedPageCount - sumPages(pendingGroups)),
-    failedPageCount: sumPages(groups) - sumPages(pendingGroups),
+    // An existing book can have pending pages from an earlier import.
+    finishedPageCount: Math.max(0, addedPageCount - (await countPagesInStates('captured', 'processing'))),
+    failedPageCount: await countPagesInStates('failed'),
   };
 }
