@@ -73,7 +73,7 @@ test('a cancelled import says how far it got, and resumes from the book', async 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Open book');
   await expect(page).toHaveURL(/books/);
-  await expect(page.getByText(/The import stopped at \d+ of 24 pages/)).toBeVisible();
+  await expect(page.getByText(/Stopped at \d+ of 24 pages/)).toBeVisible();
 
   await pressButton(page, 'Resume');
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Banner, Card, IconButton, IconTile, Text } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import type { ImportDraftBinding } from '@/hooks/use-import-draft';
 import type { AppErrorCode } from '@/lib/errors';
 import type { RefusedFile } from '@/lib/features/import/import-draft';
 import { describeError } from '@/lib/i18n/describe-error';
-import { SPACING } from '@/lib/theme';
+
+import { NoticeCard } from './NoticeCard';
 
 function getRefusalAppearance(code: AppErrorCode) {
   switch (code) {
@@ -32,26 +32,14 @@ function RefusalCard({ refusedFiles, onDismiss }: RefusalCardProps) {
   const { error } = refusedFiles[0];
   const { icon, adviceKey } = getRefusalAppearance(error.code);
   return (
-    <Card role="alert" tone="error" style={styles.card}>
-      <IconTile icon={icon} tone="error" size={40} />
-      <View style={styles.texts}>
-        <Text preset="bodyStrong">{describeError(error)}</Text>
-        <Text preset="smallStrong" color="error" numberOfLines={6}>
-          {refusedFiles.map(({ name }) => name).join(', ')}
-        </Text>
-        <Text preset="small" color="textSecondary">
-          {t(`import.refusal.${adviceKey}`)}
-        </Text>
-      </View>
-      <IconButton
-        icon="close"
-        iconSize={18}
-        color="textSecondary"
-        label={t('common.dismiss')}
-        onPress={onDismiss}
-        style={styles.dismiss}
-      />
-    </Card>
+    <NoticeCard
+      tone="error"
+      icon={icon}
+      title={describeError(error)}
+      fileNames={refusedFiles.map(({ name }) => name)}
+      message={t(`import.refusal.${adviceKey}`)}
+      onDismiss={onDismiss}
+    />
   );
 }
 
@@ -76,9 +64,3 @@ export function ImportNotices({ draft }: { draft: ImportDraftBinding }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', padding: SPACING.md },
-  texts: { flex: 1, gap: SPACING.xs },
-  dismiss: { margin: -SPACING.md },
-});

@@ -5,7 +5,7 @@ import { useServices } from '@/context/services';
 import { useUnfinishedImport } from '@/hooks/use-import-status';
 import { useBook } from '@/hooks/use-library-data';
 
-import { StoppedImportBanner } from './StoppedImportBanner';
+import { StoppedImportNotice } from './StoppedImportNotice';
 
 /** Shows that a book is still missing imported pages. It renders nothing for a complete book. */
 export function ImportStatusBanner({ bookId }: { bookId: string }) {
@@ -18,7 +18,7 @@ export function ImportStatusBanner({ bookId }: { bookId: string }) {
   if (!unfinished.isRunning) {
     const isDeletedOnDiscard = book.pageCount === 0 && book.source === 'import';
     return (
-      <StoppedImportBanner
+      <StoppedImportNotice
         unfinished={unfinished}
         addedPageCount={book.pageCount}
         onDiscarded={isDeletedOnDiscard ? navigateBack : undefined}

@@ -23,7 +23,7 @@ import type { ImportBatch } from '@/lib/features/import/import-request';
 import type { ImportProgress } from '@/lib/features/import/import-status';
 
 import { BatchSummaryCard } from './BatchSummaryCard';
-import { StoppedImportBanner } from './StoppedImportBanner';
+import { StoppedImportNotice } from './StoppedImportNotice';
 
 /** Pages pass through the steps one after another, so two steps run at once. */
 function ImportSteps({ progress, total }: { progress: ImportProgress; total: number }) {
@@ -76,9 +76,11 @@ export function ProgressStep({ header, batch, books, onRestart }: ProgressStepPr
   const activeStatus = stoppedImport ? 'stopped' : 'running';
   const status = isDone ? 'done' : activeStatus;
   const bookId = batch.bookIds.length === 1 ? batch.bookIds[0] : null;
-  const detail = isDone
-    ? t('common.pageCount', { count: books.reduce((total, book) => total + book.pageCount, 0) })
-    : t('import.progress.finished', { finished: finishedPageCount, count: batch.pageCount });
+  const detail = {
+    running: t('import.progress.finished', { finished: finishedPageCount, count: batch.pageCount }),
+    stopped: t('import.progress.remaining', { count: batch.pageCount - progress.addedPageCount }),
+    done: t('common.pageCount', { count: books.reduce((total, book) => total + book.pageCount, 0) }),
+  }[status];
 
   const footer = (
     <ActionBar>
@@ -103,7 +105,7 @@ export function ProgressStep({ header, batch, books, onRestart }: ProgressStepPr
     <Screen header={header} footer={footer} isScrollable>
       <BatchSummaryCard status={status} books={books} detail={detail} />
       {stoppedImport && (
-        <StoppedImportBanner
+        <StoppedImportNotice
           unfinished={stoppedImport}
           addedPageCount={progress.addedPageCount}
           onDiscarded={onRestart}

@@ -9,12 +9,13 @@ const BORDER_OPACITY = 0.4;
 
 interface SourceCardProps {
   icon: IconName;
+  title: string;
   label: string;
   detail: string;
   onPress: () => void;
 }
 
-export function SourceCard({ icon, label, detail, onPress }: SourceCardProps) {
+export function SourceCard({ icon, title, label, detail, onPress }: SourceCardProps) {
   const { colors } = useTheme();
   const colorStyle = {
     backgroundColor: applyOpacity(colors.primary, FILL_OPACITY),
@@ -24,11 +25,16 @@ export function SourceCard({ icon, label, detail, onPress }: SourceCardProps) {
     <Touchable label={label} accessibilityHint={detail} onPress={onPress} style={[styles.card, colorStyle]}>
       <IconTile icon={icon} size={56} />
       <View style={styles.texts}>
-        <Text preset="heading" color="primary" align="center">
-          {label}
+        <Text preset="heading" align="center">
+          {title}
         </Text>
         <Text preset="small" color="textSecondary" align="center">
           {detail}
+        </Text>
+      </View>
+      <View style={[styles.action, { backgroundColor: colors.primaryFill }]}>
+        <Text preset="smallStrong" color="onFill" align="center">
+          {label}
         </Text>
       </View>
     </Touchable>
@@ -47,4 +53,5 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
   },
   texts: { gap: 2 },
+  action: { minWidth: 160, padding: SPACING.md, borderRadius: RADII.button },
 });

@@ -12,12 +12,14 @@ export function SourceStep({ chooseFiles }: Pick<ImportDraftBinding, 'chooseFile
     <>
       <SourceCard
         icon="image-multiple-outline"
+        title={t('import.source.photos')}
         label={t('import.source.choosePhotos')}
         detail={t('import.source.photosDetail')}
         onPress={() => chooseFiles('image').catch(showErrorToast)}
       />
       <SourceCard
         icon="file-document-outline"
+        title={t('import.source.pdf')}
         label={t('import.source.choosePdf')}
         detail={t('import.source.pdfDetail', { limit: MAX_IMPORT_PAGE_COUNT })}
         onPress={() => chooseFiles('pdf').catch(showErrorToast)}

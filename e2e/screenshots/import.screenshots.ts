@@ -29,13 +29,13 @@ test('progress', async ({ page }) => {
   await saveScreenshots(page, 'import-stopped');
 
   await pressButton(page, 'Open book');
-  await expect(page).toHaveURL(/books/);
+  await expect(page.getByRole('button', { name: 'Export PDF' })).toBeVisible();
   await saveScreenshots(page, 'import-stopped-book');
 });
 
 test('damaged page and result', async ({ page }) => {
   await startPdfImport(page, 'import-short-pdf,import-slow,import-damaged-page');
-  await expect(page.getByText('2 of 4 pages done')).toBeVisible();
+  await expect(page.getByText('Skip page')).toBeVisible();
   await saveScreenshots(page, 'import-damaged-page');
 
   await pressButton(page, 'Skip page');

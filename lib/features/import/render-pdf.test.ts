@@ -50,7 +50,7 @@ it('caps the pixels of a huge page', async () => {
 });
 
 it('keeps one image at a time through 500 pages', async () => {
-  const { fileStore, render } = await createFixture(Array(500).fill(SMALL_PAGE));
+  const { fileStore, render } = await createFixture(Array(500).fill({ entries: '/MediaBox [0 0 6 6]' }));
   const imageCounts = [];
 
   await render({ onPage: async () => imageCounts.push((await fileStore.list('temporary')).length) });

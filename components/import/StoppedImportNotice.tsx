@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, ConfirmDialog, showErrorToast, Text } from '@/components/ui';
+import { Button, ConfirmDialog, showErrorToast } from '@/components/ui';
 import { useServices } from '@/context/services';
 import type { ImportFailure, UnfinishedImport } from '@/lib/features/import/import-status';
 import { i18n } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme';
+
+import { NoticeCard } from './NoticeCard';
 
 function describeFailure({ code, fileName, pageNumber }: ImportFailure): string {
   if (code === 'storageFull') return i18n.t('import.status.storageFull');
@@ -14,49 +16,32 @@ function describeFailure({ code, fileName, pageNumber }: ImportFailure): string 
   return i18n.t('import.status.fileFailed', { fileName });
 }
 
-interface StoppedImportBannerProps {
+interface StoppedImportNoticeProps {
   unfinished: UnfinishedImport;
   addedPageCount: number;
   onDiscarded?: () => void;
 }
 
 /** Says how far an import got and why it stopped, and offers the ways to go on. */
-export function StoppedImportBanner({ unfinished, addedPageCount, onDiscarded }: StoppedImportBannerProps) {
+export function StoppedImportNotice({ unfinished, addedPageCount, onDiscarded }: StoppedImportNoticeProps) {
   const { t } = useTranslation();
   const { importer } = useServices();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { jobIds, remainingPageCount, failure } = unfinished;
+  const canSkipPage = failure !== null && failure.pageNumber !== null;
   return (
-    <Banner
-      kind={failure ? 'error' : 'warning'}
-      icon={failure ? undefined : 'pause-circle-outline'}
-      message={t('import.status.stopped', {
-        done: addedPageCount,
-        total: addedPageCount + remainingPageCount,
-      })}
+    <NoticeCard
+      tone={failure ? 'error' : 'warning'}
+      icon={failure ? 'alert-circle-outline' : 'pause-circle-outline'}
+      title={t('import.status.stopped', { done: addedPageCount, total: addedPageCount + remainingPageCount })}
+      message={failure ? describeFailure(failure) : t('import.status.cancelled')}
     >
-      {failure && <Text preset="smallStrong">{describeFailure(failure)}</Text>}
       <View style={styles.buttons}>
-        <Button
-          isCompact
-          icon="play-outline"
-          label={t('import.status.resume')}
-          onPress={() => importer.resume(jobIds).catch(showErrorToast)}
-        />
-        {failure && failure.pageNumber !== null && (
-          <Button
-            isCompact
-            variant="bordered"
-            label={t('import.status.skipPage')}
-            onPress={() => importer.skipFailedPages(jobIds).catch(showErrorToast)}
-          />
+        {canSkipPage && (
+          <Button isCompact style={styles.button} label={t('import.status.skipPage')} onPress={() => importer.skipFailedPages(jobIds).catch(showErrorToast)} />
         )}
-        <Button
-          isCompact
-          variant="bordered"
-          label={t('import.status.discard')}
-          onPress={() => setIsConfirmingDiscard(true)}
-        />
+        <Button isCompact style={styles.button} variant={canSkipPage ? 'bordered' : 'filled'} label={t(canSkipPage ? 'common.tryAgain' : 'import.status.resume')} onPress={() => importer.resume(jobIds).catch(showErrorToast)} />
+        <Button isCompact style={styles.button} variant="bordered" label={t('import.status.discard')} onPress={() => setIsConfirmingDiscard(true)} />
       </View>
       <ConfirmDialog
         isOpen={isConfirmingDiscard}
@@ -68,10 +53,11 @@ export function StoppedImportBanner({ unfinished, addedPageCount, onDiscarded }:
         confirmLabel={t('import.status.discardConfirm')}
         onConfirm={() => importer.discard(jobIds).then(onDiscarded, showErrorToast)}
       />
-    </Banner>
+    </NoticeCard>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
 });
