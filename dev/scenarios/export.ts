@@ -1,3 +1,41 @@
-import type { Scenarios } from './scenario';
+import { addPages } from '@/lib/features/books/page-order';
 
-export const exportScenarios: Scenarios = {};
+import { createFakePageProcessor, createFakeTextRecognizer } from '../fakes/page-pipeline';
+import { createFakeShareSheet } from '../fakes/share-sheet';
+import { DEMO_BOOK_ID, getDemoPhotoUri } from './demo-book';
+import type { Scenario, Scenarios } from './scenario';
+
+/** Calls `action` in place of the image conversion for the page at `pageIndex` of the first export. */
+function interceptExportedPage(pageIndex: number, action: () => Promise<never>): Scenario {
+  return {
+    overrideAdapters({ imageConverter }) {
+      let callCount = 0;
+      const convert: typeof imageConverter.convert = (...convertArguments) =>
+        callCount++ === pageIndex ? action() : imageConverter.convert(...convertArguments);
+      return { imageConverter: { convert } };
+    },
+  };
+}
+
+export const exportScenarios: Scenarios = {
+  'export-stalls': interceptExportedPage(4, () => new Promise(() => {})),
+  'export-fails-once': interceptExportedPage(1, () => Promise.reject(new Error('Out of memory'))),
+  'sharing-unavailable': {
+    overrideAdapters: () => ({ shareSheet: createFakeShareSheet({ isAvailable: false }) }),
+  },
+  /** Adds a spread to `/books/demo` that stays in processing until `finishPages()` is called in the console. */
+  'export-pending-pages': {
+    overridePipeline({ fileStore }) {
+      const pageProcessor = createFakePageProcessor(fileStore);
+      pageProcessor.blocker = new Promise((finishPages) => Object.assign(globalThis, { finishPages }));
+      return { pageProcessor, textRecognizer: createFakeTextRecognizer() };
+    },
+    seed: (services) =>
+      addPages(services, {
+        bookId: DEMO_BOOK_ID,
+        sides: ['left', 'right'],
+        rawImageKind: 'camera',
+        writeRawImage: (path) => services.fileStore.importFile(getDemoPhotoUri('spread-1'), path),
+      }),
+  },
+};

@@ -64,7 +64,7 @@ export async function buildEpub(
  * jszip schedules its steps with `setImmediate`, which React Native runs before any touch or frame.
  * So the stream is paused at each new file until `onProgress` settles.
  */
-function generateZip(zip: JSZip, onProgress: EpubProgressListener): Promise<Uint8Array> {
+async function generateZip(zip: JSZip, onProgress: EpubProgressListener): Promise<Uint8Array> {
   const paths = Object.keys(zip.files);
   const stream = zip.generateInternalStream({
     type: 'uint8array',
@@ -72,14 +72,19 @@ function generateZip(zip: JSZip, onProgress: EpubProgressListener): Promise<Uint
     compressionOptions: { level: COMPRESSION_LEVEL },
   });
   let reportedPath: string | null = null;
-  return new Promise((resolve, reject) => {
+  let lastReport = Promise.resolve();
+  const bytes = await new Promise<Uint8Array>((resolve, reject) => {
     stream
       .accumulate(({ currentFile }) => {
         if (!currentFile || currentFile === reportedPath) return;
         reportedPath = currentFile;
         stream.pause();
-        onProgress(paths.indexOf(currentFile) + 1, paths.length).then(() => stream.resume(), reject);
+        lastReport = onProgress(paths.indexOf(currentFile) + 1, paths.length);
+        lastReport.then(() => stream.resume(), reject);
       })
       .then(resolve, reject);
   });
+  // The stream ends with its last file, even while paused.
+  await lastReport;
+  return bytes;
 }

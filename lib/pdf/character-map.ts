@@ -1,4 +1,4 @@
-import { formatUint16Hex, formatUtf16Hex } from './syntax';
+import { escapeLiteralString, formatUint16Hex, formatUtf16Hex } from './syntax';
 
 const MAX_CODE = 0xffff;
 const MAX_ENTRIES_PER_SECTION = 100;
@@ -11,28 +11,28 @@ const INVALID_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f\ud800-\udfff]/u;
  * these codes also cover characters beyond U+FFFF, which Poppler does not rebuild from surrogates.
  */
 export class CharacterMap {
-  private readonly hexCodes = new Map<string, string>();
+  private readonly encodedCodes = new Map<string, string>();
 
   constructor() {
     this.assignCode(REPLACEMENT_CHARACTER);
   }
 
   get characterCount(): number {
-    return this.hexCodes.size;
+    return this.encodedCodes.size;
   }
 
-  /** Returns four hexadecimal digits for each code point of `text`. */
+  /** Returns the content of a literal string, in Latin-1: a two-byte code for each code point of `text`. */
   encode(text: string): string {
-    let hex = '';
-    for (const character of text) hex += this.hexCodes.get(character) ?? this.assignCode(character);
-    return hex;
+    let encoded = '';
+    for (const character of text) encoded += this.encodedCodes.get(character) ?? this.assignCode(character);
+    return encoded;
   }
 
   /** Returns the CMap with which a viewer turns codes back into text. */
   formatToUnicodeCMap(): string {
     const entries = Array.from(
-      this.hexCodes,
-      ([character, code]) => `<${code}> <${formatUtf16Hex(character)}>`,
+      this.encodedCodes.keys(),
+      (character, index) => `<${formatUint16Hex(index + 1)}> <${formatUtf16Hex(character)}>`,
     );
     const sections: string[] = [];
     for (let start = 0; start < entries.length; start += MAX_ENTRIES_PER_SECTION) {
@@ -50,11 +50,12 @@ export class CharacterMap {
   }
 
   private assignCode(character: string): string {
-    if (this.hexCodes.size === MAX_CODE || INVALID_CHARACTER_PATTERN.test(character)) {
+    if (this.encodedCodes.size === MAX_CODE || INVALID_CHARACTER_PATTERN.test(character)) {
       return this.encode(REPLACEMENT_CHARACTER);
     }
-    const hexCode = formatUint16Hex(this.hexCodes.size + 1);
-    this.hexCodes.set(character, hexCode);
-    return hexCode;
+    const code = this.encodedCodes.size + 1;
+    const encodedCode = escapeLiteralString(String.fromCharCode(code >> 8, code & 0xff));
+    this.encodedCodes.set(character, encodedCode);
+    return encodedCode;
   }
 }

@@ -11,6 +11,7 @@ import { FONT_RESOURCE_NAME, formatTextLayer } from './text-layer';
 
 const A4_WIDTH_PT = 595.276;
 const FONT_NAME = 'FlatleafGlyphless';
+const IS_LATIN_1 = true;
 const FIXED_PITCH_SYMBOLIC_FLAGS = 0b101;
 
 export interface PdfMetadata {
@@ -54,7 +55,7 @@ export class PdfWriter {
     );
     const drawImage = `q ${widthPt} 0 0 ${heightPt} 0 0 cm /Scan Do Q\n`;
     const drawText = lines.length > 0 ? formatTextLayer(lines, sizePt, this.characterMap) : '';
-    const contentNumber = this.objects.addCompressedStream(strToU8(drawImage + drawText));
+    const contentNumber = this.objects.addCompressedStream(strToU8(drawImage + drawText, IS_LATIN_1));
     const pageObjectNumber = this.objects.addDictionary(
       `/Type /Page /Parent ${formatReference(this.pageTreeNumber)} /MediaBox [0 0 ${widthPt} ${heightPt}] ` +
         `/Resources << /XObject << /Scan ${formatReference(imageNumber)} >> ` +

@@ -24,3 +24,8 @@ export function formatDate(date: Date): string {
 export function formatReference(objectNumber: number): string {
   return `${objectNumber} 0 R`;
 }
+
+/** Escapes the bytes that end a literal string, and the carriage return, which readers turn into a line feed. */
+export function escapeLiteralString(bytes: string): string {
+  return bytes.replace(/[()\\]/g, '\\$&').replace(/\r/g, '\\r');
+}

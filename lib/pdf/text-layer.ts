@@ -16,9 +16,8 @@ const MIN_SPACE_WIDTH_UNITS = 4;
 /** Poppler takes narrow characters for overprinted duplicates, so a crowded line gets a smaller font. */
 const MIN_CHARACTER_WIDTH_EM = 0.2;
 const MIN_FONT_SIZE_PT = 0.1;
-const HEX_DIGITS_PER_CODE = 4;
 
-/** Returns the operators that lay `lines` over a page of `pageSizePt` as invisible text. */
+/** Returns the operators, in Latin-1, that lay `lines` over a page of `pageSizePt` as invisible text. */
 export function formatTextLayer(lines: AlignedLine[], pageSizePt: Size, characterMap: CharacterMap): string {
   const textObjects = lines.map((line) => formatLine(line, pageSizePt, characterMap));
   return [`3 Tr /${FONT_RESOURCE_NAME} ${FONT_SIZE_UNITS} Tf`, ...textObjects].join('\n');
@@ -42,9 +41,8 @@ function formatLine(line: AlignedLine, pageSizePt: Size, characterMap: Character
   const toUnits = (x: number) => Math.round(((x - words[0].x) * pageSizePt.width) / pointsPerUnit);
 
   const formatRun = (text: string, widthUnits: number) => {
-    const hex = characterMap.encode(text);
-    const naturalWidthUnits = (hex.length / HEX_DIGITS_PER_CODE) * GLYPH_WIDTH_UNITS;
-    return `${Math.max(1, Math.round((100 * widthUnits) / naturalWidthUnits))} Tz<${hex}>Tj `;
+    const scalePercent = Math.round((100 * widthUnits) / (Array.from(text).length * GLYPH_WIDTH_UNITS));
+    return `${Math.max(1, scalePercent)} Tz(${characterMap.encode(text)})Tj `;
   };
 
   const wordOperators = words.map((word, index) => {
