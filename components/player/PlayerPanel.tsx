@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, IconButton } from '@/components/ui';
+import { Chip, Icon, Text, Touchable, type IconName, type TouchableProps } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { createStylesHook } from '@/context/theme';
 import { usePlayerState } from '@/hooks/use-listening';
@@ -19,6 +19,18 @@ import { SpeedSheet } from './SpeedSheet';
 import { useVoiceOptions } from './use-voice-options';
 import { VoiceSheet } from './VoiceSheet';
 
+function SkipButton({ icon, caption, ...props }: TouchableProps & { icon: IconName; caption: string }) {
+  const styles = useStyles();
+  return (
+    <Touchable {...props} style={styles.skipButton}>
+      <Icon name={icon} size={28} />
+      <Text preset="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1}>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function PlayerPanel({ book, sentence }: { book: ReadableBook; sentence: Sentence }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,35 +44,31 @@ export function PlayerPanel({ book, sentence }: { book: ReadableBook; sentence: 
 
   return (
     <View style={styles.panel}>
-      <View style={styles.notice}>
-        <PlayerNotice language={book.language} />
-      </View>
+      <PlayerNotice language={book.language} />
       <PositionSlider book={book} sentence={sentence} />
       <View style={styles.controls}>
-        <IconButton
+        <SkipButton
           icon="page-first"
-          iconSize={26}
-          color="textSecondary"
+          caption={t('listen.page')}
           label={t('listen.previousPage')}
           onPress={() => player.skipPage(-1)}
         />
-        <IconButton
+        <SkipButton
           icon="rewind"
-          iconSize={32}
+          caption={t('listen.sentence')}
           label={t('listen.previousSentence')}
           onPress={() => player.skipSentence(-1)}
         />
         <PlayButton size={64} isPlaying={isPlaying} onPlay={player.play} onPause={player.pause} />
-        <IconButton
+        <SkipButton
           icon="fast-forward"
-          iconSize={32}
+          caption={t('listen.sentence')}
           label={t('listen.nextSentence')}
           onPress={() => player.skipSentence(1)}
         />
-        <IconButton
+        <SkipButton
           icon="page-last"
-          iconSize={26}
-          color="textSecondary"
+          caption={t('listen.page')}
           label={t('listen.nextPage')}
           disabled={!findAdjacentPageStart(book, sentence, 1)}
           onPress={() => player.skipPage(1)}
@@ -102,13 +110,13 @@ export function PlayerPanel({ book, sentence }: { book: ReadableBook; sentence: 
 const useStyles = createStylesHook((colors) => ({
   panel: {
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.screen,
   },
-  notice: { paddingTop: SPACING.xs },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
+  skipButton: { flex: 1, alignItems: 'center' },
   chips: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.sm },
   chip: { flex: 1 },
 }));

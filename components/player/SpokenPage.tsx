@@ -1,8 +1,7 @@
-import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { getBoxStyle, PageImage } from '@/components/page/PageImage';
 import { LoadingState } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { createStylesHook } from '@/context/theme';
@@ -12,14 +11,9 @@ import type { ReadableBook } from '@/lib/features/listening/readable-book';
 import type { Sentence } from '@/lib/text/book-sentences';
 import { getPageRange, getTextPosition } from '@/lib/text/book-text';
 import { alignTextToBlocks, findTextBoxes } from '@/lib/text/word-alignment';
-import { applyOpacity, DURATIONS_MS, PAGE_SHADOW, RADII, SPACING } from '@/lib/theme';
-import type { Box } from '@/lib/vision/geometry/types';
+import { applyOpacity, SPACING } from '@/lib/theme';
 
 const HIGHLIGHT_OPACITY = 0.24;
-
-function getBoxStyle({ x, y, width, height }: Box): ViewStyle {
-  return { left: `${100 * x}%`, top: `${100 * y}%`, width: `${100 * width}%`, height: `${100 * height}%` };
-}
 
 /** Returns each sentence of a page with its boxes on the page image, one for each printed line. */
 function useSentenceBoxes(book: ReadableBook, pageIndex: number) {
@@ -37,9 +31,8 @@ function useSentenceBoxes(book: ReadableBook, pageIndex: number) {
 
 /** The image of the page being spoken, with `sentence` highlighted. It turns when the spoken word does. */
 export function SpokenPage({ book, sentence }: { book: ReadableBook; sentence: Sentence }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { player, fileStore } = useServices();
+  const { player } = useServices();
   const pageIndex = usePlayerState(({ word }) =>
     word ? getTextPosition(sentence.paragraph, sentence.start + word.start).pageIndex : sentence.pageIndex,
   );
@@ -48,17 +41,9 @@ export function SpokenPage({ book, sentence }: { book: ReadableBook; sentence: S
   const [area, setArea] = useState({ width: 0, height: 0 });
 
   function renderPage() {
-    if (!page?.processedImagePath) return <LoadingState />;
-    const scale = Math.min(area.width / page.width, area.height / page.height);
+    if (!page) return <LoadingState />;
     return (
-      <View style={[styles.page, { width: page.width * scale, height: page.height * scale }]}>
-        <Image
-          source={{ uri: fileStore.getUri(page.processedImagePath) }}
-          accessibilityLabel={t('common.pageNumber', { number: pageIndex + 1 })}
-          cachePolicy="memory"
-          transition={DURATIONS_MS.stateChange}
-          style={styles.image}
-        />
+      <PageImage page={page} bounds={area}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           {sentenceBoxes.flatMap(({ sentence: pageSentence, boxes }, sentenceIndex) =>
             boxes.map((box, lineIndex) => (
@@ -68,12 +53,12 @@ export function SpokenPage({ book, sentence }: { book: ReadableBook; sentence: S
                 tabIndex={-1}
                 hitSlop={SPACING.xs}
                 onPress={() => player.playSentence(pageSentence)}
-                style={[styles.box, getBoxStyle(box), pageSentence === sentence && styles.activeBox]}
+                style={[getBoxStyle(box), pageSentence === sentence && styles.activeBox]}
               />
             )),
           )}
         </View>
-      </View>
+      </PageImage>
     );
   }
 
@@ -87,15 +72,7 @@ export function SpokenPage({ book, sentence }: { book: ReadableBook; sentence: S
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flex: 1, padding: SPACING.md, backgroundColor: colors.card },
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  page: {
-    position: 'absolute',
-    borderRadius: RADII.page,
-    backgroundColor: colors.paper,
-    boxShadow: PAGE_SHADOW,
-  },
-  image: { flex: 1, borderRadius: RADII.page },
-  box: { position: 'absolute', borderRadius: 2 },
-  activeBox: { backgroundColor: applyOpacity(colors.listeningFill, HIGHLIGHT_OPACITY) },
+  container: { flex: 1, backgroundColor: colors.card },
+  area: { position: 'absolute', inset: SPACING.md, alignItems: 'center', justifyContent: 'center' },
+  activeBox: { borderRadius: 2, backgroundColor: applyOpacity(colors.listeningFill, HIGHLIGHT_OPACITY) },
 }));

@@ -9,7 +9,7 @@ import type { Sentence } from '@/lib/text/book-sentences';
 import type { Paragraph } from '@/lib/text/book-text';
 import { applyOpacity } from '@/lib/theme';
 
-const SENTENCE_TINT_OPACITY = 0.18;
+const SENTENCE_TINT_OPACITY = 0.24;
 
 function ActiveSentenceText({ text }: { text: string }) {
   const styles = useStyles();

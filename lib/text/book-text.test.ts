@@ -38,6 +38,17 @@ describe('paragraphs', () => {
     expect(getTexts([`The tide went out and left the boats in the mud.\n${BODY}`])).toHaveLength(1);
   });
 
+  it('breaks at a blank line, whatever the punctuation', () => {
+    expect(getTexts(['first line\n\nsecond line'])).toEqual(['first line', 'second line']);
+  });
+
+  it('joins prose that a column break interrupts in the middle of a sentence', () => {
+    const column =
+      'The tide went out over the flats and left the\nboats lying on their sides in the mud and\nthe gulls walking about among them until';
+
+    expect(getTexts([`${column}\n\nevening.`])).toHaveLength(1);
+  });
+
   it('continues on the next page after a full line that ends a sentence', () => {
     const page = 'The tide went out over the flats and left the\nboats lying on their sides in the grey mud.';
 
@@ -102,6 +113,22 @@ describe('running headers and page numbers', () => {
     ];
 
     expect(getOtherTexts(addHeaders(headers))).toEqual([]);
+  });
+
+  it.each([
+    ['are questions', ['What Is Fog?', 'What Is Fog?']],
+    [
+      'vary at their end',
+      ['Lights of the Northern Coast: Orkney', 'Lights of the Northern Coast: The Outer Hebrides'],
+    ],
+  ])('drops headers that %s', (_, headers) => {
+    expect(getOtherTexts(addHeaders(headers))).toEqual([]);
+  });
+
+  it('drops a header that no blank line separates from a short first line', () => {
+    const pages = [`The Light\n${BODY}`, `The Light\nIt rained.\n\n${BODY}`];
+
+    expect(getOtherTexts(pages)).toEqual(['It rained.']);
   });
 
   it('drops a header whose page number is misread', () => {

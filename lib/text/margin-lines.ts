@@ -14,8 +14,10 @@ export interface MarginLine {
 }
 
 const MAX_MARGIN_LINE_LENGTH = 90;
-/** A line that is not set apart by a blank line must be this much shorter than the line beside it. */
+/** A line that is not set apart by a blank line must be this much shorter than the longest line near it. */
 const MAX_ATTACHED_LENGTH_RATIO = 0.8;
+
+const EDGE_LINE_COUNT = 4;
 
 const NUMBER = '([0-9०-९]{1,4})';
 const DECORATION = '[-–—|·•~*_()[\\]\\s]';
@@ -26,6 +28,7 @@ const BARE_NUMBER = new RegExp(
 const BARE_ROMAN_NUMBER = /^(?=.)(?:xl|l?x{0,3})(?:ix|iv|v?i{0,3})$/;
 const LEADING_NUMBER = new RegExp(`^${NUMBER}${DECORATION}+(.+)$`);
 const TRAILING_NUMBER = new RegExp(`${DECORATION}+${NUMBER}$`);
+const DIALOGUE = /^[-–—]|["”’»」]$/;
 const NON_LETTERS = new RegExp(`[^${LETTERS}]+`, 'g');
 const CHAPTER_LABEL =
   /^(?:(?:chapter|part|book|chapitre|partie|kapitel|teil|cap[ií]tulo|capitolo|parte|hoofdstuk|rozdział|chương|bölüm|κεφάλαιο|глава|часть|розділ|अध्याय)\s+\S+|第.{1,5}[章部]|제\s*\d+\s*장)$/i;
@@ -52,36 +55,43 @@ function splitNumber(text: string): Pick<MarginLine, 'number' | 'title'> {
   return { number: null, title: text };
 }
 
-/** `innerLine` is the adjacent line towards the middle of the page. */
-function parseMarginLine(line: PageLine, innerLine: PageLine | undefined, edge: MarginLine['edge']) {
+/** `lines` run from the line to parse towards the middle of the page. */
+function parseMarginLine(lines: PageLine[], edge: MarginLine['edge']): MarginLine | null {
+  const [line, innerLine] = lines;
+  if (!line) return null;
   const { text } = line;
   if (text.length > MAX_MARGIN_LINE_LENGTH) return null;
   const isSetApart =
     !innerLine ||
     (edge === 'top' ? innerLine : line).followsBlankLine ||
-    text.length < innerLine.text.length * MAX_ATTACHED_LENGTH_RATIO;
+    text.length < Math.max(...lines.map((other) => other.text.length)) * MAX_ATTACHED_LENGTH_RATIO;
   const hasEdgeDigit = /[0-9०-९]/.test(text[0] + text[text.length - 1]);
   if (!isSetApart && !hasEdgeDigit && !isUpperCase(text)) return null;
 
   const { number, title } = splitNumber(text);
   if (title === '') return { line, edge, number, title, titleKey: '' };
-  const isProse = number === null ? endsSentence(text) || startsWithLowerCase(text) : false;
-  if (!hasLetterOrDigit(title) || (isProse && !isUpperCase(text)) || /["”’»」]$/.test(text)) return null;
+  // A title can be a question, and one in capitals can end with a full stop.
+  const isProse =
+    number === null && ((endsSentence(text) && !text.endsWith('?')) || startsWithLowerCase(text));
+  if (!hasLetterOrDigit(title) || (isProse && !isUpperCase(text)) || DIALOGUE.test(title)) return null;
   return { line, edge, number, title, titleKey: title.replace(NON_LETTERS, '').toLowerCase() };
 }
 
 /** Reads the first of `lines`, and the second too if one of the two is a bare number and the other a title. */
 function readEdge(lines: PageLine[], edge: MarginLine['edge']): MarginLine[] {
-  const outer = lines[0] && parseMarginLine(lines[0], lines[1], edge);
+  const outer = parseMarginLine(lines, edge);
   if (!outer) return [];
   const isComplete = outer.title !== '' && outer.number !== null;
-  const inner = !isComplete && lines[1] && parseMarginLine(lines[1], lines[2], edge);
+  const inner = !isComplete && parseMarginLine(lines.slice(1), edge);
   return inner && (outer.title === '') !== (inner.title === '') ? [outer, inner] : [outer];
 }
 
 /** Returns the lines of one page that can be page numbers or running headers, judged by their form alone. */
 export function readMarginLines(lines: PageLine[]): MarginLine[] {
-  const topLines = readEdge(lines.slice(0, 3), 'top');
-  const bottomLines = readEdge(lines.slice(Math.max(topLines.length, lines.length - 3)).reverse(), 'bottom');
+  const topLines = readEdge(lines.slice(0, EDGE_LINE_COUNT), 'top');
+  const bottomLines = readEdge(
+    lines.slice(Math.max(topLines.length, lines.length - EDGE_LINE_COUNT)).reverse(),
+    'bottom',
+  );
   return [...topLines, ...bottomLines];
 }

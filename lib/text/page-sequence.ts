@@ -37,7 +37,7 @@ interface NumberedPage {
 type NumberRun = NumberedPage[];
 
 const PAGES_PER_SPREAD = 2;
-/** Enough of each end of a page's text to hold three lines. */
+/** Enough of each end of a page's text to hold its margin lines. */
 const EDGE_TEXT_LENGTH = 280;
 
 const getNumberOffset = ({ number, position }: NumberedPage) => number - position;

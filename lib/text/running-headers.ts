@@ -7,13 +7,16 @@ import { memoizeByPage, type PageLine, splitPageLines, type TextPage } from './p
 const NEIGHBOR_DISTANCES = [-2, 2, -1, 1, -4, 4, -3, 3, -6, 6];
 /** The share of a header's letters that OCR errors in two copies of it may change. */
 const MAX_EDIT_RATIO = 0.3;
+/** Headers such as "Book title – Section" vary at their end, so the same first letters are a match too. */
+const SHARED_PREFIX_LENGTH = 24;
 /** A page with under this share of the next page's lines ends a chapter. */
 const MAX_CHAPTER_END_LINE_RATIO = 0.7;
 
 function areTitlesSimilar(first: MarginLine, second: MarginLine): boolean {
   if (first.titleKey === '' || second.titleKey === '') return false;
   if (isChapterLabel(first.title)) return first.title.toLowerCase() === second.title.toLowerCase();
-  if (first.titleKey === second.titleKey) return true;
+  if (first.titleKey.slice(0, SHARED_PREFIX_LENGTH) === second.titleKey.slice(0, SHARED_PREFIX_LENGTH))
+    return true;
   const maxDistance = Math.max(first.titleKey.length, second.titleKey.length) * MAX_EDIT_RATIO;
   return (
     Math.abs(first.titleKey.length - second.titleKey.length) <= maxDistance &&

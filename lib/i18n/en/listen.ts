@@ -2,6 +2,8 @@ export const listenStrings = {
   title: 'Listen',
   play: 'Play',
   pause: 'Pause',
+  sentence: 'Sentence',
+  page: 'Page',
   previousSentence: 'Previous sentence',
   nextSentence: 'Next sentence',
   previousPage: 'Previous page',
