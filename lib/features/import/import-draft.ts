@@ -6,7 +6,7 @@ import type { PickedFile } from '@/lib/platform/file-picker';
 
 import type { CoreServices } from '../core-services';
 import { discardFiles } from '../storage/file-cleanup';
-import { stageFile, type SourceKind, type StagedFile } from './staging';
+import { discardPickedFile, stageFile, type SourceKind, type StagedFile } from './staging';
 
 export interface RefusedFile {
   name: string;
@@ -46,8 +46,8 @@ export function createImportDraft(services: CoreServices) {
   }
 
   async function checkFile(kind: SourceKind, pickedFile: PickedFile): Promise<void> {
-    if (!isStillChosen(pickedFile)) return;
     try {
+      if (!isStillChosen(pickedFile)) return await discardPickedFile(services, pickedFile);
       const file = await stageFile(services, kind, pickedFile);
       if (isStillChosen(pickedFile)) finishCheck(pickedFile, { files: [...store.getState().files, file] });
       else await discardStagedFiles([file]);

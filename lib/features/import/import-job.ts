@@ -2,14 +2,15 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database, Queries } from '@/lib/database/database';
 import { importJobs, type ImportJob } from '@/lib/database/schema';
-import { AppError, toAppError } from '@/lib/errors';
+import { AppError } from '@/lib/errors';
 
 import { addPages } from '../books/page-order';
 import { countPendingPages } from '../books/page-queries';
 import type { CoreServices } from '../core-services';
 import { discardFiles } from '../storage/file-cleanup';
-import { getStorageLevel, requireFreeSpace } from '../storage/free-space';
+import { requireFreeSpace } from '../storage/free-space';
 import { getImportDirectory } from '../storage/paths';
+import { toImportError } from './import-error';
 import { renderPdf } from './render-pdf';
 
 /**
@@ -107,9 +108,7 @@ function importPdf(services: CoreServices, job: ImportJob): Promise<void> {
 }
 
 async function recordFailure({ database, fileStore }: CoreServices, job: ImportJob, error: unknown) {
-  // A full disk surfaces as whatever error the failed write produced.
-  const isStorageFull = (await getStorageLevel(fileStore)) === 'full';
-  const code = isStorageFull ? 'storageFull' : toAppError(error, 'importFailed').code;
+  const { code } = await toImportError(fileStore, error);
   await database.write(async (queries) => {
     if (!(await findJob(queries, job.id))) return;
     // The book's later files wait too, which keeps its pages in order.

@@ -1,5 +1,5 @@
 import type { ImportJob } from '@/lib/database/schema';
-import { AppError, toAppError } from '@/lib/errors';
+import { AppError } from '@/lib/errors';
 import type { PickedFile } from '@/lib/platform/file-picker';
 import type { PlatformAdapters } from '@/lib/platform/platform';
 import { MAX_PHOTO_SIDE } from '@/lib/vision/images/image-operations';
@@ -8,6 +8,7 @@ import { discardFiles } from '../storage/file-cleanup';
 import { requireFreeSpace } from '../storage/free-space';
 import { TEMPORARY_DIRECTORY } from '../storage/paths';
 import { detectImageFormat, IMAGE_SIGNATURE_LENGTH } from './image-format';
+import { toImportError } from './import-error';
 import { inspectPdf } from './render-pdf';
 
 const JPEG_OPTIONS = { format: 'jpeg', quality: 0.9, maxSide: MAX_PHOTO_SIDE } as const;
@@ -86,8 +87,18 @@ export async function stageFile(
     return { kind, name, path, byteCount, pageCount };
   } catch (error) {
     await discardFiles(fileStore, [path]);
-    throw toAppError(error, 'importFailed');
+    throw await toImportError(fileStore, error);
   } finally {
     await discardFiles(fileStore, [sourcePath]);
   }
+}
+
+/** Deletes the picker's copy of a file that will not be staged. */
+export async function discardPickedFile(
+  { fileStore, createUuid }: StagingServices,
+  { uri }: PickedFile,
+): Promise<void> {
+  const path = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
+  await fileStore.importFile(uri, path);
+  await discardFiles(fileStore, [path]);
 }
