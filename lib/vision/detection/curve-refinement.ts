@@ -2,20 +2,25 @@ import type { PageEdges, Point } from '../geometry/types';
 import { computeDotProduct, getDirection, offsetPoint, subtractPoints } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
 import { LOGARITHMS } from './cell-image';
-import { clipRuling, interpolateRulings, intersectCurve, type Ruling } from './outline';
+import { clipRuling, createRulingInterpolator, intersectCurve, type Ruling } from './outline';
 import { smoothSeries } from './smoothing';
 
 const STATION_COUNT = 25;
-const SEARCH_RADIUS_PIXELS = 9;
-const OFFSET_COUNT = 2 * SEARCH_RADIUS_PIXELS + 1;
+/** The edge is sought from this far inside the coarse outline, which may follow the cover, to this far outside. */
+const INWARD_REACH_PIXELS = 18;
+const OUTWARD_REACH_PIXELS = 8;
+const OFFSET_COUNT = INWARD_REACH_PIXELS + OUTWARD_REACH_PIXELS + 1;
 /** Each profile is averaged over these distances along the edge, in pixels. */
 const TANGENT_OFFSETS = [-2, 0, 2];
 const HALF_STRENGTH_CONTRAST = 0.15;
 const DARK_INTERIOR_WEIGHT = 0.6;
 /** The cost, against a strength of at most 1, of moving one pixel between adjacent stations. */
 const SHIFT_COST = 0.08;
-/** The cost of each pixel outward, so that the page's edge wins over that of the stack or the cover. */
-const OUTWARD_COST = 0.015;
+/** The cost of each pixel from the coarse outline. */
+const DISTANCE_COST = 0.008;
+/** An edge loses its strength as its inside gets this much darker than the paper before it, as a cover is. */
+const MAX_INNER_DARKENING = 0.7;
+const MIN_PAPER_WEIGHT = 0.4;
 const MIN_WEIGHT = 0.001;
 /** The robust fit goes from stiff and tolerant to supple and strict, so that it bridges a finger. */
 const FIT_PASSES = [
@@ -26,6 +31,14 @@ const FIT_PASSES = [
 ];
 /** A page bends most beside the spine, so the fit is this much less stiff there. */
 const SPINE_STIFFNESS_RATIO = 0.03;
+
+export interface PageBounds {
+  left: Ruling;
+  right: Ruling;
+  spineSide: 'left' | 'right' | null;
+  /** False for what may be a cover, whose own edge can be dark. */
+  isPaper: boolean;
+}
 
 /** A position on the chord between two corners. The edge lies at some height along `outward` from it. */
 interface Station {
@@ -39,6 +52,7 @@ function measureStrengths(
   center: Point,
   outward: Point,
   tangent: Point,
+  isPaper: boolean,
 ): Float32Array {
   const sampleCount = OFFSET_COUNT + 2;
   const profile = new Float32Array(sampleCount * 3);
@@ -46,7 +60,7 @@ function measureStrengths(
     let { x, y } = offsetPoint(
       offsetPoint(center, tangent, tangentOffset),
       outward,
-      -SEARCH_RADIUS_PIXELS - 1,
+      -INWARD_REACH_PIXELS - 1,
     );
     for (let index = 0; index < sampleCount * 3; index += 3, x += outward.x, y += outward.y) {
       const pixelX = x < 0 ? 0 : x >= width ? width - 1 : x | 0;
@@ -57,13 +71,19 @@ function measureStrengths(
       profile[index + 2] += LOGARITHMS[pixels[pixelIndex + 2]];
     }
   }
+  let paper = 0;
   return new Float32Array(OFFSET_COUNT).map((_, offset) => {
+    const inner = profile[offset * 3 + 1] / TANGENT_OFFSETS.length;
+    paper = Math.max(paper, inner);
+    const paperWeight = isPaper ? Math.max(MIN_PAPER_WEIGHT, 1 - (paper - inner) / MAX_INNER_DARKENING) : 1;
     const red = profile[offset * 3] - profile[offset * 3 + 6];
     const green = profile[offset * 3 + 1] - profile[offset * 3 + 7];
     const blue = profile[offset * 3 + 2] - profile[offset * 3 + 8];
     const contrast =
       Math.sqrt(green * green + 4 * ((red - green) ** 2 + (blue - green) ** 2)) / TANGENT_OFFSETS.length;
-    return ((green > 0 ? 1 : DARK_INTERIOR_WEIGHT) * contrast) / (contrast + HALF_STRENGTH_CONTRAST);
+    return (
+      (paperWeight * (green > 0 ? 1 : DARK_INTERIOR_WEIGHT) * contrast) / (contrast + HALF_STRENGTH_CONTRAST)
+    );
   });
 }
 
@@ -73,7 +93,8 @@ function findStrongestPath(strengths: Float32Array[]): number[] {
   let reachable = new Float32Array(OFFSET_COUNT);
   for (const stationStrengths of strengths) {
     const stationTotals = reachable.map(
-      (total, offset) => total + stationStrengths[offset] - OUTWARD_COST * offset,
+      (total, offset) =>
+        total + stationStrengths[offset] - DISTANCE_COST * Math.abs(offset - INWARD_REACH_PIXELS),
     );
     totals.push(stationTotals);
     reachable = stationTotals.slice();
@@ -116,6 +137,7 @@ function refineCurve(
   rulings: Ruling[],
   end: 'top' | 'bottom',
   stiffnessRatios: number[],
+  isPaper: boolean,
 ): Point[] {
   const stations = rulings.map((ruling): Station => ({
     base: ruling[end],
@@ -134,10 +156,10 @@ function refineCurve(
   const guide = getPoints(guideHeights);
   const strengths = guide.map((point, index) => {
     const tangent = getDirection(guide[index - 1] ?? point, guide[index + 1] ?? point);
-    return measureStrengths(frame, point, stations[index].outward, tangent);
+    return measureStrengths(frame, point, stations[index].outward, tangent, isPaper);
   });
   const path = findStrongestPath(strengths);
-  const heights = path.map((offset, index) => guideHeights[index] + offset - SEARCH_RADIUS_PIXELS);
+  const heights = path.map((offset, index) => guideHeights[index] + offset - INWARD_REACH_PIXELS);
   const weights = path.map((offset, index) => strengths[index][offset]);
   return getPoints(fitRobustly(heights, weights, stiffnessRatios));
 }
@@ -146,13 +168,11 @@ function refineCurve(
 export function refineCurves(
   frame: RgbaImage,
   outline: PageEdges,
-  left: Ruling,
-  right: Ruling,
-  spineSide: 'left' | 'right' | null,
+  { left, right, spineSide, isPaper }: PageBounds,
 ): PageEdges {
   const [first, last] = [clipRuling(outline, left), clipRuling(outline, right)];
   const fractions = Array.from({ length: STATION_COUNT }, (_, index) => index / (STATION_COUNT - 1));
-  const rulings = fractions.map((fraction) => interpolateRulings(first, last, fraction));
+  const rulings = fractions.map(createRulingInterpolator(first, last));
   const stiffnessRatios = fractions.map((fraction) => {
     const spineDistance =
       spineSide === 'left'
@@ -163,7 +183,7 @@ export function refineCurves(
     return Math.min(1, SPINE_STIFFNESS_RATIO + 4 * spineDistance ** 2);
   });
   return {
-    top: refineCurve(frame, outline.top, rulings, 'top', stiffnessRatios),
-    bottom: refineCurve(frame, outline.bottom, rulings, 'bottom', stiffnessRatios),
+    top: refineCurve(frame, outline.top, rulings, 'top', stiffnessRatios, isPaper),
+    bottom: refineCurve(frame, outline.bottom, rulings, 'bottom', stiffnessRatios, isPaper),
   };
 }

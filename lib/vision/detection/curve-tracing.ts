@@ -1,8 +1,8 @@
 import type { Point } from '../geometry/types';
-import type { BackgroundMap } from './background-map';
+
 import { getCorridorPoint, getCorridorRow, getCorridorWidth, type Corridor } from './corridor';
 import type { EdgePoint } from './edge-map';
-import { addAreaScores, addSideScores, LENGTH_COST, scoreEdgePoint } from './outline-score';
+import { addAreaScores, addSideScores, LENGTH_COST, scoreEdgePoint, type AreaScores } from './outline-score';
 
 const STRIP_WIDTH_CELLS = 5;
 /** The most rows that a curve rises or falls across one strip. */
@@ -11,9 +11,13 @@ const SLOPE_COUNT = 2 * MAX_SLOPE + 1;
 /** The cost of changing slope by one row a strip, and of any sharper bend, such as the notch at the spine. */
 const BEND_COST = 0.6;
 const KINK_COST = 3.5;
+/** The cost of a strip, times its squared slope: a page's edges are roughly square to its sides. */
+const SLOPE_COST = 0.12;
 /** An edge point supports the segments within these distances, in rows and in rows a strip. */
 const ROW_TOLERANCE = 1.6;
 const SLOPE_TOLERANCE = 2.5;
+/** A partial curve that scores this much less than the best one is not continued. */
+const BEAM_WIDTH = 45;
 
 export interface TracedCurve {
   /** From the left line to the right line, in cells. */
@@ -52,9 +56,13 @@ function scoreSegments(half: CorridorHalf, points: EdgePoint[]): Float32Array {
     const pointSlope =
       (-direction * stripWidth * (point.normalX * down.y - point.normalY * down.x)) / normalDown;
     const score = scoreEdgePoint(point, -direction * normalDown);
-    for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope++) {
+    const lastSlope = Math.min(MAX_SLOPE, pointSlope + SLOPE_TOLERANCE);
+    for (
+      let slope = Math.max(-MAX_SLOPE, Math.ceil(pointSlope - SLOPE_TOLERANCE));
+      slope <= lastSlope;
+      slope++
+    ) {
       const slopeError = (slope - pointSlope) / SLOPE_TOLERANCE;
-      if (slopeError <= -1 || slopeError >= 1) continue;
       const slopeScore = score * (1 - slopeError * slopeError);
       const startDepth = depth - slope * (position - strip);
       const nearestDepth = (startDepth + 0.5) | 0;
@@ -88,7 +96,10 @@ function traceHalf(half: CorridorHalf, points: EdgePoint[], rowScores: RowScores
   const leftScores = accumulateOutward(half, rowScores.left);
   let totals = new Float32Array(stateCount).map((_, state) => leftScores[(state / SLOPE_COUNT) | 0]);
 
+  let leadingTotal = -Infinity;
   for (let strip = 0; strip < stripCount; strip++) {
+    const minTotal = leadingTotal - BEAM_WIDTH;
+    leadingTotal = -Infinity;
     const areaScores = accumulateOutward(half, rowScores.strips[strip]);
     const nextTotals = new Float32Array(stateCount).fill(-Infinity);
     for (let depth = 0; depth < depthCount; depth++) {
@@ -97,6 +108,7 @@ function traceHalf(half: CorridorHalf, points: EdgePoint[], rowScores: RowScores
       for (let slope = 1; slope < SLOPE_COUNT; slope++) {
         if (totals[first + slope] > totals[first + bestSlope]) bestSlope = slope;
       }
+      if (totals[first + bestSlope] <= minTotal) continue;
       const kinkTotal = totals[first + bestSlope] - KINK_COST;
       const stripScore =
         areaScores[depth] -
@@ -119,7 +131,12 @@ function traceHalf(half: CorridorHalf, points: EdgePoint[], rowScores: RowScores
           previousSlope = slope + 1;
         }
         const nextState = nextDepth * SLOPE_COUNT + slope;
-        nextTotals[nextState] = total + stripScore + segmentScores[strip * stateCount + first + slope];
+        total +=
+          stripScore +
+          segmentScores[strip * stateCount + first + slope] -
+          SLOPE_COST * (slope - MAX_SLOPE) * (slope - MAX_SLOPE);
+        nextTotals[nextState] = total;
+        if (total > leadingTotal) leadingTotal = total;
         previousSlopes[strip * stateCount + nextState] = previousSlope;
       }
     }
@@ -154,7 +171,7 @@ export function traceCurves(
   corridor: Corridor,
   middleRow: number,
   points: EdgePoint[],
-  areaScores: BackgroundMap,
+  areaScores: AreaScores,
 ) {
   const { rowCount } = corridor;
   const stripCount = Math.round(getCorridorWidth(corridor, middleRow) / STRIP_WIDTH_CELLS);

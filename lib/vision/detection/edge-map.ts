@@ -1,16 +1,38 @@
+import { clamp } from '../geometry/statistics';
 import type { Point, Size } from '../geometry/types';
+
 import type { CellImage } from './cell-image';
+import { getRegionIndex, type RegionMap } from './region-map';
 
 /** The contrast across two cells under which a change is noise. */
-const MIN_CONTRAST = 0.025;
+const MIN_CONTRAST = 0.03;
 /** The contrast at which `strength` is 0.5. Saturation makes an edge's length count more than its contrast. */
 const HALF_STRENGTH_CONTRAST = 0.08;
+
+/** An edge is judged by the regions this many cells to either side. */
+const REACH_CELLS = 3;
+// The share of its strength that an edge loses as part of an outline when it has:
+/** background inside it, as wood grain does; */
+const INNER_BACKGROUND_PENALTY = 0.9;
+/** print right inside it, as a shadow's edge does, where a page has a margin; */
+const INNER_PRINT_PENALTY = 0.7;
+/** foreground outside it, as a picture's edge does; */
+const OUTER_FOREGROUND_PENALTY = 0.4;
+/** its darker side inside, since paper is usually lighter than what lies around it. */
+const DARK_INTERIOR_PENALTY = 0.3;
+/** A gradient that continues this many cells to either side is shading, and is discounted by this weight. */
+const SHADING_REACH_CELLS = 3;
+const SHADING_WEIGHT = 1.3;
+const MIN_STRENGTH = 0.13;
 
 export interface EdgePoint extends Point {
   /** The unit normal, which points to the lighter side. */
   normalX: number;
   normalY: number;
-  /** From 0 to 1. */
+  /** From 0 to 1: its worth to an outline whose inside lies along the normal, or against it. */
+  strengthAlong: number;
+  strengthAgainst: number;
+  /** The greater of the two. */
   strength: number;
 }
 
@@ -44,7 +66,49 @@ function computeGradients({ width, height, lightness, redness, blueness }: CellI
   return { gradientsX, gradientsY, energies };
 }
 
-export function findEdges(cells: CellImage): EdgeMap {
+/** Returns the share of its strength that an edge keeps between two entries of `regions`. */
+function getRelevance({ background, print }: RegionMap, innerIndex: number, outerIndex: number): number {
+  const inner = background[innerIndex];
+  const outer = background[outerIndex];
+  return (
+    (inner > 0 ? 1 - INNER_BACKGROUND_PENALTY * inner : 1) *
+    (outer < 0 ? 1 + OUTER_FOREGROUND_PENALTY * outer : 1) *
+    (1 - INNER_PRINT_PENALTY * print[innerIndex])
+  );
+}
+
+function createEdgePoint(
+  regions: RegionMap,
+  x: number,
+  y: number,
+  normalX: number,
+  normalY: number,
+  strength: number,
+): EdgePoint {
+  const lighterIndex = getRegionIndex(regions, x + normalX * REACH_CELLS, y + normalY * REACH_CELLS);
+  const darkerIndex = getRegionIndex(regions, x - normalX * REACH_CELLS, y - normalY * REACH_CELLS);
+  const strengthAlong = strength * getRelevance(regions, lighterIndex, darkerIndex);
+  const strengthAgainst =
+    strength * getRelevance(regions, darkerIndex, lighterIndex) * (1 - DARK_INTERIOR_PENALTY);
+  return {
+    x,
+    y,
+    normalX,
+    normalY,
+    strengthAlong,
+    strengthAgainst,
+    strength: strengthAlong > strengthAgainst ? strengthAlong : strengthAgainst,
+  };
+}
+
+/** Returns the part of the gradient at `index` that does not continue to either side, as shading would. */
+function getAbruptShare(gradients: Float32Array, index: number, stride: number): number {
+  const before = gradients[index - SHADING_REACH_CELLS * stride] ?? 0;
+  const after = gradients[index + SHADING_REACH_CELLS * stride] ?? 0;
+  return clamp(1 - (SHADING_WEIGHT * (before + after)) / (2 * gradients[index]), 0, 1);
+}
+
+export function findEdges(cells: CellImage, regions: RegionMap): EdgeMap {
   const { width, height, lightness } = cells;
   const { gradientsX, gradientsY, energies } = computeGradients(cells);
   const points: EdgePoint[] = [];
@@ -52,26 +116,31 @@ export function findEdges(cells: CellImage): EdgeMap {
   for (let index = width; index < width * (height - 1); index++) {
     const energy = energies[index];
     if (energy === 0) continue;
-    const gradientX = gradientsX[index];
-    const gradientY = gradientsY[index];
-    const isVertical = gradientX * gradientX > gradientY * gradientY;
+    const isVertical = gradientsX[index] * gradientsX[index] > energy / 2;
     const stride = isVertical ? 1 : width;
     const before = energies[index - stride];
     const after = energies[index + stride];
     if (energy <= before || energy < after) continue;
 
-    const contrast = Math.sqrt(energy);
+    const gradients = isVertical ? gradientsX : gradientsY;
+    const abruptEnergy = energy * getAbruptShare(gradients, index, stride) ** 2;
+    const strength = abruptEnergy / (abruptEnergy + HALF_STRENGTH_CONTRAST * HALF_STRENGTH_CONTRAST);
+    if (strength < MIN_STRENGTH) continue;
     const peakOffset = (after - before) / (2 * (2 * energy - before - after));
     const lightnessStep = lightness[index + stride] - lightness[index - stride];
-    const sign = lightnessStep * (isVertical ? gradientX : gradientY) < 0 ? -1 : 1;
+    const normalScale = (lightnessStep * gradients[index] < 0 ? -1 : 1) / Math.sqrt(energy);
     const column = index % width;
-    const point = {
-      x: column + 0.5 + (isVertical ? peakOffset : 0),
-      y: (index - column) / width + 0.5 + (isVertical ? 0 : peakOffset),
-      normalX: (sign * gradientX) / contrast,
-      normalY: (sign * gradientY) / contrast,
-      strength: energy / (energy + HALF_STRENGTH_CONTRAST * HALF_STRENGTH_CONTRAST),
-    };
+    const x = column + 0.5 + (isVertical ? peakOffset : 0);
+    const y = (index - column) / width + 0.5 + (isVertical ? 0 : peakOffset);
+    const point = createEdgePoint(
+      regions,
+      x,
+      y,
+      gradientsX[index] * normalScale,
+      gradientsY[index] * normalScale,
+      strength,
+    );
+    if (point.strength < MIN_STRENGTH) continue;
     points.push(point);
     pointsByCell[index] = point;
   }

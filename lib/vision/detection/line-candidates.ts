@@ -23,6 +23,11 @@ export interface Line {
 
 type UnsupportedLine = Omit<Line, 'points'>;
 
+/** Returns the signed distance of `point` from `line`. */
+export function getLineOffset({ origin, direction }: Line, { x, y }: Point): number {
+  return (x - origin.x) * direction.y - (y - origin.y) * direction.x;
+}
+
 const NORMALS = Array.from({ length: ANGLE_COUNT }, (_, index) => {
   const angle = (index * Math.PI) / ANGLE_COUNT;
   return { x: Math.cos(angle), y: Math.sin(angle) };

@@ -19,11 +19,22 @@ export function getCorners(left: Ruling, right: Ruling): Quad {
   return [left.top, right.top, right.bottom, left.bottom];
 }
 
-export function interpolateRulings(left: Ruling, right: Ruling, fraction: number): Ruling {
-  return {
+/**
+ * Returns a function from a fraction of the way from `left` to `right` to the ruling there. Rulings are
+ * parallel in space, so they all point to where the lines of `left` and `right` meet.
+ */
+export function createRulingInterpolator(left: Ruling, right: Ruling): (fraction: number) => Ruling {
+  const crossRatio =
+    (getSignedDistance(left, right.top) * getSignedDistance(right, left.bottom)) /
+    (getSignedDistance(left, right.bottom) * getSignedDistance(right, left.top));
+  return (fraction) => ({
     top: interpolatePoints(left.top, right.top, fraction),
-    bottom: interpolatePoints(left.bottom, right.bottom, fraction),
-  };
+    bottom: interpolatePoints(
+      left.bottom,
+      right.bottom,
+      (fraction * crossRatio) / (1 - fraction + fraction * crossRatio),
+    ),
+  });
 }
 
 /** Returns the distance between the midpoints of two rulings. */
@@ -56,7 +67,7 @@ export function clipRuling(outline: PageEdges, ruling: Ruling): Ruling {
 
 /** Returns the ruling at `fraction` of the way from the left side of `outline` to its right side. */
 export function getRuling(outline: PageEdges, fraction: number): Ruling {
-  return clipRuling(outline, interpolateRulings(getLeftSide(outline), getRightSide(outline), fraction));
+  return clipRuling(outline, createRulingInterpolator(getLeftSide(outline), getRightSide(outline))(fraction));
 }
 
 export function mapOutline({ top, bottom }: PageEdges, mapPoint: (point: Point) => Point): PageEdges {

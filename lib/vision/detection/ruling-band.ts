@@ -1,16 +1,15 @@
-import { interpolatePoints } from '../geometry/vector';
+import { getDirection, offsetPoint } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
 import { LOGARITHMS } from './cell-image';
-import { interpolateRulings, type Ruling } from './outline';
+import { createRulingInterpolator, type Ruling } from './outline';
 
-export const BAND_ROW_COUNT = 24;
+export const BAND_ROW_COUNT = 28;
 /** A row is higher than a line of text, so one of this many samples down it falls between two lines. */
-const SAMPLES_PER_ROW = 5;
+const SAMPLES_PER_ROW = 4;
 
 /** The frame between two rulings, sampled so that each column is a ruling. Arrays are row-major. */
 export interface RulingBand {
-  first: Ruling;
-  last: Ruling;
+  getColumnRuling(column: number): Ruling;
   columnCount: number;
   /** The logarithm of each entry's brightest sample. Text vanishes, while a line along a ruling stays. */
   paper: Float32Array;
@@ -34,9 +33,11 @@ export function sampleBand(
 ): RulingBand {
   const paper = new Float32Array(BAND_ROW_COUNT * columnCount);
   const ink = new Float32Array(BAND_ROW_COUNT * columnCount);
+  const interpolateRulings = createRulingInterpolator(first, last);
+  const getColumnRuling = (column: number) => interpolateRulings(column / (columnCount - 1));
   const [maxX, maxY] = [width - 1, height - 1];
   for (let column = 0; column < columnCount; column++) {
-    const { top, bottom } = interpolateRulings(first, last, column / (columnCount - 1));
+    const { top, bottom } = getColumnRuling(column);
     const stepX = (bottom.x - top.x) / (BAND_ROW_COUNT * SAMPLES_PER_ROW);
     const stepY = (bottom.y - top.y) / (BAND_ROW_COUNT * SAMPLES_PER_ROW);
     let x = top.x + stepX / 2;
@@ -55,7 +56,7 @@ export function sampleBand(
       ink[index] = LOGARITHMS[brightest] - LOGARITHMS[darkest];
     }
   }
-  return { first, last, columnCount, paper, ink };
+  return { getColumnRuling, columnCount, paper, ink };
 }
 
 function getRowShift(row: number, tilt: number): number {
@@ -76,7 +77,11 @@ export function averageAlongLines(values: Float32Array, tilt: number): Float32Ar
 }
 
 /** Returns, for each column, the line through it along which the mean of `values` has the best `getScore`. */
-export function findBestLines(values: Float32Array, maxTilt: number, getScore: (mean: number) => number) {
+export function findBestLines(
+  values: Float32Array,
+  maxTilt: number,
+  getScore: (mean: number, column: number, tilt: number) => number,
+) {
   const lines = Array.from({ length: values.length / BAND_ROW_COUNT }, (_, column) => ({
     column,
     tilt: 0,
@@ -85,7 +90,7 @@ export function findBestLines(values: Float32Array, maxTilt: number, getScore: (
   for (let tilt = -maxTilt; tilt <= maxTilt; tilt++) {
     const means = averageAlongLines(values, tilt);
     for (const line of lines) {
-      const score = getScore(means[line.column]);
+      const score = getScore(means[line.column], line.column, tilt);
       if (score > line.score) {
         line.score = score;
         line.tilt = tilt;
@@ -95,9 +100,13 @@ export function findBestLines(values: Float32Array, maxTilt: number, getScore: (
   return lines;
 }
 
-export function getBandRuling({ first, last, columnCount }: RulingBand, { column, tilt }: BandLine): Ruling {
-  return {
-    top: interpolatePoints(first.top, last.top, (column - tilt) / (columnCount - 1)),
-    bottom: interpolatePoints(first.bottom, last.bottom, (column + tilt) / (columnCount - 1)),
-  };
+export function getBandRuling({ getColumnRuling }: RulingBand, { column, tilt }: BandLine): Ruling {
+  return { top: getColumnRuling(column - tilt).top, bottom: getColumnRuling(column + tilt).bottom };
+}
+
+/** Returns `ruling` moved to the right by `distance`. */
+export function shiftRuling({ top, bottom }: Ruling, distance: number): Ruling {
+  const down = getDirection(top, bottom);
+  const right = { x: down.y, y: -down.x };
+  return { top: offsetPoint(top, right, distance), bottom: offsetPoint(bottom, right, distance) };
 }

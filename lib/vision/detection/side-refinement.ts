@@ -13,8 +13,8 @@ import {
 /** The coarse search finds the book's side to within this many pixels. */
 const COARSE_ERROR_PIXELS = 6;
 /** The widest page stack, as a fraction of the page's width. */
-const MAX_STACK_FRACTION = 0.2;
-const MAX_TILT_PIXELS = 8;
+const MAX_STACK_FRACTION = 0.25;
+const MAX_TILT_PIXELS = 10;
 /** The contrast at which a step counts in full. The top page differs from the stack by about this much. */
 const FULL_STEP_CONTRAST = 0.05;
 const MIN_STEP_SCORE = 0.4;
@@ -23,7 +23,9 @@ const MIN_INK_CONTRAST = 0.13;
 /** A page's edge has at least this many pixels of blank margin inside it. */
 const MIN_MARGIN_PIXELS = 4;
 /** The share of a column's rows that may hold print, such as a thumb's outline, in a margin or the stack. */
-const MAX_BLANK_INK_FRACTION = 0.2;
+const MAX_BLANK_INK_FRACTION = 0.3;
+/** The edges of the stack and of the cover look like print in up to this many columns. */
+const MAX_STACK_INK_PIXELS = 7;
 /** A step that is this much darker on its inner side starts a picture, not a page. */
 const MAX_INNER_DARKENING = 0.1;
 
@@ -46,7 +48,7 @@ function isPageEdge(band: RulingBand, printed: Float32Array, line: BandLine): bo
     inkFractions.subarray(line.column + 2, line.column + 2 + MIN_MARGIN_PIXELS).every(isBlank) &&
     paper[line.column + 3] > paper[line.column - 3] - MAX_INNER_DARKENING &&
     inkFractions.subarray(2 * COARSE_ERROR_PIXELS, line.column).filter((fraction) => !isBlank(fraction))
-      .length <= MIN_MARGIN_PIXELS
+      .length <= MAX_STACK_INK_PIXELS
   );
 }
 

@@ -1,21 +1,35 @@
-import type { PageEdges, Point } from '../geometry/types';
+import { computeQuantile } from '../geometry/statistics';
+import type { PageEdges } from '../geometry/types';
 import { computeDotProduct, getDirection, interpolatePoints, subtractPoints } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
 import { getLeftSide, getRightSide, getRuling, getRulingDistance, clipRuling, type Ruling } from './outline';
-import { BAND_ROW_COUNT, findBestLines, getBandRuling, sampleBand, type RulingBand } from './ruling-band';
+import {
+  BAND_ROW_COUNT,
+  findBestLines,
+  getBandRuling,
+  sampleBand,
+  shiftRuling,
+  type RulingBand,
+} from './ruling-band';
 
 const COLUMN_WIDTH_PIXELS = 2;
-const MAX_TILT_COLUMNS = 9;
+const MAX_TILT_COLUMNS = 12;
 /** The gutter is sought as a thin crease and as a wide shadow: this many columns to either side. */
 const VALLEY_RADII = [2, 6];
 /** The contrast at which a valley counts in full, so that one dark row cannot outweigh many faint ones. */
-const FULL_VALLEY_CONTRAST = 0.1;
+const FULL_VALLEY_CONTRAST = 0.06;
+/** Where one page hides the gutter, it is a step. This share of a step counts as a valley's depth. */
+const STEP_SHARE = 0.4;
 const FULL_INK_CONTRAST = 0.3;
 const INK_WEIGHT = 0.4;
-/** The notch is measured against the edge at this fraction of the book's width to either side. */
-const NOTCH_RADIUS = 0.06;
-const FULL_NOTCH_SLOPE = 0.2;
-const NOTCH_WEIGHT = 0.5;
+/** The notch is measured against the edge this many columns to either side. */
+const NOTCH_RADIUS_COLUMNS = 14;
+const HALF_NOTCH_SLOPE = 0.15;
+const NOTCH_WEIGHT = 0.7;
+const CREASE_RADIUS_PIXELS = 4;
+const CREASE_RADII = [1, 3];
+/** Keys, tiles and ruled lines have many valleys. A gutter stands out from this quantile of all columns. */
+const RIVAL_QUANTILE = 0.8;
 
 export interface Spine {
   ruling: Ruling;
@@ -23,6 +37,8 @@ export interface Spine {
   fraction: number;
   /** About 1 for a clear gutter, and under 0.2 inside a page. */
   score: number;
+  /** From -1 to 1: how far the top and bottom edges dip towards each other at the spine. */
+  notch: number;
 }
 
 function clampUnit(value: number): number {
@@ -30,65 +46,102 @@ function clampUnit(value: number): number {
 }
 
 /** Scores each entry for being darker than both of its sides and free of print. */
-function scoreGutter({ columnCount, paper, ink }: RulingBand): Float32Array {
+function scoreGutter({ columnCount, paper, ink }: RulingBand, radii: number[]): Float32Array {
   const scores = ink.map((contrast) => -INK_WEIGHT * clampUnit(contrast / FULL_INK_CONTRAST));
-  for (const radius of VALLEY_RADII) {
+  for (const radius of radii) {
     for (let row = 0; row < BAND_ROW_COUNT; row++) {
       const end = (row + 1) * columnCount - radius;
       for (let index = row * columnCount + radius; index < end; index++) {
         const left = paper[index - radius] - paper[index];
         const right = paper[index + radius] - paper[index];
-        const depth = (left < right ? 3 * left + right : left + 3 * right) / 4;
-        scores[index] += clampUnit(depth / FULL_VALLEY_CONTRAST) / VALLEY_RADII.length;
+        const depth = left < right ? left + STEP_SHARE * (right - left) : right + STEP_SHARE * (left - right);
+        scores[index] += clampUnit(depth / FULL_VALLEY_CONTRAST) / radii.length;
       }
     }
   }
   return scores;
 }
 
-function getCurvePoint(curve: Point[], fraction: number): Point {
-  const position = fraction * (curve.length - 1);
-  const index = Math.max(0, Math.min(curve.length - 2, Math.floor(position)));
-  return interpolatePoints(curve[index], curve[index + 1], position - index);
-}
-
-/** Returns from -1 to 1: how far `curve` dips along `inward` at `fraction`. */
-function scoreNotch(curve: Point[], fraction: number, inward: Point, width: number): number {
-  const chordMiddle = interpolatePoints(
-    getCurvePoint(curve, fraction - NOTCH_RADIUS),
-    getCurvePoint(curve, fraction + NOTCH_RADIUS),
-    0.5,
+/** Returns from -1 to 1: how far the `end` edge of the book dips at `middle`, against the rulings beside it. */
+function scoreNotch([before, middle, after]: Ruling[], end: keyof Ruling): number {
+  const inward = getDirection(middle[end], middle[end === 'top' ? 'bottom' : 'top']);
+  const depth = computeDotProduct(
+    subtractPoints(middle[end], interpolatePoints(before[end], after[end], 0.5)),
+    inward,
   );
-  const depth = computeDotProduct(subtractPoints(getCurvePoint(curve, fraction), chordMiddle), inward);
-  return clampUnit(depth / (NOTCH_RADIUS * width * FULL_NOTCH_SLOPE));
+  const slope = depth / (NOTCH_RADIUS_COLUMNS * COLUMN_WIDTH_PIXELS);
+  return slope > 0 ? slope / (slope + HALF_NOTCH_SLOPE) : 0;
 }
 
-/** Finds the most gutter-like ruling that is at least `margin`, a fraction of the width, from both sides. */
-export function findSpine(frame: RgbaImage, outline: PageEdges, margin: number): Spine {
+/** Returns the darkest line within a few pixels of `ruling`. */
+export function findCrease(frame: RgbaImage, ruling: Ruling): Ruling {
+  const padding = 3 * CREASE_RADIUS_PIXELS;
+  const band = sampleBand(
+    frame,
+    shiftRuling(ruling, -padding),
+    shiftRuling(ruling, padding),
+    2 * padding + 1,
+  );
+  const lines = findBestLines(scoreGutter(band, CREASE_RADII), CREASE_RADIUS_PIXELS, (mean) => mean).slice(
+    2 * CREASE_RADIUS_PIXELS,
+    -2 * CREASE_RADIUS_PIXELS,
+  );
+  return getBandRuling(
+    band,
+    lines.reduce((a, b) => (b.score > a.score ? b : a)),
+  );
+}
+
+/** Finds the most gutter-like ruling between two fractions of the way across `outline`. */
+export function findSpine(
+  frame: RgbaImage,
+  outline: PageEdges,
+  firstFraction: number,
+  lastFraction: number,
+): Spine {
   const width = getRulingDistance(getLeftSide(outline), getRightSide(outline));
   const columnFraction = COLUMN_WIDTH_PIXELS / width;
   const padding = Math.max(...VALLEY_RADII);
-  const columnCount = Math.round((1 - 2 * margin) / columnFraction) + 2 * padding + 1;
-  const getFraction = (column: number) => margin + (column - padding) * columnFraction;
+  const columnCount = Math.round((lastFraction - firstFraction) / columnFraction) + 2 * padding + 1;
+  const getFraction = (column: number) => firstFraction + (column - padding) * columnFraction;
   const band = sampleBand(
     frame,
     getRuling(outline, getFraction(0)),
     getRuling(outline, getFraction(columnCount - 1)),
     columnCount,
   );
-  const down = getDirection(band.first.top, band.first.bottom);
-  const up = { x: -down.x, y: -down.y };
-  const lines = findBestLines(scoreGutter(band), MAX_TILT_COLUMNS, (mean) => mean)
-    .slice(padding, -padding)
-    .map((line) => {
-      const topNotch = scoreNotch(outline.top, getFraction(line.column - line.tilt), down, width);
-      const bottomNotch = scoreNotch(outline.bottom, getFraction(line.column + line.tilt), up, width);
-      return { ...line, score: line.score + (NOTCH_WEIGHT * (topNotch + bottomNotch)) / 2 };
-    });
+  const rulings = Array.from({ length: columnCount + 2 * NOTCH_RADIUS_COLUMNS }, (_, index) =>
+    clipRuling(outline, band.getColumnRuling(index - NOTCH_RADIUS_COLUMNS)),
+  );
+  const [topNotches, bottomNotches] = (['top', 'bottom'] as const).map((end) =>
+    rulings
+      .slice(0, columnCount)
+      .map((before, column) =>
+        scoreNotch(
+          [before, rulings[column + NOTCH_RADIUS_COLUMNS], rulings[column + 2 * NOTCH_RADIUS_COLUMNS]],
+          end,
+        ),
+      ),
+  );
+  const getNotch = (column: number, tilt: number) =>
+    ((topNotches[column - tilt] ?? 0) + (bottomNotches[column + tilt] ?? 0)) / 2;
+  const lines = findBestLines(
+    scoreGutter(band, VALLEY_RADII),
+    MAX_TILT_COLUMNS,
+    (mean, column, tilt) => mean + NOTCH_WEIGHT * getNotch(column, tilt),
+  ).slice(padding, -padding);
+  const rivalScore = Math.max(
+    0,
+    computeQuantile(
+      lines.map((line) => line.score),
+      RIVAL_QUANTILE,
+    ),
+  );
   const best = lines.reduce((a, b) => (b.score > a.score ? b : a));
   return {
-    ruling: clipRuling(outline, getBandRuling(band, best)),
+    ruling: getBandRuling(band, best),
     fraction: getFraction(best.column),
-    score: best.score,
+    score: best.score - rivalScore,
+    notch: getNotch(best.column, best.tilt),
   };
 }

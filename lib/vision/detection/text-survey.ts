@@ -1,72 +1,84 @@
-import type { PageEdges } from '../geometry/types';
+import type { PageEdges, Point } from '../geometry/types';
 import { getDirection, interpolatePoints } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
+import { DARK_OFFSET } from './cell-image';
 import { getRuling } from './outline';
 
-const GRID_SIZE = 12;
-const PATCH_SIZE = 9;
-const SAMPLE_SPACING_PIXELS = 1.6;
-/** The mean contrast between adjacent rows or columns of a patch under which it is blank. */
-const MIN_LINE_CONTRAST = 0.015;
-/** Lines of text make a patch vary at least this many times as much across them as along them. */
-const MIN_ANISOTROPY = 1.8;
+const GRID_SIZE = 8;
+/** A patch has closely spaced lines of widely spaced samples, which average out the letters on a line. */
+const LINE_COUNT = 12;
+const SAMPLE_COUNT = 7;
+const SAMPLE_SPACING_RATIO = 2;
+/** The distances between a patch's lines, in pixels: one for small type and one for large. */
+const LINE_SPACINGS = [1.8, 4.2];
+const PATCH_RADIUS_PIXELS = 36;
+/** The ripple under which a patch is blank. */
+const MIN_RIPPLE = 0.1;
+/** Lines of text make a patch ripple at least this many times as much across them as along them. */
+const MIN_ANISOTROPY = 1.6;
 
-/** The fractions of an outline's area that hold lines of print. */
+/** The fractions of an outline's area that hold print. */
 export interface TextSurvey {
-  /** Lines that run from side to side. */
+  /** Lines that run from side to side, less those that run from top to bottom: from -1 to 1. */
   acrossFraction: number;
-  /** Lines that run from top to bottom. */
-  downFraction: number;
-  /** Lines, pictures and anything else that is not blank. */
+  /** Text, pictures and anything else that is not blank. */
   printedFraction: number;
 }
 
-function sumSteps(sums: Float32Array): number {
-  let total = 0;
-  for (let index = 1; index < sums.length; index++) total += Math.abs(sums[index] - sums[index - 1]);
-  return total;
+/** Measures how brightness rises and falls across lines in the direction `along`. One step has no ripple. */
+function measureRipple(
+  { width, pixels }: RgbaImage,
+  center: Point,
+  along: Point,
+  lineSpacing: number,
+): number {
+  const stepX = along.x * lineSpacing * SAMPLE_SPACING_RATIO;
+  const stepY = along.y * lineSpacing * SAMPLE_SPACING_RATIO;
+  let [total, variation, previousSum, lowestSum, highestSum] = [0, 0, 0, Infinity, 0];
+  for (let line = 0; line < LINE_COUNT; line++) {
+    const lineOffset = (line - (LINE_COUNT - 1) / 2) * lineSpacing;
+    let x = center.x - along.y * lineOffset - (stepX * (SAMPLE_COUNT - 1)) / 2;
+    let y = center.y + along.x * lineOffset - (stepY * (SAMPLE_COUNT - 1)) / 2;
+    let sum = 0;
+    for (let sample = 0; sample < SAMPLE_COUNT; sample++, x += stepX, y += stepY) {
+      sum += pixels[((y | 0) * width + (x | 0)) * 4 + 1];
+    }
+    if (line > 0) variation += sum > previousSum ? sum - previousSum : previousSum - sum;
+    if (sum < lowestSum) lowestSum = sum;
+    if (sum > highestSum) highestSum = sum;
+    previousSum = sum;
+    total += sum;
+  }
+  return (variation - (highestSum - lowestSum)) / (total / LINE_COUNT + DARK_OFFSET * SAMPLE_COUNT);
 }
 
-/** Samples a grid of small patches inside `outline`, and compares each one's row sums with its column sums. */
-export function surveyText({ width, height, pixels }: RgbaImage, outline: PageEdges): TextSurvey {
-  const survey = { acrossFraction: 0, downFraction: 0, printedFraction: 0 };
-  const rowSums = new Float32Array(PATCH_SIZE);
-  const columnSums = new Float32Array(PATCH_SIZE);
-  const reach = PATCH_SIZE * SAMPLE_SPACING_PIXELS;
-  for (let gridColumn = 0; gridColumn < GRID_SIZE; gridColumn++) {
-    const ruling = getRuling(outline, (gridColumn + 1) / (GRID_SIZE + 1));
-    const nextRuling = getRuling(outline, (gridColumn + 1.3) / (GRID_SIZE + 1));
-    const down = getDirection(ruling.top, ruling.bottom);
-    for (let gridRow = 0; gridRow < GRID_SIZE; gridRow++) {
-      const fraction = (gridRow + 1) / (GRID_SIZE + 1);
-      const center = interpolatePoints(ruling.top, ruling.bottom, fraction);
-      if (center.x < reach || center.y < reach || center.x > width - reach || center.y > height - reach)
+/** Samples a grid of small patches inside `outline`, each along both of the outline's axes. */
+export function surveyText(frame: RgbaImage, outline: PageEdges): TextSurvey {
+  const getFraction = (index: number) => (index + 1) / (GRID_SIZE + 1);
+  const getRipple = (center: Point, along: Point) =>
+    Math.max(...LINE_SPACINGS.map((spacing) => measureRipple(frame, center, along, spacing)));
+  let [patchCount, printedCount, acrossCount] = [0, 0, 0];
+  for (let column = 0; column < GRID_SIZE; column++) {
+    const [before, middle, after] = [-0.5, 0, 0.5].map((shift) =>
+      getRuling(outline, getFraction(column + shift)),
+    );
+    for (let row = 0; row < GRID_SIZE; row++) {
+      const [start, center, end] = [before, middle, after].map(({ top, bottom }) =>
+        interpolatePoints(top, bottom, getFraction(row)),
+      );
+      if (Math.min(center.x, center.y, frame.width - center.x, frame.height - center.y) < PATCH_RADIUS_PIXELS)
         continue;
-      const across = getDirection(center, interpolatePoints(nextRuling.top, nextRuling.bottom, fraction));
-      const stepX = across.x * SAMPLE_SPACING_PIXELS;
-      const stepY = across.y * SAMPLE_SPACING_PIXELS;
-      columnSums.fill(0);
-      let total = 1;
-      for (let row = 0; row < PATCH_SIZE; row++) {
-        const downDistance = (row - (PATCH_SIZE - 1) / 2) * SAMPLE_SPACING_PIXELS;
-        let x = center.x + down.x * downDistance - (stepX * (PATCH_SIZE - 1)) / 2;
-        let y = center.y + down.y * downDistance - (stepY * (PATCH_SIZE - 1)) / 2;
-        let rowSum = 0;
-        for (let column = 0; column < PATCH_SIZE; column++, x += stepX, y += stepY) {
-          const green = pixels[((y | 0) * width + (x | 0)) * 4 + 1];
-          rowSum += green;
-          columnSums[column] += green;
-        }
-        rowSums[row] = rowSum;
-        total += rowSum;
-      }
-      const rowContrast = sumSteps(rowSums) / total;
-      const columnContrast = sumSteps(columnSums) / total;
-      if (Math.max(rowContrast, columnContrast) < MIN_LINE_CONTRAST) continue;
-      survey.printedFraction += 1 / GRID_SIZE ** 2;
-      if (rowContrast > MIN_ANISOTROPY * columnContrast) survey.acrossFraction += 1 / GRID_SIZE ** 2;
-      if (columnContrast > MIN_ANISOTROPY * rowContrast) survey.downFraction += 1 / GRID_SIZE ** 2;
+      patchCount++;
+      const across = getRipple(center, getDirection(start, end));
+      const down = getRipple(center, getDirection(middle.top, middle.bottom));
+      if (Math.max(across, down) < MIN_RIPPLE) continue;
+      printedCount++;
+      if (across > MIN_ANISOTROPY * down) acrossCount++;
+      if (down > MIN_ANISOTROPY * across) acrossCount--;
     }
   }
-  return survey;
+  return {
+    acrossFraction: acrossCount / Math.max(1, patchCount),
+    printedFraction: printedCount / Math.max(1, patchCount),
+  };
 }

@@ -6,3 +6,8 @@ export function computeQuantile(values: ArrayLike<number>, fraction: number): nu
 export function clamp(value: number, minimum: number, maximum: number): number {
   return value < minimum ? minimum : value > maximum ? maximum : value;
 }
+
+/** `values` must not be empty. */
+export function computeMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
