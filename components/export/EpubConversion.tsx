@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar, Screen } from '@/components/ui';
 import { useServices } from '@/context/services';
@@ -6,6 +7,7 @@ import { useExportFlow } from '@/hooks/use-export-flow';
 import type { BookSummary } from '@/lib/features/books/book-queries';
 import { createBookDraft } from '@/lib/features/export/epub-source';
 import { discardFiles } from '@/lib/features/storage/file-cleanup';
+import { SPACING } from '@/lib/theme';
 
 import { EpubDetailsScreen } from './EpubDetailsScreen';
 import { EpubHeader } from './EpubHeader';
@@ -37,7 +39,7 @@ export function EpubConversion({ book }: { book?: BookSummary }) {
     );
     return (
       <Screen isScrollable header={<EpubHeader />} footer={footer}>
-        <JobStatus flow={flow} job={job} />
+        <View style={styles.status}><JobStatus flow={flow} job={job} /></View>
       </Screen>
     );
   }
@@ -51,3 +53,5 @@ export function EpubConversion({ book }: { book?: BookSummary }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ status: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg } });

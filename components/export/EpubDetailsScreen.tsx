@@ -4,7 +4,6 @@ import type { TextInput } from 'react-native';
 
 import {
   ActionBar,
-  Banner,
   Button,
   CardRow,
   getLanguageName,
@@ -22,6 +21,7 @@ import { groupByReadiness } from '@/lib/features/export/page-readiness';
 import type { UnreadyPagePolicy } from '@/lib/features/export/types';
 
 import { EpubHeader } from './EpubHeader';
+import { EpubPreview } from './EpubPreview';
 import { JobNotices } from './JobNotices';
 import { PreviousJob } from './PreviousJob';
 import { SourceArtwork } from './SourceArtwork';
@@ -72,7 +72,7 @@ export function EpubDetailsScreen({ flow, draft, onChange, onChangeSource }: Epu
           )
         }
       />
-      <UnreadyPagesNotice readiness={readiness} policy={policy} onPolicyChange={setPolicy} />
+      <UnreadyPagesNotice bookId={bookId} readiness={readiness} policy={policy} onPolicyChange={setPolicy} />
       <TextField
         label={t('export.epub.titleLabel')}
         value={draft.title}
@@ -101,7 +101,7 @@ export function EpubDetailsScreen({ flow, draft, onChange, onChangeSource }: Epu
           />
         </SettingsGroup>
       )}
-      <Banner message={t('export.epub.textOnly')} />
+      <EpubPreview title={draft.title} author={draft.author} />
       {onChangeSource ? <JobNotices flow={flow} job={null} /> : <PreviousJob flow={flow} />}
       <LanguagePicker
         isOpen={isLanguagePickerOpen}

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, CardRow, Icon, IconTile, Screen, Section, Spinner, Text } from '@/components/ui';
+import { Banner, Card, CardRow, IconTile, Screen, Section, Spinner, Text } from '@/components/ui';
 import { useServices } from '@/context/services';
 import type { ExportFlow } from '@/hooks/use-export-flow';
 import { useBooks } from '@/hooks/use-library-data';
@@ -30,7 +30,6 @@ export function EpubSourceScreen({ flow, onChoose }: EpubSourceScreenProps) {
     onSuccess: (draft) => onChoose(draft),
   });
   const error = picking.error ?? booksError;
-  const chevron = <Icon name="chevron-right" size={20} color="textSecondary" />;
 
   const listHeader = (
     <View style={styles.listHeader}>
@@ -41,11 +40,11 @@ export function EpubSourceScreen({ flow, onChoose }: EpubSourceScreenProps) {
         title={t(picking.isPending ? 'export.epub.checkingPdf' : 'export.epub.choosePdf')}
         subtitle={t('export.epub.choosePdfHint', { limit: MAX_IMPORT_PAGE_COUNT })}
         leading={<IconTile icon="folder-open-outline" size={48} />}
-        trailing={picking.isPending ? <Spinner /> : chevron}
+        trailing={picking.isPending && <Spinner />}
         onPress={picking.isPending ? undefined : picking.mutate}
       />
       <Section title={t('export.epub.books')}>
-        {books?.length === 0 && <Text color="textSecondary">{t('export.epub.noBooks')}</Text>}
+        {books?.length === 0 && <Card><Text color="textSecondary">{t('export.epub.noBooks')}</Text></Card>}
       </Section>
     </View>
   );
@@ -63,7 +62,6 @@ export function EpubSourceScreen({ flow, onChoose }: EpubSourceScreenProps) {
               title={book.title}
               subtitle={t('common.pageCount', { count: book.pageCount })}
               leading={<SourceArtwork book={book} />}
-              trailing={chevron}
               onPress={() => onChoose(createBookDraft(book))}
             />
           </View>

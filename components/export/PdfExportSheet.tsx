@@ -77,7 +77,7 @@ export function PdfExportSheet({ bookId }: { bookId: string }) {
     >
       <PreviousJob flow={flow} />
       <PageRangeField text={rangeText} range={range} pageCount={pages.length} onChangeText={setRangeText} />
-      <UnreadyPagesNotice readiness={readiness} policy={policy} onPolicyChange={setPolicy} />
+      <UnreadyPagesNotice bookId={bookId} readiness={readiness} policy={policy} onPolicyChange={setPolicy} />
       <SelectedPagesPreview pages={selectedPages} />
       <PdfQualityField value={quality} onChange={setQuality} />
       <SettingsGroup>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, SegmentedControl } from '@/components/ui';
+import { useUnfinishedImport } from '@/hooks/use-import-status';
 import type { PageSummary } from '@/lib/features/books/page-queries';
 import { formatPageRange } from '@/lib/features/export/page-range';
 import type { PageReadiness } from '@/lib/features/export/page-readiness';
@@ -11,6 +12,7 @@ import { SPACING } from '@/lib/theme';
 const POLICIES: UnreadyPagePolicy[] = ['wait', 'omit'];
 
 interface UnreadyPagesNoticeProps {
+  bookId: string;
   readiness: PageReadiness;
   policy: UnreadyPagePolicy;
   onPolicyChange: (policy: UnreadyPagePolicy) => void;
@@ -21,11 +23,13 @@ const describePages = (pages: PageSummary[]) => ({
   pages: formatPageRange(pages.map(({ index }) => index)),
 });
 
-export function UnreadyPagesNotice({ readiness, policy, onPolicyChange }: UnreadyPagesNoticeProps) {
+export function UnreadyPagesNotice({ bookId, readiness, policy, onPolicyChange }: UnreadyPagesNoticeProps) {
   const { t } = useTranslation();
+  const { data: unfinishedImport } = useUnfinishedImport(bookId);
   const { pending, failed } = readiness;
   return (
     <>
+{unfinishedImport && <Banner kind="warning" message={t('export.unready.notImported', { count: unfinishedImport.remainingPageCount })} />}
       {pending.length > 0 && (
         <Banner icon="timer-sand" message={t('export.unready.pending', describePages(pending))}>
           <View style={styles.choice}>

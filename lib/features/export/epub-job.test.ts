@@ -5,6 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { DEMO_PAGE_TEXTS } from '@/dev/demo-book/page-texts';
 import { createFakeFilePicker } from '@/dev/fakes/file-picker';
 import { readEpub } from '@/dev/fixtures/read-epub';
+import { readPdf } from '@/dev/fixtures/read-pdf';
 import { createNumberedPages, createTestPdf } from '@/dev/fixtures/test-pdf';
 import { createExportFixture } from '@/dev/testing/export-fixture';
 import { createTestDirectory } from '@/dev/testing/library-fixture';
@@ -20,7 +21,7 @@ describe('a book', () => {
     const draft = {
       source: { type: 'book', bookId: fixture.bookId },
       title: 'Harbour',
-      author: '',
+      author: 'Elinor Marsh',
       language: 'en',
     };
     const startEpub = () => fixture.exporter.startJob(createEpubRequest(draft, 'omit'));
@@ -62,6 +63,14 @@ describe('a book', () => {
     );
 
     expect((await convert()).chapterTitles).toEqual(['Pages 1–20', 'Page 21']);
+  });
+
+  it('keeps the author for its PDFs', async () => {
+    const { convert, startPdf, readOutput } = await createBookFixture(['It came into the harbour.']);
+
+    await convert();
+
+    expect((await readPdf(await readOutput(await startPdf()))).info.Author).toBe('Elinor Marsh');
   });
 
   it('fails when its pages are blank', async () => {

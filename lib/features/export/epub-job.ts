@@ -1,3 +1,6 @@
+import { eq } from 'drizzle-orm';
+
+import { books } from '@/lib/database/schema';
 import type { EpubParagraph } from '@/lib/epub/chapters';
 import { buildEpub } from '@/lib/epub/epub-writer';
 import { getPage } from '@/lib/features/books/page-queries';
@@ -55,6 +58,8 @@ export async function writeBookEpub(
     pageTexts[index] = getEffectiveText(await database.read((queries) => getPage(queries, id)));
   }
   await writeEpub(services, pageTexts, options, context);
+  // The book keeps the author, for its next EPUB and for the metadata of its PDFs.
+  await database.write((queries) => queries.update(books).set({ author: options.author }).where(eq(books.id, bookId)));
   return { title: options.title, pageCount: readyPages.length, omittedPageIndexes };
 }
 
