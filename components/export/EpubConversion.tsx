@@ -39,7 +39,9 @@ export function EpubConversion({ book }: { book?: BookSummary }) {
     );
     return (
       <Screen isScrollable header={<EpubHeader />} footer={footer}>
-        <View style={styles.status}><JobStatus flow={flow} job={job} /></View>
+        <View style={styles.status}>
+          <JobStatus flow={flow} job={job} />
+        </View>
       </Screen>
     );
   }

@@ -17,7 +17,14 @@ export function EpubPreview({ title, author }: { title: string; author: string }
         <Text preset="caption" align="center" numberOfLines={3} allowFontScaling={false} style={styles.title}>
           {title}
         </Text>
-        <Text preset="caption" color="textSecondary" align="center" numberOfLines={1} allowFontScaling={false} style={styles.author}>
+        <Text
+          preset="caption"
+          color="textSecondary"
+          align="center"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.author}
+        >
           {author}
         </Text>
         {TEXT_LINE_WIDTHS.map((width, index) => (

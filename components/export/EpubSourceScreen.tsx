@@ -44,7 +44,11 @@ export function EpubSourceScreen({ flow, onChoose }: EpubSourceScreenProps) {
         onPress={picking.isPending ? undefined : picking.mutate}
       />
       <Section title={t('export.epub.books')}>
-        {books?.length === 0 && <Card><Text color="textSecondary">{t('export.epub.noBooks')}</Text></Card>}
+        {books?.length === 0 && (
+          <Card>
+            <Text color="textSecondary">{t('export.epub.noBooks')}</Text>
+          </Card>
+        )}
       </Section>
     </View>
   );

@@ -29,7 +29,12 @@ export function UnreadyPagesNotice({ bookId, readiness, policy, onPolicyChange }
   const { pending, failed } = readiness;
   return (
     <>
-{unfinishedImport && <Banner kind="warning" message={t('export.unready.notImported', { count: unfinishedImport.remainingPageCount })} />}
+      {unfinishedImport && (
+        <Banner
+          kind="warning"
+          message={t('export.unready.notImported', { count: unfinishedImport.remainingPageCount })}
+        />
+      )}
       {pending.length > 0 && (
         <Banner icon="timer-sand" message={t('export.unready.pending', describePages(pending))}>
           <View style={styles.choice}>

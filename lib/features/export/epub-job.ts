@@ -59,7 +59,9 @@ export async function writeBookEpub(
   }
   await writeEpub(services, pageTexts, options, context);
   // The book keeps the author, for its next EPUB and for the metadata of its PDFs.
-  await database.write((queries) => queries.update(books).set({ author: options.author }).where(eq(books.id, bookId)));
+  await database.write((queries) =>
+    queries.update(books).set({ author: options.author }).where(eq(books.id, bookId)),
+  );
   return { title: options.title, pageCount: readyPages.length, omittedPageIndexes };
 }
 

@@ -1,9 +1,12 @@
 import { createPagePipeline, type CoreServices } from '@/lib/features/core-services';
 import { renderPdf } from '@/lib/features/import/render-pdf';
-import { joinBlockText, MIN_TRUSTED_CONFIDENCE } from '@/lib/ocr/types';
+import { joinBlockText } from '@/lib/ocr/types';
 import { NO_MARGIN_CROP } from '@/lib/vision/geometry/quad';
 
 import type { JobContext } from './types';
+
+/** A page that is read this confidently is upright, which saves the orientation check. */
+const MIN_UPRIGHT_CONFIDENCE = 0.8;
 
 /** Replaces the rendered page at `imagePath` with an upright one. Returns false if it was upright already. */
 async function turnUpright(services: CoreServices, imagePath: string, language: string): Promise<boolean> {
@@ -24,7 +27,7 @@ async function turnUpright(services: CoreServices, imagePath: string, language: 
 
 async function recognizePage(services: CoreServices, imagePath: string, language: string): Promise<string> {
   const { blocks, confidence } = await services.textRecognizer.recognize(imagePath, language);
-  const isReadable = blocks.length > 0 && confidence >= MIN_TRUSTED_CONFIDENCE;
+  const isReadable = blocks.length > 0 && confidence >= MIN_UPRIGHT_CONFIDENCE;
   if (isReadable || !(await turnUpright(services, imagePath, language))) return joinBlockText(blocks);
   return joinBlockText((await services.textRecognizer.recognize(imagePath, language)).blocks);
 }

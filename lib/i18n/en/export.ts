@@ -70,7 +70,8 @@ export const exportStrings = {
     summary: '{{pageCount}} · {{size}}',
     omitted_one: 'Page {{pages}} was not ready and is left out.',
     omitted_other: 'Pages {{pages}} were not ready and are left out.',
-    sharingUnavailable: 'Sharing is not available on this device. Flatleaf keeps the file until your next export, for up to a day.',
+    sharingUnavailable:
+      'Sharing is not available on this device. Flatleaf keeps the file until your next export, for up to a day.',
     failedHint: 'Your pages are safe. No file was saved.',
     noTextHint: 'An EPUB holds text only, and these pages have none that Flatleaf can read.',
     storageFullHint: 'Free some space on your phone, then retry.',
