@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference: the headless shell starts fastest. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];

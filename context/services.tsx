@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import type { TableName } from '@/lib/database/database';
@@ -53,9 +53,10 @@ export function ServicesProvider({ services, children }: { services: Services; c
   useEffect(
     () =>
       services.database.subscribe((changedTables) => {
-        void queryClient.invalidateQueries({
-          predicate: ({ meta }) => meta?.tables.some((table) => changedTables.has(table)) ?? false,
-        });
+        const predicate = ({ meta }: Query) => meta?.tables.some((table) => changedTables.has(table)) ?? false;
+        // A screen that opens later must not start from outdated rows, which an edit could save back.
+        queryClient.removeQueries({ predicate, type: 'inactive' });
+        void queryClient.invalidateQueries({ predicate });
       }),
     [services, queryClient],
   );

@@ -73,7 +73,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   labels: {
     position: 'absolute',
-    bottom: SPACING.sm,
+    top: SPACING.sm,
     left: SPACING.sm,
     right: SPACING.sm,
     flexDirection: 'row',

@@ -2,9 +2,10 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { importJobs } from '@/lib/database/schema';
+import { AppError } from '@/lib/errors';
 import { addPages } from '@/lib/features/books/page-order';
 import { listPages } from '@/lib/features/books/page-queries';
+import { findUnfinishedImport } from '@/lib/features/import/import-status';
 import { stageFile } from '@/lib/features/import/staging';
 import { MIN_COVERAGE } from '@/lib/features/scanning/steadiness';
 import type { Services } from '@/lib/features/services';
@@ -77,11 +78,10 @@ async function importFile(services: Services, { bookId, sourcePath }: SourceRequ
     splitsSpreads: false,
   });
   await importer.waitUntilIdle();
-  const unfinishedJobs = await database.read((queries) => queries.select().from(importJobs));
-  return {
-    detected: false,
-    errorMessage: unfinishedJobs.find(({ id }) => jobIds.includes(id))?.error ?? null,
-  };
+  const failure = (await database.read((queries) => findUnfinishedImport(queries, bookId)))?.failure;
+  if (!failure) return { detected: false, errorMessage: null };
+  await importer.discard(jobIds);
+  throw new AppError(failure.code, `The import of fileName=${failure.fileName} stopped`);
 }
 
 /** Adds one file to the book, as a shutter tap or as an import. A refusal becomes `errorMessage`. */

@@ -50,8 +50,7 @@ async function scanFiles(documentDirectory: string): Promise<void> {
   const { outputDirectory, mode, language, quality, sourcePaths } = parseOptions();
   await mkdir(path.join(outputDirectory, 'pages'), { recursive: true });
   const services = await startServices(await createNodeAdapters(documentDirectory));
-  const source = mode === 'import' ? 'import' : 'scan';
-  const bookId = await createBook(services, { title: BOOK_TITLE, language, source });
+  const bookId = await createBook(services, { title: BOOK_TITLE, language, source: 'scan' });
 
   const sources = [];
   for (const sourcePath of sourcePaths) {

@@ -17,7 +17,9 @@ export function createImageOperations({ skia, images }: EngineContext) {
   return {
     /** Decodes JPEG, PNG or WebP `bytes`, applies EXIF orientation and composites transparency on white. */
     decodeImage(bytes: Uint8Array): ImageHandle {
-      const encodedImage = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes));
+      const data = skia.Data.fromBytes(bytes);
+      const encodedImage = skia.Image.MakeImageFromEncoded(data);
+      data.dispose();
       if (!encodedImage) throw new AppError('imageUnreadable', `Cannot decode byteLength=${bytes.length}`);
       try {
         // Skia decodes an encoded image again on each draw, so it is rasterized once here.

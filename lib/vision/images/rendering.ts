@@ -54,7 +54,9 @@ export function renderPixels(skia: SkiaApi, size: Size, draw: DrawCallback): Rgb
 
 /** `pixels` must own its whole buffer: on the phone, Skia ignores a view's offset. */
 export function createImageFromPixels(skia: SkiaApi, { width, height, pixels }: RgbaImage): SkImage {
-  const image = skia.Image.MakeImage(getRgbaInfo({ width, height }), skia.Data.fromBytes(pixels), width * 4);
+  const data = skia.Data.fromBytes(pixels);
+  const image = skia.Image.MakeImage(getRgbaInfo({ width, height }), data, width * 4);
+  data.dispose();
   if (!image) throw new Error(`Cannot create an image of width=${width}, height=${height}`);
   return image;
 }
