@@ -1,11 +1,10 @@
 import { AppError } from '../errors';
-import { dewarpPage, type DewarpedPage } from './dewarp/dewarp-page';
-import { createPlainCrop } from './dewarp/flat-page';
+import { cropFlatPage, dewarpPage } from './dewarp/dewarp-page';
 import { drawFlatPage, readFlatPage, WHOLE_PAGE, type PageViewport } from './dewarp/mesh-rendering';
 import { buildPageMesh, FULL_MESH_RESOLUTION } from './dewarp/page-mesh';
 import { choosePageSize, getSizeForAspect, MAX_PAGE_SIDE, measureQuad } from './dewarp/page-size';
 import type { PageMesh } from './dewarp/types';
-import { drawEnhancedPage } from './enhancement/enhanced-rendering';
+import { renderEnhancedPage } from './enhancement/enhanced-rendering';
 import { analyzeFlatPage, analyzePhotographedPage, getAnalysisSize } from './enhancement/page-analysis';
 import { computeQuadArea, isConvexQuad, MAX_MARGIN_CROP } from './geometry/quad';
 import { clamp } from './geometry/statistics';
@@ -49,11 +48,8 @@ function validateCorners(corners: Quad): void {
 export function flattenPage(skia: SkiaApi, photo: SkImage, geometry: PageGeometry): FlattenedPage {
   const { corners, isFlat } = geometry;
   validateCorners(corners);
-  const photoSize = getImageSize(photo);
-  const quadSize = measureQuad(corners, photoSize);
-  const page: DewarpedPage = isFlat
-    ? { ...createPlainCrop(corners, photoSize), textLines: [] }
-    : dewarpPage(skia, photo, geometry);
+  const quadSize = measureQuad(corners, getImageSize(photo));
+  const page = isFlat ? cropFlatPage(skia, photo, corners) : dewarpPage(skia, photo, geometry);
   const size = isFlat
     ? getSizeForAspect(page.aspect, Math.min(MAX_PAGE_SIDE, Math.max(quadSize.width, quadSize.height)))
     : choosePageSize(quadSize, page.aspect);
@@ -99,15 +95,12 @@ export function extractPage(
   const analysisViewport = { size: getAnalysisSize(size.height / size.width), region: WHOLE_PAGE };
   const colorPreview = readFlatPage(skia, photo, mesh, analysisViewport);
   const analysis = geometry.isFlat
-    ? analyzeFlatPage(colorPreview)
+    ? analyzeFlatPage(colorPreview, textLines)
     : analyzePhotographedPage(colorPreview, textLines);
   const marginCrop = options.marginCrop ?? analysis.marginCrop;
   const viewport = getTrimmedViewport(size, marginCrop);
   const image = options.enhance
-    ? renderImage(skia, viewport.size, (canvas) => {
-        canvas.clear(skia.Color('white'));
-        drawEnhancedPage(skia, canvas, { photo, mesh, analysis }, viewport);
-      })
+    ? renderEnhancedPage(skia, { photo, mesh, analysis }, viewport)
     : renderColorPage(skia, photo, mesh, viewport);
   return { image, colorPreview, marginCrop };
 }

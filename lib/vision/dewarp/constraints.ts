@@ -1,16 +1,18 @@
 import type { Point } from '../geometry/types';
+import { interpolatePoints } from '../geometry/vector';
 import type { PageOutline, Segment, TextEvidence } from './types';
 
 // Expected slope errors. Errors of neighbouring text segments are correlated, so theirs is overstated.
 const TEXT_LINE_DEVIATION = 0.05;
 const PAGE_EDGE_DEVIATION = 0.04;
-const CORNER_CHORD_DEVIATION = 0.2;
+
 const TEXT_MARGIN_DEVIATION = 0.001;
 const PAGE_SIDE_DEVIATION = 0.006;
 const PHOTO_BORDER_DEVIATION = 0.1;
 /** A point this near to the photo's border, in normalized units, may be where the frame cuts the page. */
 const PHOTO_BORDER_TOLERANCE = 0.004;
 const MAX_EDGE_SEGMENT_COUNT = 24;
+const STRAIGHT_EDGE_FRACTIONS = [0, 0.1, 0.3, 0.5, 0.7, 0.9, 1];
 
 /** A segment in the photo that is horizontal or vertical on the flat page, within `deviation` as a slope. */
 export interface Constraint {
@@ -37,13 +39,20 @@ function splitPolyline(points: Point[], deviation: number, stride = 1): Constrai
   return constraints;
 }
 
-function getEdgeConstraints({ corners, edges }: PageOutline): Constraint[] {
-  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+function getEdgeConstraints({ corners, edges }: PageOutline, hasText: boolean): Constraint[] {
   if (!edges) {
+    // With nothing else to go by, the page is taken to be a plane: its edges are straight.
+    if (hasText) return [];
+    const [topLeft, topRight, bottomRight, bottomLeft] = corners;
     return [
-      { start: topLeft, end: topRight, deviation: CORNER_CHORD_DEVIATION },
-      { start: bottomLeft, end: bottomRight, deviation: CORNER_CHORD_DEVIATION },
-    ];
+      [topLeft, topRight],
+      [bottomLeft, bottomRight],
+    ].flatMap(([start, end]) =>
+      splitPolyline(
+        STRAIGHT_EDGE_FRACTIONS.map((fraction) => interpolatePoints(start, end, fraction)),
+        PAGE_EDGE_DEVIATION,
+      ),
+    );
   }
   return [edges.top, edges.bottom]
     .flatMap((edge) =>
@@ -62,7 +71,7 @@ export function collectConstraints(outline: PageOutline, text?: TextEvidence): P
   const [topLeft, topRight, bottomRight, bottomLeft] = outline.corners;
   return {
     horizontal: [
-      ...getEdgeConstraints(outline),
+      ...getEdgeConstraints(outline, text !== undefined),
       ...(text?.lines ?? []).flatMap((line) => splitPolyline(line, TEXT_LINE_DEVIATION)),
     ],
     vertical: [

@@ -1,8 +1,8 @@
 import { computeQuantile } from '../geometry/statistics';
-import type { Point } from '../geometry/types';
+import type { Point, Quad } from '../geometry/types';
 import { getImageSize } from '../images/rendering';
 import type { SkiaApi, SkImage } from '../images/skia';
-import { fitFlatPage } from './flat-page';
+import { createPlainCrop, fitFlatPage } from './flat-page';
 import { estimateLinePitch, readProfiles } from './line-profiles';
 import { getLinePolyline, traceLines } from './line-tracing';
 import { readFlatPage, WHOLE_PAGE } from './mesh-rendering';
@@ -14,14 +14,14 @@ import type { FlatPage, PageOutline, Segment, TextEvidence } from './types';
 const TRACING_SIZE = { width: 384, height: 640 };
 const TRACING_MESH_RESOLUTION = { columnCount: 25, rowCount: 9 };
 const MAX_TRACING_PASS_COUNT = 3;
-/** With less text than about two full lines, the outline alone determines the surface. */
-const MIN_TEXT_SEGMENT_COUNT = 30;
+/** With less text than about three full lines, the outline alone determines the surface. */
+const MIN_TEXT_SEGMENT_COUNT = 40;
 /** Tracing loses steep parts of lines, so it is repeated while the steepest segments exceed this slope. */
 const MAX_SETTLED_SLOPE = 0.1;
 const STEEPEST_SEGMENT_QUANTILE = 0.95;
 
 export interface DewarpedPage extends FlatPage {
-  /** The centres of the text lines, in page coordinates (0 to 1). */
+  /** The centres of the text lines, in page coordinates (0 to 1). Empty on a page with hardly any. */
   textLines: Point[][];
 }
 
@@ -53,10 +53,18 @@ export function dewarpPage(skia: SkiaApi, photo: SkImage, outline: PageOutline):
   let lines: Point[][] = [];
   for (let pass = 0; pass < MAX_TRACING_PASS_COUNT; pass++) {
     const text = measureText(skia, photo, page);
-    lines = text.lines;
     if (text.slopes.length < MIN_TEXT_SEGMENT_COUNT) break;
+    lines = text.lines;
     page = fitFlatPage(outline, photoSize, { text });
     if (computeQuantile(text.slopes, STEEPEST_SEGMENT_QUANTILE) <= MAX_SETTLED_SLOPE) break;
   }
   return { ...page, textLines: lines.map((line) => line.map(page.mapToPage)) };
+}
+
+/** Crops a page that is already flat. Its text is traced only for the enhancement. */
+export function cropFlatPage(skia: SkiaApi, photo: SkImage, corners: Quad): DewarpedPage {
+  const page = createPlainCrop(corners, getImageSize(photo));
+  const { lines, slopes } = measureText(skia, photo, page);
+  const hasText = slopes.length >= MIN_TEXT_SEGMENT_COUNT;
+  return { ...page, textLines: hasText ? lines.map((line) => line.map(page.mapToPage)) : [] };
 }

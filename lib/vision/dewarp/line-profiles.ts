@@ -22,17 +22,17 @@ export function readProfiles({ width, height, pixels }: RgbaImage): Int32Array[]
   for (let x = 0; x + STRIP_WIDTH <= width; x += STRIP_WIDTH) {
     const strip = new Int32Array(height + 1);
     let sum = 0;
+    // The image is smooth enough that every second pixel represents the strip.
     for (let y = 1, offset = x * 4 + 1; y <= height; y++, offset += rowStride) {
-      sum += pixels[offset] + pixels[offset + 4] + pixels[offset + 8] + pixels[offset + 12];
-      strip[y] = sum;
+      strip[y] = sum += pixels[offset] + pixels[offset + 8];
     }
     strips.push(strip);
   }
   return strips.map((strip, index) => {
     const left = strips[index - 1] ?? strip;
     const right = strips[index + 1] ?? strip;
-    const profile = new Int32Array(height + 1);
-    for (let y = 1; y <= height; y++) profile[y] = left[y] + strip[y] + right[y];
+    const profile = new Int32Array(strip.length);
+    for (let y = strip.length - 1; y > 0; y--) profile[y] = left[y] + strip[y] + right[y];
     return profile;
   });
 }

@@ -5,14 +5,23 @@ import { STRIP_WIDTH } from './line-profiles';
 const LINE_BAND_HEIGHT = 0.42;
 const GAP_BAND_HEIGHT = 0.25;
 const GAP_BAND_DISTANCE = 0.45;
+const SEARCH_STEP = 0.17;
 const MAX_LINK_ERROR = 0.22;
+const MIN_NEIGHBOR_DISTANCE = 0.6;
+const MAX_NEIGHBOR_DISTANCE = 1.6;
+const MAX_NEIGHBOR_DIVERGENCE = 0.2;
 /** The largest root mean square distance of a line's centres from their smoothed course. */
 const MAX_LINE_ROUGHNESS = 0.07;
 
+/** The same limit in pixels. The outlines of a title's large letters are not lines. */
+const MAX_LINE_ROUGHNESS_PX = 1.3;
 /** How much darker a line must be than the gaps on both of its sides, as a fraction of their brightness. */
 const MIN_LINE_CONTRAST = 0.05;
 const MAX_SKIPPED_STRIP_COUNT = 1;
 const MIN_LINE_STRIP_COUNT = 9;
+/** Pictures have short dark streaks too, so a shorter line than this needs a parallel neighbour. */
+const MIN_ISOLATED_LINE_STRIP_COUNT = 24;
+const MIN_SHARED_STRIP_COUNT = 7;
 /** The share of the latest step in a line's running slope. */
 const SLOPE_UPDATE_RATE = 0.25;
 /** The number of strips that are averaged into one point of a line's polyline. */
@@ -33,22 +42,25 @@ function findLineCenters(profile: Int32Array, linePitch: number): number[] {
   const inner = Math.max(lineRadius, Math.round(GAP_BAND_DISTANCE * linePitch - gapHeight / 2));
   const outer = inner + gapHeight;
   const lineScale = gapHeight / (2 * lineRadius);
+  const step = Math.max(1, Math.floor(SEARCH_STEP * linePitch));
   const centers: number[] = [];
   let previous = 0;
   let beforePrevious = 0;
-  for (let y = outer, end = profile.length - outer; y < end; y++) {
+  for (let y = outer, end = profile.length - outer; y < end; y += step) {
     const line = (profile[y + lineRadius] - profile[y - lineRadius]) * lineScale;
     const response =
       profile[y - inner] - profile[y - outer] + profile[y + outer] - profile[y + inner] - 2 * line;
     if (previous > response && previous >= beforePrevious && previous > line * MIN_LINE_CONTRAST) {
-      const peak = y - 1;
+      const peak = y - step;
       const darkerGap = Math.min(
         profile[peak - inner] - profile[peak - outer],
         profile[peak + outer] - profile[peak + inner],
       );
       const peakLine = (profile[peak + lineRadius] - profile[peak - lineRadius]) * lineScale;
       if (peakLine < darkerGap * (1 - MIN_LINE_CONTRAST)) {
-        centers.push(peak + (beforePrevious - response) / (2 * (beforePrevious - 2 * previous + response)));
+        centers.push(
+          peak + (step * (beforePrevious - response)) / (2 * (beforePrevious - 2 * previous + response)),
+        );
       }
     }
     beforePrevious = previous;
@@ -104,12 +116,31 @@ function measureRoughness(centers: number[]): number {
   return Math.sqrt(sum / (centers.length - 4));
 }
 
+function areNeighbors(first: TracedLine, second: TracedLine, linePitch: number): boolean {
+  const start = Math.max(first.firstStrip, second.firstStrip);
+  const end = Math.min(first.firstStrip + first.centers.length, second.firstStrip + second.centers.length);
+  if (end - start < MIN_SHARED_STRIP_COUNT) return false;
+  const getDistance = (strip: number) =>
+    Math.abs(first.centers[strip - first.firstStrip] - second.centers[strip - second.firstStrip]) / linePitch;
+  const distance = getDistance(start + 1);
+  return (
+    distance >= MIN_NEIGHBOR_DISTANCE &&
+    distance <= MAX_NEIGHBOR_DISTANCE &&
+    Math.abs(distance - getDistance(end - 2)) <= MAX_NEIGHBOR_DIVERGENCE
+  );
+}
+
 /** Traces the text lines and printed rules of a roughly flat page. */
 export function traceLines(profiles: Int32Array[], linePitch: number): TracedLine[] {
   const centersByStrip = profiles.map((profile) => findLineCenters(profile, linePitch));
-  return linkCenters(centersByStrip, MAX_LINK_ERROR * linePitch).filter(
-    ({ centers }) =>
-      centers.length >= MIN_LINE_STRIP_COUNT && measureRoughness(centers) <= MAX_LINE_ROUGHNESS * linePitch,
+  const maxRoughness = Math.min(MAX_LINE_ROUGHNESS * linePitch, MAX_LINE_ROUGHNESS_PX);
+  const candidates = linkCenters(centersByStrip, MAX_LINK_ERROR * linePitch).filter(
+    ({ centers }) => centers.length >= MIN_LINE_STRIP_COUNT && measureRoughness(centers) <= maxRoughness,
+  );
+  return candidates.filter(
+    (line) =>
+      line.centers.length >= MIN_ISOLATED_LINE_STRIP_COUNT ||
+      candidates.some((other) => areNeighbors(line, other, linePitch)),
   );
 }
 

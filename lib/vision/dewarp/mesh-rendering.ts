@@ -21,6 +21,8 @@ export const WHOLE_PAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
 export interface PageViewport {
   size: Size;
   region: Box;
+  /** Whether each pixel is a point sample, which keeps the ink's full contrast, instead of an area's mean. */
+  isPointSampled?: boolean;
 }
 
 /** Scales `canvas` so that drawing in flat page coordinates (0 to 1) fills `viewport`. */
@@ -63,8 +65,9 @@ export function drawFlatPage(
 ): void {
   withResources((track) => {
     const paint = track(skia.Paint());
+    const mipmapMode = viewport.isPointSampled ? MipmapMode.None : MipmapMode.Nearest;
     paint.setShader(
-      track(photo.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, MipmapMode.Nearest)),
+      track(photo.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, mipmapMode)),
     );
     applyViewport(canvas, viewport);
     drawMesh(skia, canvas, mesh, getImageSize(photo), paint);

@@ -4,8 +4,8 @@ import { computeDistance } from '../geometry/vector';
 const STANDARD_ASPECT = 1.414;
 const STANDARD_ASPECT_TOLERANCE = 0.15;
 
-/** The limit in pixels for the longer side of a flattened page: 240 dpi on A4. */
-export const MAX_PAGE_SIDE = 2800;
+/** The limit in pixels for the longer side of a flattened page: 290 dpi on A5, 205 dpi on A4. */
+export const MAX_PAGE_SIDE = 2400;
 /** Smaller pages are enlarged towards this, so that the tone curve leaves their letters smooth. */
 const MIN_PAGE_SIDE = 1800;
 const MAX_ENLARGEMENT = 2;

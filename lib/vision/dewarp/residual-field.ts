@@ -6,11 +6,11 @@ const COLUMN_COUNT = 25;
 const ROW_COUNT = 17;
 /** The share of a node's value that smoothing passes to the next node. */
 const HORIZONTAL_DECAY = 0.25;
-const VERTICAL_DECAY = 0.55;
+const VERTICAL_DECAY = 0.45;
 /** The weight, in segments, of the assumption that the slope is zero. It fades the field out away from text. */
-const ZERO_SLOPE_WEIGHT = 0.5;
+const ZERO_SLOPE_WEIGHT = 1;
 /** Each round fits what the previous ones left. At these slopes a segment's weight is halved. */
-const OUTLIER_SLOPES = [0.08, 0.04, 0.03];
+const OUTLIER_SLOPES = [0.3, 0.2, 0.1, 0.05];
 
 interface SlopeSample extends Point {
   slope: number;
@@ -52,30 +52,6 @@ function smoothField(field: Float64Array): void {
     smoothSeries(field, column, COLUMN_COUNT, ROW_COUNT, VERTICAL_DECAY);
 }
 
-/** Fits a smooth slope field to `samples` by robust normalized convolution. */
-function fitSlopeField(samples: SlopeSample[]): Float64Array {
-  const slopes = new Float64Array(COLUMN_COUNT * ROW_COUNT);
-  for (const outlierSlope of OUTLIER_SLOPES) {
-    const errorSums = new Float64Array(slopes.length);
-    const weightSums = new Float64Array(slopes.length);
-    for (const { x, y, slope } of samples) {
-      const error = slope - sampleField(slopes, x, y);
-      const weight = 1 / (1 + (error * error) / (outlierSlope * outlierSlope));
-      const index =
-        Math.round(clamp(y, 0, 1) * (ROW_COUNT - 1)) * COLUMN_COUNT +
-        Math.round(clamp(x, 0, 1) * (COLUMN_COUNT - 1));
-      errorSums[index] += weight * error;
-      weightSums[index] += weight;
-    }
-    smoothField(errorSums);
-    smoothField(weightSums);
-    for (let index = 0; index < slopes.length; index++) {
-      slopes[index] += errorSums[index] / (weightSums[index] + ZERO_SLOPE_WEIGHT);
-    }
-  }
-  return slopes;
-}
-
 /** Integrates each row of `slopes` to vertical offsets that are zero in the middle column. */
 function integrateSlopes(slopes: Float64Array): Float64Array {
   const offsets = new Float64Array(slopes.length);
@@ -85,6 +61,35 @@ function integrateSlopes(slopes: Float64Array): Float64Array {
     }
     const middleOffset = offsets[start + (COLUMN_COUNT >> 1)];
     for (let index = start; index < start + COLUMN_COUNT; index++) offsets[index] -= middleOffset;
+  }
+  return offsets;
+}
+
+/** Fits the offsets by robust normalized convolution of the slopes. Its nodes lie on the corrected page. */
+function fitOffsets(samples: SlopeSample[]): Float64Array {
+  const slopes = new Float64Array(COLUMN_COUNT * ROW_COUNT);
+  const correctedY = Float64Array.from(samples, ({ y }) => y);
+  let offsets: Float64Array = new Float64Array(slopes.length);
+  for (const outlierSlope of OUTLIER_SLOPES) {
+    const errorSums = new Float64Array(slopes.length);
+    const weightSums = new Float64Array(slopes.length);
+    for (let index = 0; index < samples.length; index++) {
+      const { x, slope } = samples[index];
+      const y = samples[index].y - sampleField(offsets, x, correctedY[index]);
+      correctedY[index] = y;
+      const error = slope - sampleField(slopes, x, y);
+      const weight = 1 / (1 + (error * error) / (outlierSlope * outlierSlope));
+      const node =
+        Math.round(clamp(y, 0, 1) * (ROW_COUNT - 1)) * COLUMN_COUNT +
+        Math.round(clamp(x, 0, 1) * (COLUMN_COUNT - 1));
+      errorSums[node] += weight * error;
+      weightSums[node] += weight;
+    }
+    smoothField(errorSums);
+    smoothField(weightSums);
+    for (let node = 0; node < slopes.length; node++)
+      slopes[node] += errorSums[node] / (weightSums[node] + ZERO_SLOPE_WEIGHT);
+    offsets = integrateSlopes(slopes);
   }
   return offsets;
 }
@@ -108,7 +113,7 @@ export function correctResidual(page: PageMapping, lines: Point[][]): PageMappin
       });
     }
   }
-  const offsets = integrateSlopes(fitSlopeField(samples));
+  const offsets = fitOffsets(samples);
   return {
     mapToPhoto: ({ x, y }) => page.mapToPhoto({ x, y: y + sampleField(offsets, x, y) }),
     mapToPage(photoPoint) {

@@ -1,3 +1,4 @@
+import { solveLinearSystem } from '../geometry/linear-system';
 import type { Quad, Size } from '../geometry/types';
 import { createCamera, type CameraPose } from './camera';
 import { collectConstraints, type Constraint, type PageConstraints } from './constraints';
@@ -118,11 +119,7 @@ function computeWeightedDot(first: Float64Array, second: Float64Array, weights: 
   return sum;
 }
 
-function computeDeterminant([[a, b, c], [d, e, f], [g, h, i]]: number[][]): number {
-  return a * (e * i - f * h) - b * (d * i - f * g) + c * (d * h - e * g);
-}
-
-/** Takes one Gauss-Newton step with numerical derivatives. The normal equations are solved by Cramer's rule. */
+/** Takes one Gauss-Newton step with numerical derivatives.  */
 function improvePose(problem: FitProblem, pose: CameraPose, weights: Float64Array): CameraPose {
   const axes = [0, 1, 2];
   const { residuals } = evaluatePose(problem, pose, weights);
@@ -141,11 +138,7 @@ function improvePose(problem: FitProblem, pose: CameraPose, weights: Float64Arra
     derivatives.map((second) => computeWeightedDot(first, second, weights)),
   );
   const descent = derivatives.map((derivative) => -computeWeightedDot(derivative, residuals, weights));
-  const determinant = computeDeterminant(normalMatrix);
-  const step = axes.map(
-    (axis) =>
-      computeDeterminant(normalMatrix.map((row, index) => (index === axis ? descent : row))) / determinant,
-  );
+  const step = solveLinearSystem(normalMatrix, descent);
   const damping = Math.min(1, MAX_POSE_STEP / Math.max(...step.map(Math.abs)));
   return offsetPose(
     pose,

@@ -1,38 +1,45 @@
 import type { Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
+import type { Mask } from './masks';
 
 /** The side of a cell in pixels of the analysis image: about 1% of the page's width. */
 export const CELL_SIZE = 4;
 /** Dark marks up to twice this many cells wide are print. Wider ones are shading, pictures or objects. */
 const CLOSING_RADIUS = 2;
+/** The paper's colour is averaged over every so many cells. */
+const COLOR_SAMPLE_STRIDE = 7;
+
+export const LUMINANCE_WEIGHTS = { red: 0.299, green: 0.587, blue: 0.114 };
 
 /** A small image of the flat page, summarized in row-major cells. Brightness is the green channel. */
 export interface CellGrid extends Size {
   /** The brightness without the print, from 0 to 255. */
   background: Uint8Array;
-  /** The brightness of each cell's darkest pixel. */
+  /** The brightness of each cell's darkest and brightest pixel. */
   darkest: Uint8Array;
-  /** The red, green and blue values of each cell's brightest pixel. */
-  brightestColors: Uint8Array;
-  /** 1 where a cell lies partly or wholly outside the photo. */
+  brightest: Uint8Array;
+  /** 1 where a cell has its centre outside the photo. */
   outside: Uint8Array;
 }
 
-/** Replaces each value by the maximum of itself and its two neighbours at `stride`. */
-function dilateOnce(values: Uint8Array, stride: number): Uint8Array {
+/** Applies `select`, which is Math.max or Math.min, to each value and its `CLOSING_RADIUS` neighbours at `stride`. */
+function filterValues(
+  values: Uint8Array,
+  stride: number,
+  select: (...values: number[]) => number,
+): Uint8Array {
   const result = values.slice();
-  for (let index = stride, end = values.length - stride; index < end; index++) {
-    const before = values[index - stride];
-    const after = values[index + stride];
-    const neighbor = before > after ? before : after;
-    if (neighbor > values[index]) result[index] = neighbor;
+  const far = CLOSING_RADIUS * stride;
+  for (let index = far, end = values.length - far; index < end; index++) {
+    result[index] = select(
+      values[index - far],
+      values[index - stride],
+      values[index],
+      values[index + stride],
+      values[index + far],
+    );
   }
   return result;
-}
-
-function invert(values: Uint8Array): Uint8Array {
-  for (let index = 0; index < values.length; index++) values[index] ^= 255;
-  return values;
 }
 
 /** A morphological closing. The border is replicated first, so that shading there keeps its depth. */
@@ -47,11 +54,8 @@ function removePrint(brightest: Uint8Array, { width, height }: Size): Uint8Array
     padded.set(brightest.subarray(source, source + width), target + padding);
     padded.fill(brightest[source + width - 1], target + padding + width, target + paddedWidth);
   }
-  // An erosion is the dilation of the inverse.
-  for (let phase = 0; phase < 2; phase++) {
-    for (let step = 0; step < CLOSING_RADIUS; step++) padded = dilateOnce(dilateOnce(padded, 1), paddedWidth);
-    invert(padded);
-  }
+  for (const select of [Math.max, Math.min])
+    padded = filterValues(filterValues(padded, 1, select), paddedWidth, select);
   const background = new Uint8Array(brightest.length);
   for (let row = 0; row < height; row++) {
     const source = (row + padding) * paddedWidth + padding;
@@ -63,49 +67,64 @@ function removePrint(brightest: Uint8Array, { width, height }: Size): Uint8Array
 /** Both sides of `image` must be multiples of `CELL_SIZE`. */
 export function createCellGrid(image: RgbaImage): CellGrid {
   const { pixels } = image;
+  const { max, min } = Math;
   const width = image.width / CELL_SIZE;
   const height = image.height / CELL_SIZE;
   const rowStride = image.width * 4;
-  const cellStride = CELL_SIZE * 4;
   const brightest = new Uint8Array(width * height);
   const darkest = new Uint8Array(width * height);
   const outside = new Uint8Array(width * height);
-  const brightestColors = new Uint8Array(width * height * 3);
-  for (let cell = 0; cell < brightest.length; cell++) {
-    const first = ((cell / width) | 0) * CELL_SIZE * rowStride + (cell % width) * cellStride + 1;
-    const end = first + CELL_SIZE * rowStride;
-    let maximum = -1;
-    let minimum = 255;
-    let maximumOffset = first;
-    for (let start = first; start < end; start += rowStride) {
-      for (let offset = start, rowEnd = start + cellStride; offset < rowEnd; offset += 4) {
-        const value = pixels[offset];
-        if (value < minimum) minimum = value;
-        if (value > maximum) {
-          maximum = value;
-          maximumOffset = offset;
-        }
-      }
+  for (let row = 0, cell = 0; row < height; row++) {
+    for (
+      let column = 0, offset = row * CELL_SIZE * rowStride + 1;
+      column < width;
+      column++, cell++, offset += CELL_SIZE * 4
+    ) {
+      // Half of the 4×4 pixels, in a checkerboard, still meet every stroke and every gap between lines.
+      const second = offset + rowStride;
+      const third = second + rowStride;
+      const fourth = third + rowStride;
+      const a = pixels[offset];
+      const b = pixels[offset + 8];
+      const c = pixels[second + 4];
+      const d = pixels[second + 12];
+      const e = pixels[third];
+      const f = pixels[third + 8];
+      const g = pixels[fourth + 4];
+      const h = pixels[fourth + 12];
+      brightest[cell] = max(a, b, c, d, e, f, g, h);
+      darkest[cell] = min(a, b, c, d, e, f, g, h);
+      if (pixels[third + 10] < 255) outside[cell] = 1;
     }
-    brightest[cell] = maximum;
-    darkest[cell] = minimum;
-    brightestColors[cell * 3] = pixels[maximumOffset - 1];
-    brightestColors[cell * 3 + 1] = maximum;
-    brightestColors[cell * 3 + 2] = pixels[maximumOffset + 1];
-    const lastRow = end - rowStride;
-    const cornerAlpha =
-      pixels[first + 2] &
-      pixels[first + cellStride - 2] &
-      pixels[lastRow + 2] &
-      pixels[lastRow + cellStride - 2];
-    outside[cell] = cornerAlpha === 255 ? 0 : 1;
   }
   return {
     width,
     height,
     background: removePrint(brightest, { width, height }),
     darkest,
-    brightestColors,
+    brightest,
     outside,
   };
+}
+
+/** Converts `brightness` from the green channel to luminance, by the mean colour of the `paper` cells of `image`. */
+export function convertToLuminance(
+  { width, pixels }: RgbaImage,
+  brightness: Float32Array,
+  paper: Mask,
+): Float32Array {
+  const { red, green, blue } = LUMINANCE_WEIGHTS;
+  const columnCount = width / CELL_SIZE;
+  let luminanceSum = 1;
+  let greenSum = 1;
+  for (let cell = 0; cell < paper.length; cell += COLOR_SAMPLE_STRIDE) {
+    if (!paper[cell]) continue;
+    const offset = (Math.floor(cell / columnCount) * width + (cell % columnCount)) * CELL_SIZE * 4;
+    luminanceSum += red * pixels[offset] + green * pixels[offset + 1] + blue * pixels[offset + 2];
+    greenSum += pixels[offset + 1];
+  }
+  const ratio = luminanceSum / greenSum;
+  const luminance = new Float32Array(brightness.length);
+  for (let cell = 0, end = luminance.length; cell < end; cell++) luminance[cell] = brightness[cell] * ratio;
+  return luminance;
 }

@@ -2,60 +2,47 @@ import type { CellGrid } from './cell-grid';
 import {
   countCellsInMask,
   dilateMask,
+  drawBorderBand,
   fillRegion,
   findRegions,
   measureBorderDepth,
   subtractMask,
+  uniteMasks,
   type Mask,
   type Region,
 } from './masks';
 
-/** A cell has ink when its darkest pixel is below this fraction of the paper's brightness. */
-const INK_BRIGHTNESS_RATIO = 0.8;
+/** A cell is dark below this fraction of the paper's brightness. Show-through stays above it. */
+const DARK_BRIGHTNESS_RATIO = 0.86;
 /** Marks that reach further into the page than this fraction of it are always print. */
-const MAX_ARTIFACT_DEPTH = 0.09;
-/** A mark this long (as a fraction of the page's height) and this thin (in cells) is the edge of a sheet. */
-const MIN_EDGE_LINE_LENGTH = 0.08;
-const MAX_EDGE_LINE_THICKNESS = 3;
+const MAX_BORDER_MARK_DEPTH = 0.14;
+/** A mark of at least this many rows, and this slender, is the edge of a sheet. */
+const MIN_EDGE_LINE_HEIGHT = 4;
+const MIN_EDGE_LINE_SLENDERNESS = 3;
 
-export interface InkMasks {
-  ink: Mask;
-  /** Marks at the border that are not this page's print: sheet edges, the crease, the facing page. */
-  artifacts: Mask;
+function isEdgeLine({ box, cells }: Region): boolean {
+  const meanWidth = cells.length / box.height;
+  return box.height >= Math.max(MIN_EDGE_LINE_HEIGHT, MIN_EDGE_LINE_SLENDERNESS * meanWidth);
 }
 
-function isEdgeLine({ box, cells }: Region, grid: CellGrid): boolean {
-  return (
-    box.height >= MIN_EDGE_LINE_LENGTH * grid.height && cells.length <= MAX_EDGE_LINE_THICKNESS * box.height
-  );
-}
-
-export function findDarkCells({ darkest }: CellGrid, paperBrightness: Float32Array): Mask {
-  const mask = new Uint8Array(darkest.length);
-  for (let cell = 0; cell < mask.length; cell++) {
-    if (darkest[cell] < INK_BRIGHTNESS_RATIO * paperBrightness[cell]) mask[cell] = 1;
+export function findDarkCells(brightness: Uint8Array, paperBrightness: Float32Array): Mask {
+  const mask = new Uint8Array(brightness.length);
+  for (let cell = 0, end = mask.length; cell < end; cell++) {
+    if (brightness[cell] < DARK_BRIGHTNESS_RATIO * paperBrightness[cell]) mask[cell] = 1;
   }
   return mask;
 }
 
-/** Separates the print among `darkCells` from marks that belong to the page's border or to `intruders`. */
-export function separateInk(grid: CellGrid, darkCells: Mask, intruders: Mask, text: Mask): InkMasks {
-  const { width, height } = grid;
-  const ink = subtractMask(darkCells, intruders);
-  const artifacts = new Uint8Array(ink.length);
-  const nearIntruders = dilateMask(intruders, grid, 1);
-  for (const region of findRegions(subtractMask(ink, text), grid)) {
-    const { box } = region;
-    const touchesBorder =
-      Math.min(box.x, box.y, width - box.x - box.width, height - box.y - box.height) === 0 ||
-      countCellsInMask(region, nearIntruders) > 0;
-    if (
-      (touchesBorder || isEdgeLine(region, grid)) &&
-      measureBorderDepth(region, grid) <= MAX_ARTIFACT_DEPTH
-    ) {
-      fillRegion(ink, region, 0);
-      fillRegion(artifacts, region, 1);
-    }
+/** Returns `darkCells` without `intruders` and without sheet edges, the crease and the facing page. */
+export function removeBorderMarks(grid: CellGrid, darkCells: Mask, intruders: Mask, printArea: Mask): Mask {
+  const ink = subtractMask(subtractMask(darkCells, intruders), grid.outside);
+  const border = uniteMasks(
+    drawBorderBand(grid, 1),
+    dilateMask(uniteMasks(intruders, grid.outside), grid, 1),
+  );
+  for (const region of findRegions(subtractMask(ink, printArea), grid)) {
+    const isSuspect = countCellsInMask(region, border) > 0 || isEdgeLine(region);
+    if (isSuspect && measureBorderDepth(region, grid) <= MAX_BORDER_MARK_DEPTH) fillRegion(ink, region, 0);
   }
-  return { ink, artifacts };
+  return ink;
 }

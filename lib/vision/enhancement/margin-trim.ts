@@ -1,7 +1,7 @@
 import { MAX_MARGIN_CROP, NO_MARGIN_CROP } from '../geometry/quad';
 import { clamp } from '../geometry/statistics';
 import type { Box, MarginCrop, Size } from '../geometry/types';
-import { findRegions, type Mask } from './masks';
+import { countCells, findRegions, type Mask } from './masks';
 
 /** A bordering row or column is trimmed when less than this fraction of it is ink. */
 const MIN_INK_DENSITY = 0.01;
@@ -9,6 +9,8 @@ const MIN_INK_DENSITY = 0.01;
 const TRIM_PADDING = 0.03;
 /** A mark of at least this many cells may be a page number, and is kept however empty its row is. */
 const MIN_GLYPH_CELL_COUNT = 2;
+/** A page with less ink than this fraction of its cells is blank but for specks. */
+const MIN_CONTENT_FRACTION = 0.003;
 /** About this fraction of a cell with ink is dark. */
 const CELL_INK_COVERAGE = 0.25;
 
@@ -21,6 +23,7 @@ function measureMargins(hasContent: boolean[]): [number, number] {
 
 /** Returns the trim for a page with the `ink` cells and the `pictures`. A blank page is not trimmed. */
 export function computeMarginTrim(ink: Mask, pictures: Box[], size: Size): MarginCrop {
+  if (pictures.length === 0 && countCells(ink) < MIN_CONTENT_FRACTION * ink.length) return NO_MARGIN_CROP;
   const rowCounts = new Array<number>(size.height).fill(0);
   const columnCounts = new Array<number>(size.width).fill(0);
   for (let cell = 0; cell < ink.length; cell++) {

@@ -1,6 +1,7 @@
+import { clamp } from '../geometry/statistics';
 import type { Box, Size } from '../geometry/types';
 
-/** One value a cell, row-major: 1 inside the mask and 0 outside. */
+/** One value a cell, row-major: 1 inside the mask and 0 outside. Its length is a multiple of 4. */
 export type Mask = Uint8Array;
 
 /** A connected set of cells. */
@@ -47,11 +48,11 @@ export function fillRegion(mask: Mask, { cells }: Region, value: 0 | 1): void {
 
 /** Sets the cells of `box` that lie inside the grid. `box` has whole coordinates. */
 export function fillBox(mask: Mask, { width, height }: Size, box: Box, value: 0 | 1): void {
-  const left = Math.max(0, box.x);
-  const right = Math.max(0, Math.min(width, box.x + box.width));
-  for (let row = Math.max(0, box.y); row < Math.min(height, box.y + box.height); row++) {
-    mask.fill(value, row * width + left, row * width + right);
-  }
+  const left = clamp(box.x, 0, width);
+  const right = clamp(box.x + box.width, 0, width);
+  const end = clamp(box.y + box.height, 0, height) * width;
+  for (let start = clamp(box.y, 0, height) * width; start < end; start += width)
+    mask.fill(value, start + left, start + right);
 }
 
 export function countCellsInMask({ cells }: Region, mask: Mask): number {
@@ -77,17 +78,54 @@ export function findRuns(mask: Mask, { width }: Size): Box[] {
   return runs;
 }
 
+export function drawBoxes(boxes: Box[], size: Size): Mask {
+  const mask = new Uint8Array(size.width * size.height);
+  for (const box of boxes) fillBox(mask, size, box, 1);
+  return mask;
+}
+
 /** Returns `mask` grown by `radius` cells in every direction. */
 export function dilateMask(mask: Mask, size: Size, radius: number): Mask {
-  const result = new Uint8Array(mask.length);
-  for (const run of findRuns(mask, size)) fillBox(result, size, growBox(run, radius), 1);
+  return drawBoxes(
+    findRuns(mask, size).map((run) => growBox(run, radius)),
+    size,
+  );
+}
+
+/** Views four cells as one word, which makes a pass over a mask four times faster in Hermes. */
+function getWords(mask: Mask): Int32Array {
+  return new Int32Array(mask.buffer, mask.byteOffset, mask.length / 4);
+}
+
+export function countCells(mask: Mask): number {
+  const words = getWords(mask);
+  let count = 0;
+  // The remainder by 255 is the sum of a word's bytes.
+  for (let index = 0, end = words.length; index < end; index++) count += words[index] % 255;
+  return count;
+}
+
+/** Returns the cells of `size` within `distance` of its border. */
+export function drawBorderBand({ width, height }: Size, distance: number): Mask {
+  const band = new Uint8Array(width * height).fill(1);
+  fillBox(band, { width, height }, growBox({ x: 0, y: 0, width, height }, -distance), 0);
+  return band;
+}
+
+export function uniteMasks(first: Mask, second: Mask): Mask {
+  const result = first.slice();
+  const words = getWords(result);
+  const secondWords = getWords(second);
+  for (let index = 0, end = words.length; index < end; index++) words[index] |= secondWords[index];
   return result;
 }
 
 /** Returns the cells of `mask` that are not in `excluded`. */
 export function subtractMask(mask: Mask, excluded: Mask): Mask {
   const result = mask.slice();
-  for (let cell = 0; cell < mask.length; cell++) if (excluded[cell]) result[cell] = 0;
+  const words = getWords(result);
+  const excludedWords = getWords(excluded);
+  for (let index = 0, end = words.length; index < end; index++) words[index] &= ~excludedWords[index];
   return result;
 }
 

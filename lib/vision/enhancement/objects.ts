@@ -1,34 +1,46 @@
 import type { Box, Size } from '../geometry/types';
 import type { CellGrid } from './cell-grid';
+import { findDarkCells } from './ink';
 import {
+  countCellsInMask,
   dilateMask,
-  fillBox,
+  drawBorderBand,
+  drawBoxes,
+  measureBorderDepth,
   fillRegion,
   findRegions,
-  growBox,
   subtractMask,
+  uniteMasks,
   type Mask,
   type Region,
 } from './masks';
-import type { PaperMasks } from './paper-mask';
+import type { PaperEstimate } from './paper-mask';
 
 /** The width in cells of the band along the border in which slivers of desk and page stack appear. */
 const BORDER_BAND_WIDTH = 4;
 /** A region that enters from the border is a finger or the desk if it is this small and has this little detail. */
-const MAX_INTRUDER_AREA_FRACTION = 0.08;
+const MAX_INTRUDER_AREA_FRACTION = 0.12;
 const MAX_INTRUDER_DETAIL_FRACTION = 0.2;
+/** Detail does not matter in a region that stays within this fraction of the page from its border. */
+const MAX_SHALLOW_DEPTH = 0.12;
+const MAX_FINGERTIP_AREA_FRACTION = 0.025;
 /** A cell has detail when its darkest pixel is below this fraction of its background, less the noise. */
 const DETAIL_BRIGHTNESS_RATIO = 0.65;
 const DETAIL_NOISE_LEVEL = 10;
-/** The erased area is grown by this many cells to take an object's outline and contact shadow too. */
+/** Cells this near to paper lie on an object's outline. */
+const OUTLINE_WIDTH = 2;
+/** The erased area is grown by this many cells to take an object's contact shadow too. */
 const ERASURE_PADDING = 1;
-/** Smaller regions are bold print. */
-const MIN_PICTURE_CELL_COUNT = 40;
+/** Smaller or thinner regions are bold print. */
+const MIN_OBJECT_CELL_COUNT = 40;
+const MIN_OBJECT_SIDE = 4;
+/** A picture extends over each neighbouring row and column that is this densely marked. */
+const MIN_PICTURE_LINE_DENSITY = 0.8;
 
 export interface PageObjects {
   /** The bounding boxes of pictures, in cells. */
-  pictures: Box[];
-  /** The cells that show something other than the page: fingers, desk, or nothing at all. */
+  pictureBoxes: Box[];
+  /** The cells that show something other than the page, such as fingers and the desk. */
   intruders: Mask;
 }
 
@@ -41,13 +53,37 @@ function extendToBorder(box: Box, { width, height }: Size): Box {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
-/** Returns the share of the region's inner cells that have detail. Cells on its outline always do. */
-function measureDetail({ cells }: Region, grid: CellGrid, nearPaper: Mask): number {
+/** Grows `box` until it meets blank paper or text. Bright, finely textured parts of a picture pass for paper. */
+function growPictureBox(box: Box, marks: Mask, { width, height }: Size): Box {
+  const isDense = (firstCell: number, stride: number, count: number) => {
+    let markCount = 0;
+    for (let index = 0; index < count; index++) markCount += marks[firstCell + index * stride];
+    return markCount >= MIN_PICTURE_LINE_DENSITY * count;
+  };
+  let { x: left, y: top } = box;
+  let right = left + box.width;
+  let bottom = top + box.height;
+  while (left > 0 && isDense(top * width + left - 1, width, bottom - top)) left--;
+  while (right < width && isDense(top * width + right, width, bottom - top)) right++;
+  while (top > 0 && isDense((top - 1) * width + left, 1, right - left)) top--;
+  while (bottom < height && isDense(bottom * width + left, 1, right - left)) bottom++;
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+/** Returns the share of the region's cells that have detail, apart from those on its outline, which always do. */
+function measureDetail({ cells }: Region, grid: CellGrid, paper: Mask): number {
+  const rowStep = OUTLINE_WIDTH * grid.width;
   let innerCount = 0;
   let detailCount = 0;
   for (let index = 0; index < cells.length; index++) {
     const cell = cells[index];
-    if (nearPaper[cell]) continue;
+    if (
+      paper[cell - OUTLINE_WIDTH] ||
+      paper[cell + OUTLINE_WIDTH] ||
+      paper[cell - rowStep] ||
+      paper[cell + rowStep]
+    )
+      continue;
     innerCount++;
     if (grid.darkest[cell] < DETAIL_BRIGHTNESS_RATIO * grid.background[cell] - DETAIL_NOISE_LEVEL)
       detailCount++;
@@ -55,34 +91,48 @@ function measureDetail({ cells }: Region, grid: CellGrid, nearPaper: Mask): numb
   return detailCount / Math.max(1, innerCount);
 }
 
-/** Sorts everything that is not paper into pictures, which are kept, and intruders, which are erased. */
-export function findObjects(grid: CellGrid, { paper, text }: PaperMasks): PageObjects {
-  const cellCount = paper.length;
-  const interiorBox = growBox({ x: 0, y: 0, width: grid.width, height: grid.height }, -BORDER_BAND_WIDTH);
-  const intruders = subtractMask(new Uint8Array(cellCount).fill(1), paper);
-  const interior = new Uint8Array(cellCount);
-  fillBox(interior, grid, interiorBox, 1);
-  const nearPaper = dilateMask(paper, grid, 2);
-  const nearOutside = dilateMask(grid.outside, grid, 2);
+/** Returns whether `region`, which enters from the border, is a finger, the desk or the page stack. */
+function isIntruder(region: Region, grid: CellGrid, paper: Mask): boolean {
+  const { box, cells } = region;
+  const areaFraction = cells.length / paper.length;
+  if (areaFraction > MAX_INTRUDER_AREA_FRACTION) return false;
+  // A wide band at the top or bottom may be a printed header.
+  const isSmallOrAtSide = areaFraction <= MAX_FINGERTIP_AREA_FRACTION || box.height > box.width;
+  if (isSmallOrAtSide && measureBorderDepth(region, grid) <= MAX_SHALLOW_DEPTH) return true;
+  return measureDetail(region, grid, paper) <= MAX_INTRUDER_DETAIL_FRACTION;
+}
 
-  const pictures: Box[] = [];
-  for (const region of findRegions(subtractMask(subtractMask(interior, paper), grid.outside), grid)) {
-    const box = extendToBorder(region.box, grid);
-    const entersFromBorder =
-      box.width !== region.box.width ||
-      box.height !== region.box.height ||
-      region.cells.some((cell) => nearOutside[cell]);
-    const isIntruder =
-      entersFromBorder &&
-      region.cells.length <= MAX_INTRUDER_AREA_FRACTION * cellCount &&
-      measureDetail(region, grid, nearPaper) <= MAX_INTRUDER_DETAIL_FRACTION;
-    if (isIntruder) continue;
-    fillRegion(intruders, region, 0);
-    if (region.cells.length >= MIN_PICTURE_CELL_COUNT) pictures.push(box);
+/** Sorts what is not paper into pictures, which are kept, and intruders, which are erased. */
+export function findObjects(
+  grid: CellGrid,
+  { paper, text, printArea, paperBrightness }: PaperEstimate,
+): PageObjects {
+  const marks = subtractMask(findDarkCells(grid.darkest, paperBrightness), text);
+  const band = uniteMasks(
+    drawBorderBand(grid, BORDER_BAND_WIDTH),
+    dilateMask(grid.outside, grid, BORDER_BAND_WIDTH),
+  );
+  const bandEdge = uniteMasks(
+    drawBorderBand(grid, BORDER_BAND_WIDTH + 1),
+    dilateMask(grid.outside, grid, BORDER_BAND_WIDTH + 1),
+  );
+  const intruders = subtractMask(
+    subtractMask(findDarkCells(grid.background, paperBrightness), paper),
+    printArea,
+  );
+  for (const region of findRegions(intruders, grid)) {
+    if (countCellsInMask(region, band) === 0) fillRegion(intruders, region, 0);
   }
 
-  const erased = subtractMask(dilateMask(intruders, grid, ERASURE_PADDING), text);
-  for (const picture of pictures) fillBox(erased, grid, picture, 0);
-  for (let cell = 0; cell < cellCount; cell++) erased[cell] |= grid.outside[cell];
-  return { pictures, intruders: erased };
+  // Without the band, a finger and a picture are separate regions even when a sliver of desk joins them.
+  const pictureBoxes: Box[] = [];
+  for (const region of findRegions(subtractMask(subtractMask(marks, paper), band), grid)) {
+    const { box, cells } = region;
+    if (cells.length < MIN_OBJECT_CELL_COUNT || Math.min(box.width, box.height) < MIN_OBJECT_SIDE) continue;
+    if (countCellsInMask(region, bandEdge) > 0 && isIntruder(region, grid, paper))
+      fillRegion(intruders, region, 1);
+    else pictureBoxes.push(extendToBorder(growPictureBox(box, marks, grid), grid));
+  }
+  const keptCells = uniteMasks(text, drawBoxes(pictureBoxes, grid));
+  return { pictureBoxes, intruders: subtractMask(dilateMask(intruders, grid, ERASURE_PADDING), keptCells) };
 }

@@ -2,17 +2,31 @@ import { NO_MARGIN_CROP } from '../geometry/quad';
 import { computeQuantile } from '../geometry/statistics';
 import type { Box, MarginCrop, Point, Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
-import { CELL_SIZE, createCellGrid, type CellGrid } from './cell-grid';
-import { estimateIllumination, type Illumination } from './illumination';
-import { findDarkCells, separateInk } from './ink';
-import { computeMarginTrim } from './margin-trim';
-import { fillBox, findRuns, type Mask } from './masks';
-import { findObjects } from './objects';
-import { findPaper } from './paper-mask';
+import { CELL_SIZE, convertToLuminance, createCellGrid, type CellGrid } from './cell-grid';
 
-const ANALYSIS_CELL_COUNT = 12_000;
+import { findDarkCells, removeBorderMarks } from './ink';
+
+import { computeMarginTrim } from './margin-trim';
+import {
+  countCells,
+  dilateMask,
+  drawBorderBand,
+  drawBoxes,
+  findRuns,
+  subtractMask,
+  uniteMasks,
+  type Mask,
+} from './masks';
+import { findObjects } from './objects';
+import { findPaper, interpolatePaper } from './paper-mask';
+
+const ANALYSIS_CELL_COUNT = 11_000;
 /** With less paper than this fraction, a page is a picture as a whole. */
 const MIN_PAPER_FRACTION = 0.15;
+/** Without text to vouch for it, paper must fill this share of the page's margins, or it may be a pale sky. */
+const MIN_MARGIN_PAPER_FRACTION = 0.55;
+/** The margins in which that is measured, in cells from the border. */
+const MARGIN_RANGE = { outer: 3, inner: 7 };
 /** Paper is the brightest thing on a page. A ground with this many cells this much brighter is a dark cover. */
 const MAX_BRIGHTER_CELL_FRACTION = 0.015;
 const BRIGHTER_CELL_RATIO = 1.25;
@@ -23,50 +37,84 @@ const WHITE_LEVEL_QUANTILE = 0.98;
 /** Limits how much a page without white is brightened. */
 const MIN_WHITE_LEVEL = 170;
 
+/** Paper of this brightness was rendered or already cleaned, and has no shading to remove. */
+const MIN_CLEAN_PAPER_LEVEL = 250;
+
 /** What enhancement and the trim need to know about a flat page. Boxes and masks are in cells. */
 export interface PageAnalysis {
   gridSize: Size;
-  illumination: Illumination;
-  /** The areas that keep their tones. */
-  pictures: Box[];
+  /** The luminance that blank paper has in each cell, from 0 to 255. */
+  paperLuminance: Float32Array;
+  /** The cells that keep their tones. */
+  pictures: Mask;
   /** The areas to paint white. */
   erasures: Box[];
-  ink: Mask;
+  /** The cells with print, outside the pictures. */
+  print: Mask;
   marginCrop: MarginCrop;
 }
 
 /** Returns the size of the image to analyze for a page with `aspect` (height over width). */
 export function getAnalysisSize(aspect: number): Size {
-  const columnCount = Math.sqrt(ANALYSIS_CELL_COUNT / aspect);
-  return { width: Math.ceil(columnCount) * CELL_SIZE, height: Math.ceil(columnCount * aspect) * CELL_SIZE };
+  // Masks need a cell count that is a multiple of 4.
+  const columnCount = 4 * Math.ceil(Math.sqrt(ANALYSIS_CELL_COUNT / aspect) / 4);
+  return { width: columnCount * CELL_SIZE, height: Math.ceil(columnCount * aspect) * CELL_SIZE };
 }
 
-function hasLightPrint({ width, height, brightestColors }: CellGrid, { brightness }: Illumination): boolean {
+function hasLightPrint({ width, height, brightest }: CellGrid, paperBrightness: Float32Array): boolean {
   const left = Math.ceil(BORDER_FRACTION * width);
   const top = Math.ceil(BORDER_FRACTION * height);
   let brighterCount = 0;
   for (let row = top; row < height - top; row++) {
     for (let cell = row * width + left, end = (row + 1) * width - left; cell < end; cell++) {
-      if (brightestColors[cell * 3 + 1] > BRIGHTER_CELL_RATIO * brightness[cell]) brighterCount++;
+      if (brightest[cell] > BRIGHTER_CELL_RATIO * paperBrightness[cell]) brighterCount++;
     }
   }
   return brighterCount > MAX_BRIGHTER_CELL_FRACTION * width * height;
 }
 
-/** Treats the whole page as one evenly lit picture: nothing is flattened, erased or trimmed. */
-function analyzeAsPicture(grid: CellGrid): PageAnalysis {
-  const gridSize = { width: grid.width, height: grid.height };
-  const whiteLevel = Math.max(MIN_WHITE_LEVEL, computeQuantile(grid.background, WHITE_LEVEL_QUANTILE));
+function isPrintOnPaper(grid: CellGrid, paper: Mask, hasText: boolean): boolean {
+  if (countCells(paper) < MIN_PAPER_FRACTION * paper.length) return false;
+  if (hasText) return true;
+  const margins = subtractMask(
+    drawBorderBand(grid, MARGIN_RANGE.inner),
+    drawBorderBand(grid, MARGIN_RANGE.outer),
+  );
+  return countCells(subtractMask(margins, paper)) <= (1 - MIN_MARGIN_PAPER_FRACTION) * countCells(margins);
+}
+
+/** Returns null for a page that is not print on paper, such as a dark cover or a full-page picture. */
+function segmentPage(image: RgbaImage, grid: CellGrid, textLines: Point[][]) {
+  const masks = findPaper(grid, textLines);
+  if (!masks) return null;
+  const { paper, text, printArea } = masks;
+  const { pictureBoxes, intruders } = findObjects(grid, masks);
+  // Pale parts of a picture can pass for paper, so only text counts as paper within its box.
+  const pictures = subtractMask(drawBoxes(pictureBoxes, grid), text);
+  const visiblePaper = subtractMask(paper, pictures);
+  if (!isPrintOnPaper(grid, visiblePaper, textLines.length > 0)) return null;
+  const brightness = interpolatePaper(grid, visiblePaper);
+  if (hasLightPrint(grid, brightness)) return null;
   return {
-    gridSize,
-    illumination: {
-      brightness: new Float32Array(grid.background.length).fill(whiteLevel),
-      redRatio: 1,
-      blueRatio: 1,
-    },
-    pictures: [{ x: 0, y: 0, ...gridSize }],
-    erasures: findRuns(grid.outside, grid),
-    ink: new Uint8Array(grid.background.length),
+    text,
+    printArea,
+    pictureBoxes,
+    pictures,
+    intruders,
+    darkCells: findDarkCells(grid.darkest, brightness),
+    paperLuminance: convertToLuminance(image, brightness, visiblePaper),
+  };
+}
+
+/** Treats the whole page as one evenly lit picture: nothing is flattened, erased or trimmed. */
+function analyzeAsPicture({ width, height, background }: CellGrid): PageAnalysis {
+  const whiteLevel = Math.max(MIN_WHITE_LEVEL, computeQuantile(background, WHITE_LEVEL_QUANTILE));
+  return {
+    gridSize: { width, height },
+    paperLuminance: new Float32Array(background.length).fill(whiteLevel),
+    pictures: new Uint8Array(background.length).fill(1),
+    erasures: [],
+    print: new Uint8Array(background.length),
     marginCrop: NO_MARGIN_CROP,
   };
 }
@@ -74,39 +122,43 @@ function analyzeAsPicture(grid: CellGrid): PageAnalysis {
 /** Analyzes a flattened photo of a page. `textLines` are in page coordinates (0 to 1). */
 export function analyzePhotographedPage(image: RgbaImage, textLines: Point[][]): PageAnalysis {
   const grid = createCellGrid(image);
-  const masks = findPaper(grid, textLines);
-  const { pictures, intruders } = findObjects(grid, masks);
-  // Pale parts of a picture can pass for paper, so only text counts as paper within its box.
-  const litPaper = masks.paper.slice();
-  for (const picture of pictures) fillBox(litPaper, grid, picture, 0);
-  let paperCount = 0;
-  for (let cell = 0; cell < litPaper.length; cell++)
-    paperCount += litPaper[cell] |= masks.text[cell] & masks.paper[cell];
-  if (paperCount < MIN_PAPER_FRACTION * litPaper.length) return analyzeAsPicture(grid);
-  const illumination = estimateIllumination(grid, litPaper);
-  if (hasLightPrint(grid, illumination)) return analyzeAsPicture(grid);
-
-  const { ink, artifacts } = separateInk(
-    grid,
-    findDarkCells(grid, illumination.brightness),
-    intruders,
-    masks.text,
+  const segments = segmentPage(image, grid, textLines);
+  if (!segments) return analyzeAsPicture(grid);
+  const { text, printArea, pictureBoxes, pictures, intruders, darkCells, paperLuminance } = segments;
+  const ink = removeBorderMarks(grid, subtractMask(darkCells, pictures), intruders, printArea);
+  const print = uniteMasks(ink, text);
+  // Outside the print area, all but the print turns white, which takes faint sheet edges too.
+  const content = uniteMasks(
+    dilateMask(subtractMask(ink, printArea), grid, 1),
+    uniteMasks(printArea, pictures),
   );
-  for (const picture of pictures) fillBox(artifacts, grid, picture, 0);
+  const blankMargins = subtractMask(new Uint8Array(content.length).fill(1), content);
   return {
     gridSize: { width: grid.width, height: grid.height },
-    illumination,
+    paperLuminance,
     pictures,
-    erasures: [...findRuns(intruders, grid), ...findRuns(artifacts, grid)],
-    ink,
-    marginCrop: computeMarginTrim(ink, pictures, grid),
+    erasures: findRuns(uniteMasks(intruders, blankMargins), grid),
+    print,
+    marginCrop: computeMarginTrim(print, pictureBoxes, grid),
   };
 }
 
-/** Analyzes a flat scan or a rendered document. All of it is content, so only blank margins go. */
-export function analyzeFlatPage(image: RgbaImage): PageAnalysis {
+/** Analyzes a flat scan or a rendered document. All of it is content, so nothing is erased. */
+export function analyzeFlatPage(image: RgbaImage, textLines: Point[][]): PageAnalysis {
   const grid = createCellGrid(image);
-  const analysis = analyzeAsPicture(grid);
-  const ink = findDarkCells(grid, analysis.illumination.brightness);
-  return { ...analysis, ink, marginCrop: computeMarginTrim(ink, [], grid) };
+  const asPicture = analyzeAsPicture(grid);
+  const needsCleaning = textLines.length > 0 && asPicture.paperLuminance[0] < MIN_CLEAN_PAPER_LEVEL;
+  const segments = needsCleaning ? segmentPage(image, grid, textLines) : null;
+  if (!segments) {
+    const marks = findDarkCells(grid.darkest, asPicture.paperLuminance);
+    return { ...asPicture, marginCrop: computeMarginTrim(marks, [], grid) };
+  }
+  const { pictureBoxes, pictures, darkCells, paperLuminance } = segments;
+  return {
+    ...asPicture,
+    paperLuminance,
+    pictures,
+    print: subtractMask(darkCells, pictures),
+    marginCrop: computeMarginTrim(darkCells, pictureBoxes, grid),
+  };
 }

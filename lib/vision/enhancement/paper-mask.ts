@@ -1,13 +1,27 @@
+import { computeQuantile } from '../geometry/statistics';
 import type { Point, Size } from '../geometry/types';
 import type { CellGrid } from './cell-grid';
-import { countCellsInMask, fillBox, fillRegion, findRegions, type Mask, type Region } from './masks';
+import { fillGaps } from './interpolation';
+import {
+  countCellsInMask,
+  drawBoxes,
+  uniteMasks,
+  fillBox,
+  fillRegion,
+  findRegions,
+  subtractMask,
+  type Mask,
+  type Region,
+} from './masks';
 
 /**
- * The largest relative change of brightness between a cell's two neighbours that counts as shading.
- * Shadows have soft edges; pictures and objects have sharp ones. The gutter's shadow is the steepest.
+ * Shadows have soft edges; pictures and objects have sharp ones. A relative change of brightness across two
+ * cells is an edge when it exceeds the minimum and makes up this share of the change across six cells.
  */
-const MAX_HORIZONTAL_SHADING = 0.22;
-const MAX_VERTICAL_SHADING = 0.15;
+const MIN_EDGE_CONTRAST = 0.05;
+const MIN_EDGE_CONCENTRATION = 0.6;
+/** Not even the gutter's shadow changes faster than this across two cells. */
+const MAX_SHADING_CONTRAST = 0.3;
 /** Keeps the noise of dark areas from counting as contrast. */
 const DARK_OFFSET = 12;
 /** A smooth region besides the main one is paper when this much of it is text: a tinted box or a hard shadow. */
@@ -15,30 +29,58 @@ const MIN_TEXT_CELL_COUNT = 60;
 const MIN_TEXT_FRACTION = 0.25;
 /** A traced line with less of its length on paper is a pattern in a picture. */
 const MIN_LINE_PAPER_FRACTION = 0.6;
+/** A cell whose background is within this fraction of the surrounding paper's is paper, whatever its edges. */
+const PAPER_BRIGHTNESS_TOLERANCE = 0.12;
 /** A line's letters reach this many cells beyond its polyline. */
 const LINE_END_REACH = 3;
 const LINE_HALF_HEIGHT = 1;
+/** The share of lines that may reach beyond the print area at each side. */
+const OVERHANGING_LINE_FRACTION = 0.1;
+/** Running headers and page numbers keep at least this fraction of the page from its border. */
+const MIN_PRINT_MARGIN = 0.04;
 
-export interface PaperMasks {
+export interface PaperEstimate {
   paper: Mask;
   /** The cells around text lines on paper. They are part of `paper`. */
   text: Mask;
+  /** The rectangle in which print is expected, with or without traced lines: nothing small is erased there. */
+  printArea: Mask;
+  /** The paper's brightness in every cell. Pale parts of pictures may still distort it. */
+  paperBrightness: Float32Array;
 }
 
-function findSmoothCells({ width, background, outside }: CellGrid): Mask {
-  const smooth = new Uint8Array(background.length);
-  for (let cell = 0; cell < smooth.length; cell++) {
-    const column = cell % width;
-    const value = background[cell];
-    const left = column > 0 ? background[cell - 1] : value;
-    const right = column < width - 1 ? background[cell + 1] : value;
-    const above = cell >= width ? background[cell - width] : value;
-    const below = cell + width < smooth.length ? background[cell + width] : value;
-    const isSmooth =
-      (left > right ? left - right : right - left) <= MAX_HORIZONTAL_SHADING * (value + DARK_OFFSET) &&
-      (above > below ? above - below : below - above) <= MAX_VERTICAL_SHADING * (value + DARK_OFFSET);
-    if (isSmooth && !outside[cell]) smooth[cell] = 1;
+/** Removes from `smooth` the edges along one row or column: the cells `stride` apart from `first` to `last`. */
+function removeEdges(
+  smooth: Mask,
+  background: Uint8Array,
+  first: number,
+  last: number,
+  stride: number,
+): void {
+  for (let cell = first; cell <= last; cell += stride) {
+    const before = cell > first ? cell - stride : cell;
+    const after = cell < last ? cell + stride : cell;
+
+    const change = background[after] - background[before];
+    const contrast = (change < 0 ? -change : change) / (background[cell] + DARK_OFFSET);
+    if (contrast > MAX_SHADING_CONTRAST) {
+      smooth[cell] = 0;
+    } else if (contrast > MIN_EDGE_CONTRAST) {
+      const wideChange =
+        background[Math.min(last, cell + 3 * stride)] - background[Math.max(first, cell - 3 * stride)];
+      if (wideChange / change < 1 / MIN_EDGE_CONCENTRATION) smooth[cell] = 0;
+    }
   }
+}
+
+function findSmoothCells(grid: CellGrid): Mask {
+  const { width, height, background } = grid;
+
+  const smooth = subtractMask(new Uint8Array(background.length).fill(1), grid.outside);
+  for (let row = 0; row < height; row++)
+    removeEdges(smooth, background, row * width, (row + 1) * width - 1, 1);
+  for (let column = 0; column < width; column++)
+    removeEdges(smooth, background, column, (height - 1) * width + column, width);
   return smooth;
 }
 
@@ -54,6 +96,27 @@ function drawTextMask(lines: Point[][], size: Size): Mask {
   return mask;
 }
 
+function drawPrintArea(lines: Point[][], size: Size): Mask {
+  const y = Math.round(MIN_PRINT_MARGIN * size.height);
+  let left = Math.round(MIN_PRINT_MARGIN * size.width);
+  let right = size.width - left;
+  if (lines.length > 0) {
+    left =
+      computeQuantile(
+        lines.map((line) => line[0].x),
+        OVERHANGING_LINE_FRACTION,
+      ) - LINE_END_REACH;
+    right =
+      computeQuantile(
+        lines.map((line) => line[line.length - 1].x),
+        1 - OVERHANGING_LINE_FRACTION,
+      ) +
+      LINE_END_REACH +
+      1;
+  }
+  return drawBoxes([{ x: left, y, width: right - left, height: size.height - 2 * y }], size);
+}
+
 /** Returns the region that reflects the most light. Squaring favours a white margin over a larger picture. */
 function findMainRegion(regions: Region[], { background }: CellGrid): Region {
   const scores = regions.map(({ cells }) => {
@@ -65,12 +128,15 @@ function findMainRegion(regions: Region[], { background }: CellGrid): Region {
   return regions[scores.indexOf(Math.max(...scores))];
 }
 
-/** Finds the cells that show paper, lit or shaded. `textLines` are in page coordinates (0 to 1). */
-export function findPaper(grid: CellGrid, textLines: Point[][]): PaperMasks {
-  const lines = textLines.map((line) =>
-    line.map(({ x, y }) => ({ x: Math.floor(x * grid.width), y: Math.floor(y * grid.height) })),
-  );
-  const tracedText = drawTextMask(lines, grid);
+/** Returns the background on the `paper` cells, which must not be empty, interpolated across the others. */
+export function interpolatePaper(grid: CellGrid, paper: Mask): Float32Array {
+  const brightness = new Float32Array(grid.background);
+  fillGaps(brightness, paper, grid);
+  return brightness;
+}
+
+/** Returns the main smooth region and those that hold text. */
+function findPaperRegions(grid: CellGrid, tracedText: Mask): Mask {
   const regions = findRegions(findSmoothCells(grid), grid);
   const mainRegion = findMainRegion(regions, grid);
   const paper = new Uint8Array(tracedText.length);
@@ -79,11 +145,27 @@ export function findPaper(grid: CellGrid, textLines: Point[][]): PaperMasks {
     if (region === mainRegion || countCellsInMask(region, tracedText) >= minTextCellCount)
       fillRegion(paper, region, 1);
   }
+  return paper;
+}
+
+/** Finds the cells that show paper, lit or shaded. `textLines` are in page coordinates (0 to 1). */
+export function findPaper(grid: CellGrid, textLines: Point[][]): PaperEstimate | null {
+  const lines = textLines.map((line) =>
+    line.map(({ x, y }) => ({ x: Math.floor(x * grid.width), y: Math.floor(y * grid.height) })),
+  );
+  const paper = findPaperRegions(grid, drawTextMask(lines, grid));
+  if (!paper.includes(1)) return null;
+  // A camera's sharpening leaves halos around print, and their edges cut patches off the paper.
+  const paperBrightness = interpolatePaper(grid, paper);
+  for (let cell = paper.indexOf(0); cell >= 0; cell = paper.indexOf(0, cell + 1)) {
+    const difference = Math.abs(grid.background[cell] - paperBrightness[cell]);
+    if (difference <= PAPER_BRIGHTNESS_TOLERANCE * paperBrightness[cell]) paper[cell] = 1;
+  }
   const linesOnPaper = lines.filter(
     (line) =>
       line.filter(({ x, y }) => paper[y * grid.width + x]).length >= MIN_LINE_PAPER_FRACTION * line.length,
   );
-  const text = drawTextMask(linesOnPaper, grid);
-  for (let cell = 0; cell < text.length; cell++) if (text[cell] && !grid.outside[cell]) paper[cell] = 1;
-  return { paper, text };
+  const text = subtractMask(drawTextMask(linesOnPaper, grid), grid.outside);
+  const printArea = uniteMasks(drawPrintArea(linesOnPaper, grid), text);
+  return { paper: uniteMasks(paper, text), text, printArea, paperBrightness };
 }
