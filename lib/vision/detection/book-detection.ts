@@ -2,14 +2,24 @@ import { computeQuadArea, getUprightQuarterTurns } from '../geometry/quad';
 import type { BookDetection, PageEdges, PageSide, Quad, QuarterTurns } from '../geometry/types';
 import { getCorners, getLeftSide, getRightSide } from './outline';
 
+/** For each axis: most people hold the phone upright, or turn it counter-clockwise. */
+const USUAL_QUARTER_TURNS: QuarterTurns[] = [0, 3];
+
 export function getOuterCorners(pages: PageEdges[]): Quad {
   return getCorners(getLeftSide(pages[0]), getRightSide(pages[pages.length - 1]));
 }
 
-/** Turns `pages` by 180° if that brings them nearer to needing `preferredQuarterTurns`. */
+/**
+ * Turns `pages` by 180° if they seem upside down. `preferredQuarterTurns` decides for pages on its own axis,
+ * and the usual way to hold the phone for the others.
+ */
 export function orientPages(pages: PageEdges[], preferredQuarterTurns: QuarterTurns): PageEdges[] {
-  const difference = (getUprightQuarterTurns(getOuterCorners(pages)) - preferredQuarterTurns + 4) % 4;
-  if (difference < 2) return pages;
+  if (pages.length === 0) return pages;
+  const quarterTurns = getUprightQuarterTurns(getOuterCorners(pages));
+  const axis = quarterTurns % 2;
+  const expectedQuarterTurns =
+    axis === preferredQuarterTurns % 2 ? preferredQuarterTurns : USUAL_QUARTER_TURNS[axis];
+  if (quarterTurns === expectedQuarterTurns) return pages;
   return pages
     .map(({ top, bottom }) => ({ top: [...bottom].reverse(), bottom: [...top].reverse() }))
     .reverse();
