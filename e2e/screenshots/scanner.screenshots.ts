@@ -47,9 +47,9 @@ test('scanner-small-screen', async ({ page }) => {
 });
 
 test('scanner-retake', async ({ page }) => {
-  await page.goto('/books/demo?scenario=demo-spread,auto-capture-off');
-  await page.getByRole('button', { name: /^Page 2/ }).click();
-  await page.getByRole('button', { name: 'Retake' }).click();
+  await page.goto('/books/demo?scenario=demo-spread,fake-pipeline,auto-capture-off');
+  await page.getByRole('button', { name: 'Options for page 2' }).click();
+  await page.getByRole('menuitem', { name: 'Retake page' }).click();
   await expect(getShutter(page)).toBeEnabled();
   await saveScreenshots(page, 'scanner-retake');
 });

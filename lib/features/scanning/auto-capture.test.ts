@@ -48,7 +48,10 @@ async function replay(steps) {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_INTERVAL_MS) {
       timestampMs += FRAME_INTERVAL_MS;
       const frame = renderFrame(spread, timestampMs, showsHand ? elapsedMs / durationMs : null);
-      const analysis = await liveVision.run('analyzeFrame', frame, { mode: 'spread', preferredQuarterTurns: 0 });
+      const analysis = await liveVision.run('analyzeFrame', frame, {
+        mode: 'spread',
+        preferredQuarterTurns: 0,
+      });
       state = reduceCaptureState(state, { type: 'frameAnalyzed', analysis, timestampMs });
       if (!shouldAutoCapture(state)) continue;
       state = reduceCaptureState(state, { type: 'captureStarted', trigger: 'auto', timestampMs });

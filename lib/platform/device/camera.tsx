@@ -6,7 +6,8 @@ import { AppError } from '@/lib/errors';
 import { PREVIEW_FRAME_SIZE, type ScannerCamera, type ViewfinderProps } from '@/lib/platform/scanner-camera';
 import { PreviewFrames } from '@/modules/preview-frames';
 
-import { convertPhotoToFramePixels, takeCameraPhoto } from './camera-photo';
+import { takeCameraPhoto } from './camera-photo';
+import { convertPhotoToFramePixels } from './still-frames';
 
 /** Android picks the closest size at or below this. iOS accepts only presets, and its default is 12 MP. */
 const PICTURE_SIZE = Platform.select({ android: '4096x3072' });
