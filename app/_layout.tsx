@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import { CrashScreen } from '@/components/app/CrashScreen';
+import { KeepAwakeDuringWork } from '@/components/app/KeepAwakeDuringWork';
 import { StartupGate } from '@/components/app/StartupGate';
 import { ToastHost } from '@/components/ui';
 
@@ -27,6 +28,7 @@ export default function RootLayout() {
           <Stack.Screen name="new-book" options={SHEET_OPTIONS} />
           <Stack.Screen name="books/[bookId]/export" options={SHEET_OPTIONS} />
         </Stack>
+        <KeepAwakeDuringWork />
         <ToastHost />
       </StartupGate>
     </AppProviders>

@@ -6,15 +6,18 @@ import type { PageSequenceWarning } from '@/lib/text/page-sequence';
 
 import { useDatabaseQuery } from './use-database-query';
 
-/** Reads the whole book's text, so it waits until the screen has the focus and no page is pending. */
+/**
+ * The check reads the whole book's text, so it runs only on the focused screen, and not for each result of the
+ * queue: while pages are pending, only a change by the user, which sets `updatedAt`, repeats it.
+ */
 export function useSequenceWarnings(book: BookSummary): PageSequenceWarning[] {
-  const isEnabled = useIsFocused() && book.pendingPageCount === 0;
+  const hasPendingPages = book.pendingPageCount > 0;
   const { data: warnings = [] } = useDatabaseQuery({
-    key: ['sequenceWarnings', book.id],
-    tables: ['pages'],
+    key: ['sequenceWarnings', book.id, hasPendingPages ? book.updatedAt : null],
+    tables: hasPendingPages ? [] : ['pages'],
     read: (queries) => listSequenceWarnings(queries, book.id),
-    enabled: isEnabled,
+    enabled: useIsFocused(),
+    keepsPreviousData: true,
   });
-  if (book.pendingPageCount > 0) return [];
   return warnings.filter(({ key }) => !book.dismissedWarningKeys.includes(key));
 }

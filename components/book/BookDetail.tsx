@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getLanguageName, Header, IconButton, Screen, useOverlay } from '@/components/ui';
+import { useBookProgress } from '@/hooks/use-remaining-work';
 import type { BookSummary } from '@/lib/features/books/book-queries';
 import type { PageSummary } from '@/lib/features/books/page-queries';
 import { findNextProblemIndex, hasProblem } from '@/lib/features/books/page-status';
@@ -25,6 +26,7 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
   const pageOverlay = useOverlay<PageOverlayName, PageSummary>();
   const [markedPageId, setMarkedPageId] = useState<string>();
   const [reorderStartIndex, setReorderStartIndex] = useState<number | null>(null);
+  const { importState, remainingPageCount } = useBookProgress(book);
   const problemCount = pages.filter(hasProblem).length;
 
   function revealPage(index: number) {
@@ -40,8 +42,8 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
   const startReordering = () => setReorderStartIndex(gridRef.current?.getFirstVisibleIndex() ?? 0);
 
   const progressText =
-    book.pendingPageCount > 0
-      ? t('library.pagesLeft', { count: book.pendingPageCount })
+    remainingPageCount > 0
+      ? t('library.pagesLeft', { count: remainingPageCount })
       : getLanguageName(book.language);
 
   return (
@@ -63,7 +65,7 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
           }
           footer={problemCount > 0 && <ProblemBar problemCount={problemCount} onNext={revealNextProblem} />}
         >
-          {pages.length === 0 ? (
+          {pages.length === 0 && importState === 'complete' ? (
             <EmptyBook bookId={book.id} />
           ) : (
             <PageGrid
@@ -76,6 +78,7 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
                 <BookOverview
                   book={book}
                   pages={pages}
+                  isImporting={importState === 'running'}
                   onReorder={startReordering}
                   onDeletePage={(page) => pageOverlay.open('delete', page)}
                 />

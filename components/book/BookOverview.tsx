@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ImportStatusBanner } from '@/components/import/ImportStatusBanner';
 import { ActionCard, Banner, Button, ListHeading, ProgressBar, reportOutcome } from '@/components/ui';
 import { useServices } from '@/context/services';
 import type { BookSummary } from '@/lib/features/books/book-queries';
@@ -16,12 +17,14 @@ import { SequenceBanners } from './SequenceBanners';
 interface BookOverviewProps {
   book: BookSummary;
   pages: PageSummary[];
+  /** The import's banner then reports the progress. */
+  isImporting: boolean;
   onReorder: () => void;
   onDeletePage: (page: PageSummary) => void;
 }
 
 /** Everything above the page grid: the main actions and the banners. */
-export function BookOverview({ book, pages, onReorder, onDeletePage }: BookOverviewProps) {
+export function BookOverview({ book, pages, isImporting, onReorder, onDeletePage }: BookOverviewProps) {
   const { t } = useTranslation();
   const services = useServices();
   const failedCount = pages.filter(({ state }) => state === 'failed').length;
@@ -48,7 +51,8 @@ export function BookOverview({ book, pages, onReorder, onDeletePage }: BookOverv
             onPress={() => router.push(`/books/${book.id}/listen`)}
           />
         </View>
-        {book.pendingPageCount > 0 && (
+        <ImportStatusBanner bookId={book.id} />
+        {book.pendingPageCount > 0 && !isImporting && (
           <Banner icon="progress-clock" message={t('library.working', { count: book.pendingPageCount })}>
             <ProgressBar
               label={t('book.status.pending')}
@@ -66,7 +70,7 @@ export function BookOverview({ book, pages, onReorder, onDeletePage }: BookOverv
             }}
           />
         )}
-        <SequenceBanners book={book} pages={pages} onDeletePage={onDeletePage} />
+        {!isImporting && <SequenceBanners book={book} pages={pages} onDeletePage={onDeletePage} />}
       </View>
       <ListHeading title={t('book.pages')}>
         <Button

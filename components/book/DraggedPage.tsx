@@ -26,7 +26,11 @@ export function DraggedPage({ drag: { page, grabOffset }, pointer, layout }: Dra
     ],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.page, { width: layout.cellWidth }, positionStyle]}>
+    <Animated.View
+      aria-hidden
+      testID="dragged-page"
+      style={[styles.page, { width: layout.cellWidth }, positionStyle]}
+    >
       <PageThumbnail isMarked page={page} layout={layout} />
     </Animated.View>
   );

@@ -2,14 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconButton, reportOutcome, Spinner, Tag, Text, Touchable } from '@/components/ui';
+import { Icon, IconButton, reportOutcome, Spinner, Tag, Text, Touchable } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { createStylesHook } from '@/context/theme';
 import { requeuePage } from '@/lib/features/books/page-changes';
 import { CELL_PADDING, type GridLayout } from '@/lib/features/books/page-grid';
 import type { PageSummary } from '@/lib/features/books/page-queries';
-import { getPageStatus } from '@/lib/features/books/page-status';
-import { MIN_TOUCH_TARGET, SPACING } from '@/lib/theme';
+import { getPageStatus, type PageStatus } from '@/lib/features/books/page-status';
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/lib/theme';
 
 import { openPage } from './book-routes';
 import { PageThumbnail } from './PageThumbnail';
@@ -20,6 +20,24 @@ export interface PageCellProps {
   layout: GridLayout;
   isMarked: boolean;
   onOpenOverlay: (name: 'menu', page: PageSummary) => void;
+}
+
+function StatusBadge({ status }: { status: PageStatus }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (status === 'ready') return null;
+  if (status === 'checkText') {
+    return (
+      <View style={styles.tag}>
+        <Tag tone="warning" icon="alert-outline" text={t('book.status.checkText')} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.disc}>
+      {status === 'pending' ? <Spinner /> : <Icon name="alert-circle-outline" color="error" />}
+    </View>
+  );
 }
 
 export const PageCell = memo(function PageCell({
@@ -48,29 +66,22 @@ export const PageCell = memo(function PageCell({
         onLongPress={openMenu}
       >
         <PageThumbnail page={page} layout={layout} isMarked={isMarked}>
-          {status === 'pending' && <Spinner color="onFill" />}
-          {status === 'checkText' && (
-            <View style={styles.badge}>
-              <Tag tone="warning" icon="alert-outline" text={t('book.status.checkText')} />
-            </View>
-          )}
-          {status === 'failed' && (
-            <View style={[styles.badge, styles.badgeAboveButton]}>
-              <Tag tone="error" icon="alert-circle-outline" text={t('book.status.failed')} />
-            </View>
-          )}
+          <StatusBadge status={status} />
         </PageThumbnail>
       </Touchable>
       {status === 'failed' && (
-        <Button
-          isCompact
-          variant="destructive"
-          icon="refresh"
-          label={t('book.retry')}
-          accessibilityLabel={t('book.retryPage', { number })}
+        <Touchable
+          label={t('book.retryPage', { number })}
           onPress={() => reportOutcome(requeuePage(services, page.id))}
-          style={styles.retryButton}
-        />
+          style={styles.retryTarget}
+        >
+          <View style={styles.retryPill}>
+            <Icon name="refresh" size={14} color="onFill" />
+            <Text preset="captionStrong" color="onFill">
+              {t('book.retry')}
+            </Text>
+          </View>
+        </Touchable>
       )}
       <View style={styles.caption}>
         <Text aria-hidden preset="smallStrong" color={isMarked ? 'primary' : 'textSecondary'}>
@@ -91,15 +102,44 @@ export const PageCell = memo(function PageCell({
 
 const useStyles = createStylesHook((colors) => ({
   cell: { paddingHorizontal: CELL_PADDING },
-  badge: {
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 18,
+    backgroundColor: colors.screen,
+  },
+  tag: {
     position: 'absolute',
-    bottom: 6,
+    bottom: SPACING.sm,
     maxWidth: '96%',
     borderRadius: 6,
     backgroundColor: colors.screen,
   },
-  badgeAboveButton: { bottom: MIN_TOUCH_TARGET + SPACING.lg },
-  retryButton: { position: 'absolute', bottom: MIN_TOUCH_TARGET + SPACING.sm, alignSelf: 'center' },
-  caption: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: 7, paddingLeft: 2 },
-  menuButton: { alignItems: 'flex-end', justifyContent: 'flex-start', marginTop: -7, paddingTop: 6 },
+  retryTarget: {
+    position: 'absolute',
+    left: CELL_PADDING,
+    right: CELL_PADDING,
+    bottom: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  retryPill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: RADII.chip,
+    backgroundColor: colors.errorFill,
+  },
+  caption: { alignItems: 'center', height: MIN_TOUCH_TARGET, paddingTop: 7 },
+  menuButton: {
+    position: 'absolute',
+    right: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+    paddingTop: 6,
+  },
 }));

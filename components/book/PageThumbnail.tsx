@@ -7,14 +7,14 @@ import { createStylesHook } from '@/context/theme';
 import type { GridLayout } from '@/lib/features/books/page-grid';
 import type { PageSummary } from '@/lib/features/books/page-queries';
 import { applyOpacity, DURATIONS_MS, PAGE_SHADOW, RADII } from '@/lib/theme';
+import { scaleToFit } from '@/lib/vision/geometry/box';
 
 /** The part of the raw photo to show until the page has a thumbnail. */
 const PHOTO_POSITIONS = { left: 'left', right: 'right', single: 'center' } as const;
 
-function getFittedSize({ width, height }: PageSummary, { thumbnailWidth, thumbnailHeight }: GridLayout) {
-  if (width === 0 || height === 0) return { width: thumbnailWidth, height: thumbnailHeight };
-  const scale = Math.min(thumbnailWidth / width, thumbnailHeight / height);
-  return { width: width * scale, height: height * scale };
+function getFittedSize(page: PageSummary, layout: GridLayout) {
+  const bounds = { width: layout.thumbnailWidth, height: layout.thumbnailHeight };
+  return page.width === 0 ? bounds : scaleToFit(page, bounds);
 }
 
 interface PageThumbnailProps {

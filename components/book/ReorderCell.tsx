@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { createStylesHook } from '@/context/theme';
 import { HOLD_DURATION_MS } from '@/hooks/use-page-drag';
 import { CELL_PADDING, getCellOrigin, type GridLayout } from '@/lib/features/books/page-grid';
@@ -51,12 +51,15 @@ export const ReorderCell = memo(function ReorderCell({
         </View>
       </Touchable>
       {isDragged && <View style={[styles.slot, { height: layout.thumbnailHeight }]} />}
-      <View aria-hidden style={styles.caption}>
-        <Text preset="smallStrong" color={isDragged ? 'primary' : 'textSecondary'}>
-          {index + 1}
-        </Text>
-        <Icon name="drag" size={20} color="textSecondary" />
-      </View>
+      <Text
+        aria-hidden
+        preset="smallStrong"
+        align="center"
+        color={isDragged ? 'primary' : 'textSecondary'}
+        style={styles.caption}
+      >
+        {index + 1}
+      </Text>
     </Animated.View>
   );
 });
@@ -75,10 +78,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.primarySoft,
   },
   caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: 6,
-    paddingLeft: 2,
+    paddingTop: 7,
   },
 }));

@@ -36,8 +36,15 @@ export function ReorderGrid({ pages, initialIndex, viewportHeight, onPressPage }
   const { width } = useWindowDimensions();
   const layout = useMemo(() => createGridLayout(width), [width]);
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollOffsetRef = useRef(0);
-  const [firstRow, setFirstRow] = useState(0);
+  const contentHeight = getContentHeight(layout, pages.length);
+  const initialOffset = Math.max(
+    0,
+    Math.min(getCellOrigin(layout, initialIndex).y, contentHeight - viewportHeight),
+  );
+  /** Null until the content is laid out. */
+  const scrollOffsetRef = useRef<number | null>(null);
+  const getScrollOffset = () => scrollOffsetRef.current ?? initialOffset;
+  const [firstRow, setFirstRow] = useState(Math.floor(initialOffset / layout.cellHeight));
 
   // A dropped page shows at its target until `pages` has the stored order.
   const [unsavedMove, setUnsavedMove] = useState<PageMove | null>(null);
@@ -64,17 +71,17 @@ export function ReorderGrid({ pages, initialIndex, viewportHeight, onPressPage }
     pages,
     layout,
     viewportHeight,
-    getScrollOffset: () => scrollOffsetRef.current,
+    getScrollOffset,
     scrollTo,
     onDrop: saveMove,
   });
-  const contentHeight = getContentHeight(layout, pages.length);
-  const initialOffset = Math.max(
-    0,
-    Math.min(getCellOrigin(layout, initialIndex).y, contentHeight - viewportHeight),
-  );
+
   const { start, end } = getRenderedRange(layout, firstRow, viewportHeight);
-  const renderedPages = previewPageMove(pages, drag ?? unsavedMove).slice(start, end);
+  // The views keep their stored order: re-inserting the one that holds the touch would cancel the drag.
+  const cells = previewPageMove(pages, drag ?? unsavedMove)
+    .slice(start, end)
+    .map((page, offset) => ({ page, index: start + offset }))
+    .sort((first, second) => first.page.index - second.page.index);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -85,14 +92,14 @@ export function ReorderGrid({ pages, initialIndex, viewportHeight, onPressPage }
           scrollEventThrottle={16}
           // During a drag, scroll events only echo scrollTo, and they arrive late.
           onScroll={drag ? undefined : (event) => trackScrollOffset(event.nativeEvent.contentOffset.y)}
-          onContentSizeChange={() => scrollTo(initialOffset)}
+          onContentSizeChange={() => scrollTo(getScrollOffset())}
           contentContainerStyle={{ height: contentHeight }}
         >
-          {renderedPages.map((page, offset) => (
+          {cells.map(({ page, index }) => (
             <ReorderCell
               key={page.id}
               page={page}
-              index={start + offset}
+              index={index}
               layout={layout}
               isDragged={page.id === drag?.pageId}
               onPress={onPressPage}

@@ -1,9 +1,10 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar, Banner, Button, Header, Screen } from '@/components/ui';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { SPACING } from '@/lib/theme';
 
 import { ReorderGrid, type ReorderGridProps } from './ReorderGrid';
@@ -15,7 +16,7 @@ interface ReorderScreenProps extends Omit<ReorderGridProps, 'viewportHeight'> {
 /** Covers Book detail. Each move is saved at once, so Done and Back both only close it. */
 export function ReorderScreen({ onClose, ...gridProps }: ReorderScreenProps) {
   const { t } = useTranslation();
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const [viewport, measureViewport] = useLayoutSize();
   usePreventRemove(true, onClose);
 
   return (
@@ -38,11 +39,8 @@ export function ReorderScreen({ onClose, ...gridProps }: ReorderScreenProps) {
         <View style={styles.hint}>
           <Banner icon="gesture-tap-hold" message={t('book.reorderHint')} />
         </View>
-        <View
-          style={styles.viewport}
-          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        >
-          {viewportHeight > 0 && <ReorderGrid {...gridProps} viewportHeight={viewportHeight} />}
+        <View style={styles.viewport} onLayout={measureViewport}>
+          {viewport && <ReorderGrid {...gridProps} viewportHeight={viewport.height} />}
         </View>
       </Screen>
     </View>

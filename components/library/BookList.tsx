@@ -2,7 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ContinueListeningCard } from '@/components/player/ContinueListeningCard';
 import { ActionMenu, Banner, useOverlay } from '@/components/ui';
+import { useRemainingPageCount } from '@/hooks/use-remaining-work';
 import type { Settings } from '@/lib/database/schema';
 import type { BookSummary } from '@/lib/features/books/book-queries';
 import { SPACING } from '@/lib/theme';
@@ -18,7 +20,7 @@ const NO_POSITION_TRACKING = { disabled: true };
 export function BookList({ books, sort }: { books: BookSummary[]; sort: Settings['librarySort'] }) {
   const { t } = useTranslation();
   const { subject: selectedBook, open, getProps } = useOverlay<'menu' | 'rename' | 'delete', BookSummary>();
-  const pendingPageCount = books.reduce((count, book) => count + book.pendingPageCount, 0);
+  const remainingPageCount = useRemainingPageCount();
 
   return (
     <>
@@ -32,9 +34,10 @@ export function BookList({ books, sort }: { books: BookSummary[]; sort: Settings
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            {pendingPageCount > 0 && (
-              <Banner icon="progress-clock" message={t('library.working', { count: pendingPageCount })} />
+            {remainingPageCount > 0 && (
+              <Banner icon="progress-clock" message={t('library.working', { count: remainingPageCount })} />
             )}
+            <ContinueListeningCard />
             <SortBar bookCount={books.length} sort={sort} />
           </View>
         }

@@ -1,5 +1,7 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton, TextField } from '@/components/ui';
 import { SPACING } from '@/lib/theme';
@@ -8,6 +10,20 @@ const MAX_QUERY_LENGTH = 200;
 
 export function SearchField({ value, onChange }: { value: string; onChange: (value: string) => void }) {
   const { t } = useTranslation();
+  const hasText = value !== '';
+
+  // The Library is the root screen, so Android's back button would otherwise leave the app during a search.
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasText || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onChange('');
+        return true;
+      });
+      return () => subscription.remove();
+    }, [hasText, onChange]),
+  );
+
   return (
     <View style={styles.container}>
       <TextField
@@ -23,7 +39,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (val
         value={value}
         onChangeText={onChange}
         trailing={
-          value !== '' && (
+          hasText && (
             <IconButton
               icon="close-circle"
               iconSize={18}

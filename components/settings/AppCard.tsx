@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import appConfig from '@/app.json';
 import { AppMark, Text } from '@/components/ui';
 import { createStylesHook } from '@/context/theme';
 import { applyOpacity, RADII, SPACING } from '@/lib/theme';
-import packageManifest from '@/package.json';
 
 export function AppCard() {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function AppCard() {
             {t('common.appName')}
           </Text>
           <Text preset="caption" color="onFill">
-            {t('settings.version', { version: packageManifest.version })}
+            {t('settings.version', { version: appConfig.expo.version })}
           </Text>
         </View>
         <Text preset="small" color="onFill">

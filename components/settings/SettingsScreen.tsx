@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { VoiceSettingsRows } from '@/components/player/VoiceSettingsRows';
 import { ErrorState, Header, LoadingState, Screen, SettingsGroup, SettingsRow } from '@/components/ui';
 import { useSettings } from '@/hooks/use-library-data';
 
@@ -24,6 +25,9 @@ export function SettingsScreen() {
     <Screen isScrollable header={header}>
       <AppCard />
       <ScanningSettings settings={settings} />
+      <SettingsGroup title={t('settings.listening')}>
+        <VoiceSettingsRows />
+      </SettingsGroup>
       <SettingsGroup title={t('settings.about')}>
         <StorageRow />
         <SettingsRow

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/context/theme';
-import { applyOpacity, MIN_TOUCH_TARGET, RADII, SPACING } from '@/lib/theme';
+import { getTint, MIN_TOUCH_TARGET, RADII, SPACING } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -11,8 +10,8 @@ import { STATUS_APPEARANCES, type StatusKind } from './status-appearances';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const FILL_OPACITY = 0.08;
-const BORDER_OPACITY = 0.21;
+const FILL_OPACITY = 0.09;
+const BORDER_OPACITY = 0.28;
 
 interface BannerProps {
   kind?: StatusKind;
@@ -27,11 +26,10 @@ interface BannerProps {
 
 export function Banner({ kind = 'info', message, icon, action, onDismiss, children }: BannerProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { tone, icon: defaultIcon } = STATUS_APPEARANCES[kind];
   const colorStyle = {
-    backgroundColor: applyOpacity(colors[tone], FILL_OPACITY),
-    borderColor: applyOpacity(colors[tone], BORDER_OPACITY),
+    backgroundColor: getTint(tone, FILL_OPACITY),
+    borderColor: getTint(tone, BORDER_OPACITY),
   };
   return (
     <View role={kind === 'error' ? 'alert' : 'status'} style={[styles.banner, colorStyle]}>

@@ -1,10 +1,10 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTheme } from '@/context/theme';
-import { applyOpacity, RADII, SPACING, type Tone } from '@/lib/theme';
+import { getTint, RADII, SPACING, type Tone } from '@/lib/theme';
 
-const TINT_FILL_OPACITY = 0.06;
-const TINT_BORDER_OPACITY = 0.16;
+const TINT_FILL_OPACITY = 0.07;
+const TINT_BORDER_OPACITY = 0.22;
 
 interface CardProps extends ViewProps {
   /** Makes it a tinted hero card. */
@@ -15,8 +15,8 @@ export function Card({ tone, style, ...props }: CardProps) {
   const { colors } = useTheme();
   const colorStyle = tone
     ? {
-        backgroundColor: applyOpacity(colors[tone], TINT_FILL_OPACITY),
-        borderColor: applyOpacity(colors[tone], TINT_BORDER_OPACITY),
+        backgroundColor: getTint(tone, TINT_FILL_OPACITY),
+        borderColor: getTint(tone, TINT_BORDER_OPACITY),
       }
     : { backgroundColor: colors.card, borderColor: colors.border };
   return <View {...props} style={[styles.card, colorStyle, style]} />;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/context/theme';
-import { applyOpacity, RADII, SPACING, type Tone } from '@/lib/theme';
+import { getTint, RADII, SPACING, type Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,7 +19,7 @@ export function Chip({ text, icon, tone = 'primary', isSelected = false, style, 
   const { colors } = useTheme();
   const contentColor = isSelected ? tone : 'text';
   const colorStyle = isSelected
-    ? { backgroundColor: applyOpacity(colors[tone], 0.09), borderColor: colors[tone] }
+    ? { backgroundColor: getTint(tone, 0.09), borderColor: colors[tone] }
     : { backgroundColor: colors.card, borderColor: colors.border };
   return (
     <Touchable {...props} style={[styles.target, style]}>

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/context/theme';
-import { applyOpacity, type Tone } from '@/lib/theme';
+import { getTint, type Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 
-const TINT_OPACITY = { light: 0.09, dark: 0.14 };
+const TINT_OPACITY = { light: 0.11, dark: 0.17 };
 
 interface IconTileProps {
   icon: IconName;
@@ -14,8 +14,8 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'primary', size = 36 }: IconTileProps) {
-  const { colors, scheme } = useTheme();
-  const backgroundColor = applyOpacity(colors[tone], TINT_OPACITY[scheme]);
+  const { scheme } = useTheme();
+  const backgroundColor = getTint(tone, TINT_OPACITY[scheme]);
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.27, backgroundColor }]}>
       <Icon name={icon} size={Math.round(size * 0.54)} color={tone} />

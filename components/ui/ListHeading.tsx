@@ -9,7 +9,7 @@ import { Text } from './Text';
 export function ListHeading({ title, children }: { title: string; children?: ReactNode }) {
   return (
     <View style={styles.row}>
-      <Text role="heading" preset="overline" color="textSecondary" style={styles.title}>
+      <Text role="heading" preset="overline" color="textSecondary" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       {children}

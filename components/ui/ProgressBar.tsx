@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '@/context/theme';
-import { applyOpacity, DURATIONS_MS, type Tone } from '@/lib/theme';
+import { getTint, DURATIONS_MS, type Tone } from '@/lib/theme';
 
 interface ProgressBarProps {
   label: string;
@@ -24,7 +24,7 @@ export function ProgressBar({ label, progress, tone = 'primary' }: ProgressBarPr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: applyOpacity(colors[tone], 0.16) }]}
+      style={[styles.track, { backgroundColor: getTint(tone, 0.2) }]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: colors[tone] }, fillStyle]} />
     </View>

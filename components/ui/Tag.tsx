@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/context/theme';
-import { applyOpacity, SPACING, type Tone } from '@/lib/theme';
+import { getTint, SPACING, type Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 /** A small tinted label. It is not a control. */
 export function Tag({ text, icon, tone = 'primary' }: { text: string; icon?: IconName; tone?: Tone }) {
-  const { colors } = useTheme();
   return (
-    <View style={[styles.tag, { backgroundColor: applyOpacity(colors[tone], 0.1) }]}>
+    <View style={[styles.tag, { backgroundColor: getTint(tone, 0.13) }]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
       <Text preset="captionStrong" color={tone} numberOfLines={1} style={styles.text}>
         {text}

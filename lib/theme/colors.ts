@@ -62,3 +62,18 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
+
+/** The text colours of the light scheme are too dark to dilute: they would give grey and brown. */
+const TINT_HUES: Record<Tone, string> = {
+  primary: '#3B82F6',
+  success: '#10B981',
+  warning: '#F59E0B',
+  error: '#EF4444',
+  listening: '#8B5CF6',
+  textSecondary: '#7C8BA1',
+};
+
+/** Returns a translucent background or border for content of `tone`, in either scheme. */
+export function getTint(tone: Tone, opacity: number): string {
+  return applyOpacity(TINT_HUES[tone], opacity);
+}

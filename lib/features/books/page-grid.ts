@@ -1,4 +1,5 @@
 import { MIN_TOUCH_TARGET, SPACING } from '@/lib/theme';
+import { clamp } from '@/lib/vision/geometry/statistics';
 import type { Point } from '@/lib/vision/geometry/types';
 
 export const COLUMN_COUNT = 3;
@@ -25,9 +26,6 @@ export interface PageMove {
   pageId: string;
   targetIndex: number;
 }
-
-const clamp = (value: number, minimum: number, maximum: number) =>
-  Math.min(maximum, Math.max(minimum, value));
 
 export function createGridLayout(viewportWidth: number): GridLayout {
   const cellWidth = (viewportWidth - 2 * GRID_PADDING) / COLUMN_COUNT;
