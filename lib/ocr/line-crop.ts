@@ -1,6 +1,6 @@
-import type { OcrLanguage } from './languages';
 import type { Baseline, Bounds, Span, TextLine } from './layout/types';
-import { getMedian } from './statistics';
+import type { ScriptShape } from './scripts';
+import { computeMedian } from './statistics';
 
 /** The usual height of tall letters in x-heights, and the range in which a measured one is believed. */
 const TYPICAL_ASCENT_RATIO = 1.42;
@@ -10,14 +10,23 @@ const MAX_ASCENT_RATIO = 1.65;
 const MIN_CAPITAL_RATIO = 1.2;
 const MIN_BODY_LETTER_COUNT = 10;
 
-/** In ascents. The networks read blank margins as dashes, so the side padding is small. */
-const SIDE_PADDING = 0.2;
+/** In ascents. */
 const DROP_CAP_KERNING = 0.06;
 
 /** The rows that a network expects above and below the baseline, in ascents. */
-const ALPHABETIC_EXTENT = { above: 1.2, below: 0.48 };
-const SQUARE_EXTENT = { above: 1.18, below: 0.22 };
-const DEVANAGARI_EXTENT = { above: 1.15, below: 0.45 };
+const EXTENTS: Record<ScriptShape, { above: number; below: number }> = {
+  alphabetic: { above: 1.3, below: 0.52 },
+  devanagari: { above: 1.2, below: 0.48 },
+  square: { above: 1.26, below: 0.3 },
+};
+
+/** The networks read blank margins as dashes, so `sidePadding`, in ascents, is small. */
+const FRAMINGS = {
+  normal: { extentScale: 1, sidePadding: 0.15 },
+  tight: { extentScale: 0.88, sidePadding: 0.05 },
+};
+
+export type Framing = keyof typeof FRAMINGS;
 
 /** The pixels of the page that make up one line image. `left`, `right`, `above` and `below` are integers. */
 export interface LineCrop extends Span {
@@ -34,7 +43,7 @@ export function measureBodyXHeight(lines: TextLine[]): number {
   const xHeights = lines
     .filter(({ letterCount }) => letterCount >= MIN_BODY_LETTER_COUNT)
     .map(({ xHeight }) => xHeight);
-  return xHeights.length > 0 ? getMedian(xHeights) : 0;
+  return xHeights.length > 0 ? computeMedian(xHeights) : 0;
 }
 
 /** Returns the height that tall letters have, or would have, in the type of `line`. */
@@ -44,29 +53,33 @@ function estimateAlphabeticAscent({ xHeight, ascent }: TextLine, bodyXHeight: nu
   return xHeight >= MIN_CAPITAL_RATIO * bodyXHeight ? ascent : TYPICAL_ASCENT_RATIO * xHeight;
 }
 
-function getLineMetrics(line: TextLine, language: OcrLanguage, bodyXHeight: number) {
-  switch (language) {
-    case 'ja':
-    case 'ko':
-    case 'zh-Hans':
-      return { ...SQUARE_EXTENT, ascent: line.ascent };
-    case 'hi':
-      return { ...DEVANAGARI_EXTENT, ascent: TYPICAL_ASCENT_RATIO * line.xHeight };
-    default:
-      return { ...ALPHABETIC_EXTENT, ascent: estimateAlphabeticAscent(line, bodyXHeight) };
+function estimateAscent(line: TextLine, scriptShape: ScriptShape, bodyXHeight: number): number {
+  switch (scriptShape) {
+    case 'alphabetic':
+      return estimateAlphabeticAscent(line, bodyXHeight);
+    case 'devanagari':
+      return TYPICAL_ASCENT_RATIO * line.xHeight;
+    case 'square':
+      return line.ascent;
   }
 }
 
-/** Frames `line` as the network of `language` expects it. */
-export function planLineCrop(line: TextLine, language: OcrLanguage, bodyXHeight: number): LineCrop {
-  const { ascent, ...extent } = getLineMetrics(line, language, bodyXHeight);
-  const padding = SIDE_PADDING * ascent;
+/** Frames `line` as the networks for `scriptShape` expect it. */
+export function planLineCrop(
+  line: TextLine,
+  scriptShape: ScriptShape,
+  bodyXHeight: number,
+  framing: Framing,
+): LineCrop {
+  const ascent = estimateAscent(line, scriptShape, bodyXHeight);
+  const { extentScale, sidePadding } = FRAMINGS[framing];
+  const padding = sidePadding * ascent;
   const crop = {
     left: Math.floor(line.left - padding),
     right: Math.ceil(line.right + padding),
     baseline: line.baseline,
-    above: Math.ceil(extent.above * ascent),
-    below: Math.ceil(extent.below * ascent),
+    above: Math.ceil(extentScale * EXTENTS[scriptShape].above * ascent),
+    below: Math.ceil(extentScale * EXTENTS[scriptShape].below * ascent),
     isInverted: line.isInverted,
     initial: null,
   };

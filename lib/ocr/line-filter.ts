@@ -1,36 +1,92 @@
+import { LETTERS, startsWithLowerCase } from '../text/characters';
 import type { TextLine } from './layout/types';
 import { computeConfidence, joinWords, type ReadLine } from './words';
 
-/** A line of this many letters on a common baseline is print, however badly it reads. */
-const MIN_PRINT_LETTER_COUNT = 12;
-const MIN_PRINT_ALIGNMENT = 0.6;
+/** A line with this many letters on a common baseline is print, however badly it reads. */
+const PRINT_LIMITS = { letterCount: 12, alignment: 0.6 };
+const PRINT_IN_PICTURE_LIMITS = { letterCount: 24, alignment: 0.8 };
 
-const MIN_PRINT_CONFIDENCE = 0.45;
-const MIN_FRAGMENT_CONFIDENCE = 0.8;
-const MIN_PICTURE_CONFIDENCE = 0.9;
-const MIN_PICTURE_LETTER_COUNT = 3;
+/** The mean character probability that each kind of line needs to count as text. */
+const MIN_CONFIDENCES = { print: 0.5, besidePrint: 0.7, number: 0.55, isolated: 0.92, inPicture: 0.95 };
+
+const MIN_UNDOUBTED_CONFIDENCE = 0.95;
+const MAX_DOUBTFUL_LINE_COUNT = 16;
+
+const MIN_WORD_LENGTH = 3;
 /** In x-heights of the body text. */
-const MIN_FRAGMENT_HEIGHT = 0.7;
+const MIN_GLYPH_HEIGHT = 0.7;
+/** In ascents: the reach of a paragraph's next line, and of the clutter around a picture's fragment. */
+const NEIGHBOUR_DISTANCE = 2.6;
+const MAX_NEIGHBOUR_SIZE_RATIO = 1.5;
 
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/gu;
+const LETTER_OR_DIGIT = new RegExp(`[0-9${LETTERS}]`, 'g');
+/** A page, chapter or list number. */
+const NUMBER = /^[-—([]? ?(\d{1,4}|[IVXLC]{1,7}|[ivx]{2,5}) ?[-—.)\]]?$/;
 
 export function isPrintedLine({ letterCount, alignment, isInPicture }: TextLine): boolean {
-  return !isInPicture && letterCount >= MIN_PRINT_LETTER_COUNT && alignment >= MIN_PRINT_ALIGNMENT;
+  const limits = isInPicture ? PRINT_IN_PICTURE_LIMITS : PRINT_LIMITS;
+  return letterCount >= limits.letterCount && alignment >= limits.alignment;
 }
 
 /** Tells whether `line` is worth the cost of recognition. */
 export function isTextCandidate(line: TextLine, bodyXHeight: number): boolean {
-  if (line.isInPicture)
-    return line.letterCount >= MIN_PICTURE_LETTER_COUNT && line.alignment >= MIN_PRINT_ALIGNMENT;
-  return line.letterCount >= MIN_PICTURE_LETTER_COUNT || line.ascent >= MIN_FRAGMENT_HEIGHT * bodyXHeight;
+  const isWordSized = line.letterCount >= MIN_WORD_LENGTH;
+  if (line.isInPicture) return isWordSized && line.alignment >= PRINT_LIMITS.alignment;
+  return isWordSized || line.ascent >= MIN_GLYPH_HEIGHT * bodyXHeight;
 }
 
-/** The less a line looks like print, the better it must read to count as text. */
-export function isText(line: ReadLine): boolean {
+/** Returns the doubtful `lines` that a second reading may improve. Their count is limited, to bound the cost. */
+export function selectDoubtfulLines(lines: ReadLine[]): ReadLine[] {
+  return lines
+    .filter((line) => !line.isInPicture && computeConfidence(line.words) < MIN_UNDOUBTED_CONFIDENCE)
+    .slice(0, MAX_DOUBTFUL_LINE_COUNT);
+}
+
+function isNear(line: TextLine, other: TextLine): boolean {
+  const reach = NEIGHBOUR_DISTANCE * Math.min(line.ascent, other.ascent);
+  if (line.left > other.right + reach || line.right < other.left - reach) return false;
+  return other.baseline.knots.some((y) => Math.abs(y - line.baseline.knots[0]) <= reach);
+}
+
+function isBesidePrint(line: TextLine, printedLines: TextLine[]): boolean {
+  return printedLines.some(
+    (printed) =>
+      printed.isInverted === line.isInverted &&
+      line.ascent <= MAX_NEIGHBOUR_SIZE_RATIO * printed.ascent &&
+      isNear(line, printed),
+  );
+}
+
+function countLetters({ words }: ReadLine): number {
+  return joinWords(words).match(LETTER_OR_DIGIT)?.length ?? 0;
+}
+
+/** A short line with no print beside it may be a heading, a label or a page number, or else part of a picture. */
+function isStandaloneText(line: ReadLine, lines: ReadLine[]): boolean {
   const confidence = computeConfidence(line.words);
-  const letterCount = joinWords(line.words).match(LETTER_OR_DIGIT)?.length ?? 0;
-  if (isPrintedLine(line)) return letterCount > 0 && confidence >= MIN_PRINT_CONFIDENCE;
-  if (line.isInPicture)
-    return letterCount >= MIN_PICTURE_LETTER_COUNT && confidence >= MIN_PICTURE_CONFIDENCE;
-  return letterCount > 0 && confidence >= MIN_FRAGMENT_CONFIDENCE;
+  const letterCount = countLetters(line);
+  if (line.isInPicture) return letterCount >= MIN_WORD_LENGTH && confidence >= MIN_CONFIDENCES.inPicture;
+  const text = joinWords(line.words);
+  const isNumber = NUMBER.test(text);
+  if (confidence < (isNumber ? MIN_CONFIDENCES.number : MIN_CONFIDENCES.isolated)) return false;
+  if (letterCount > MIN_WORD_LENGTH) return true;
+  const isCluttered = lines.some(
+    (other) =>
+      other !== line && computeConfidence(other.words) < MIN_CONFIDENCES.besidePrint && isNear(line, other),
+  );
+  return !isCluttered && (isNumber || !startsWithLowerCase(text));
+}
+
+/** Returns the `lines` that are text. The less a line looks like print, the better it must read. */
+export function selectTextLines(lines: ReadLine[]): ReadLine[] {
+  const legibleLines = lines.filter(
+    (line) => countLetters(line) > 0 && computeConfidence(line.words) >= MIN_CONFIDENCES.print,
+  );
+  const printedLines = legibleLines.filter(isPrintedLine);
+  return legibleLines.filter((line) => {
+    if (isPrintedLine(line)) return true;
+    if (isBesidePrint(line, printedLines))
+      return computeConfidence(line.words) >= MIN_CONFIDENCES.besidePrint;
+    return isStandaloneText(line, lines);
+  });
 }

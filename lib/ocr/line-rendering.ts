@@ -1,5 +1,5 @@
 import { renderPixels, type RgbaImage } from '../vision/images/rendering';
-import { BlendMode, FilterMode, MipmapMode, type SkiaApi, type SkImage } from '../vision/images/skia';
+import { BlendMode, ClipOp, FilterMode, MipmapMode, type SkiaApi, type SkImage } from '../vision/images/skia';
 import { getBaselineY } from './layout/baseline';
 import type { Bounds, Span } from './layout/types';
 import type { LineCrop } from './line-crop';
@@ -29,14 +29,19 @@ export function renderLine(skia: SkiaApi, page: SkImage, crop: LineCrop): RgbaIm
   const toRect = ({ left, top, right, bottom }: Bounds) =>
     skia.XYWHRect(left, top, right - left, bottom - top);
   const paint = skia.Paint();
-  if (crop.isInverted) paint.setBlendMode(BlendMode.Difference);
+  paint.setBlendMode(crop.isInverted ? BlendMode.Difference : BlendMode.Src);
   try {
     return renderPixels(skia, size, (canvas) => {
       canvas.clear(skia.Color('white'));
       for (const { left, right, baselineY } of planStrips(crop)) {
-        const source = skia.XYWHRect(left, baselineY - crop.above, right - left, size.height);
-        const target = skia.XYWHRect(left - crop.left, 0, right - left, size.height);
-        canvas.drawImageRectOptions(page, source, target, FilterMode.Nearest, MipmapMode.None, paint);
+        canvas.save();
+        canvas.clipRect(
+          skia.XYWHRect(left - crop.left, 0, right - left, size.height),
+          ClipOp.Intersect,
+          false,
+        );
+        canvas.drawImage(page, -crop.left, crop.above - baselineY, paint);
+        canvas.restore();
       }
       if (crop.initial) {
         const { source, target } = crop.initial;

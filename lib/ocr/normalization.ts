@@ -1,21 +1,50 @@
-/** Characters that a network emits in place of the ordinary letter that looks the same. */
-const REPLACEMENTS: [RegExp, string][] = [
-  [/\u00b5/g, 'μ'], // Micro sign
-  [/\u03d0/g, 'β'], // Beta symbol
-  [/\u03d5/g, 'φ'], // Phi symbol
-  [/\u03f1/g, 'ρ'], // Rho symbol
-  [/\u00d0/g, 'Đ'], // Eth, in Vietnamese
-  [/\u00f0/g, 'đ'],
-  [/[\u200c\u200d]/g, ''], // Joiners, in Hindi
+import type { OcrLanguage } from './languages';
+
+export const BULLET = '•';
+
+type Replacement = [pattern: RegExp, replace: (match: string) => string];
+
+const FULL_WIDTH_OFFSET = 0xfee0;
+const convertToFullWidth = (mark: string) => String.fromCharCode(mark.charCodeAt(0) + FULL_WIDTH_OFFSET);
+
+/** Punctuation is full-width beside Han characters and kana, but the networks emit ASCII. */
+const FULL_WIDTH_PUNCTUATION: Replacement[] = [
+  [/[\u3040-\u9fff][,;:?!)]/g, (pair) => pair[0] + convertToFullWidth(pair[1])],
+  [/\((?=[\u3040-\u9fff])/g, convertToFullWidth],
 ];
 
-const ASCII_TEXT = /^[ -~]*$/;
+/** Each network's habitual confusions of characters that look the same. */
+const REPLACEMENTS: Partial<Record<OcrLanguage, Replacement[]>> = {
+  // The pronoun "I", alone or in a contraction.
+  en: [[/^["“‘']?[|\]](?=$|['’](?:m|d|ll|ve)\b)/, (match) => `${match.slice(0, -1)}I`]],
+  // The micro sign and the symbol forms of beta, phi and rho.
+  el: [[/[\u00b5\u03d0\u03d5\u03f1]/g, (symbol) => symbol.normalize('NFKC')]],
+  // The Icelandic eth.
+  vi: [
+    [/\u00d0/g, () => 'Đ'],
+    [/\u00f0/g, () => 'đ'],
+  ],
+  // Zero-width joiners.
+  hi: [[/[\u200c\u200d]/g, () => '']],
+  ja: FULL_WIDTH_PUNCTUATION,
+  'zh-Hans': FULL_WIDTH_PUNCTUATION,
+};
 
-/** Returns `text` as a user would type it, so that search and speech match it. */
-export function normalizeWord(text: string): string {
-  if (ASCII_TEXT.test(text)) return text;
-  return REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  ).normalize('NFC');
+/** No network knows the bullet. */
+const MISREAD_BULLET = /^[¢©®°]$/;
+/** The networks read a wide space as an underscore. */
+const MISREAD_SPACE = /^_+|_+$/g;
+
+/** Returns a recognized word as a user would type it, so that search and speech match it. It may be empty. */
+export function normalizeWord(text: string, language: OcrLanguage, startsLine: boolean): string {
+  if (startsLine && MISREAD_BULLET.test(text)) return BULLET;
+  return (REPLACEMENTS[language] ?? []).reduce(
+    (result, [pattern, replace]) => result.replace(pattern, replace),
+    text.replace(MISREAD_SPACE, ''),
+  );
+}
+
+/** Makes a line's last word end in a hyphen. The networks often drop it, or read it as a full stop. */
+export function restoreHyphen(text: string): string {
+  return text.replace(/([a-zß-ÿĀ-žά-ώа-џ])[.:]?$/, '$1-');
 }

@@ -1,30 +1,29 @@
+import { clamp } from '../vision/geometry/statistics';
 import type { Size } from '../vision/geometry/types';
 import { computePageConfidence } from './confidence';
-import { isText } from './line-filter';
+import { selectTextLines } from './line-filter';
 import { findParagraphStarts } from './paragraphs';
-import { orderLines, type Row } from './reading-order';
-import { getMedian } from './statistics';
+import { orderLines } from './reading-order';
+import type { Row } from './rows';
 import type { RecognitionResult, RecognizedBlock } from './types';
 import { joinWords, type ReadLine } from './words';
 
 /** The depth of a block's box below its baseline, in ascents. */
 const DESCENT = 0.3;
 
-function buildBlock({ fragments, ascent }: Row, startsParagraph: boolean, page: Size): RecognizedBlock {
-  const normalizeX = (x: number) => Math.min(1, Math.max(0, x / page.width));
-  const normalizeY = (y: number) => Math.min(1, Math.max(0, y / page.height));
-  const words = fragments.flatMap((fragment) => fragment.words);
-  const baselineY = getMedian(fragments.flatMap(({ baseline }) => baseline.knots));
+function buildBlock(
+  { words, baselineY, ascent }: Row,
+  startsParagraph: boolean,
+  page: Size,
+): RecognizedBlock {
+  const normalizeX = (x: number) => clamp(x / page.width, 0, 1);
+  const normalizeY = (y: number) => clamp(y / page.height, 0, 1);
   const x = normalizeX(words[0].left);
   const y = normalizeY(baselineY - ascent);
+  const width = normalizeX(Math.max(...words.map(({ right }) => right))) - x;
   return {
     text: joinWords(words),
-    box: {
-      x,
-      y,
-      width: normalizeX(Math.max(...words.map(({ right }) => right))) - x,
-      height: normalizeY(baselineY + DESCENT * ascent) - y,
-    },
+    box: { x, y, width, height: normalizeY(baselineY + DESCENT * ascent) - y },
     words: words.map(({ text, left, right }) => ({
       text,
       x: normalizeX(left),
@@ -36,8 +35,11 @@ function buildBlock({ fragments, ascent }: Row, startsParagraph: boolean, page: 
 
 /** Drops the `lines` that are not text, and returns the rest as blocks in reading order. */
 export function assemblePage(lines: ReadLine[], page: Size): RecognitionResult {
-  const blocks = orderLines(lines.filter(isText)).flatMap((rows) =>
-    findParagraphStarts(rows).map((startsParagraph, index) => buildBlock(rows[index], startsParagraph, page)),
-  );
-  return { blocks, confidence: computePageConfidence(lines) };
+  const textLines = selectTextLines(lines);
+  const columns = orderLines(textLines);
+  const paragraphStarts = findParagraphStarts(columns);
+  return {
+    blocks: columns.flat().map((row, index) => buildBlock(row, paragraphStarts[index], page)),
+    confidence: computePageConfidence(lines, textLines),
+  };
 }

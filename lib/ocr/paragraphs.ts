@@ -1,37 +1,81 @@
-import type { Row } from './reading-order';
-import { getQuantile } from './statistics';
+import { endsSentence, startsWithLowerCase } from '../text/characters';
+import { computeQuantile } from '../vision/geometry/statistics';
+import { BULLET } from './normalization';
+import type { Row } from './rows';
 
-/** In ascents. */
+// Distances are in ascents.
 const MIN_INDENT = 0.7;
+/** The room that a word needs at the end of a line, besides its own width. */
+const WORD_CLEARANCE = 1.5;
+/** Chinese and Japanese break anywhere, so a longer "word" says nothing about where a line must end. */
+const MAX_WORD_WIDTH = 9;
+
 /** A row that is this many line pitches below the previous one follows a vertical space. */
 const MIN_SPACED_PITCH = 1.35;
-/** Rows whose x-heights and ascents both differ by this factor are in different type sizes. */
-const MIN_SIZE_RATIO = 1.25;
-/** The margin is measured on this many rows to each side, since it can drift down the page. */
-const MARGIN_ROW_RADIUS = 4;
+const MIN_TYPE_SIZE_RATIO = 1.25;
+/** Margins are measured on this many rows to each side, since they can drift down the page. */
+const MARGIN_ROW_RADIUS = 8;
+/** The margin ignores this share of rows, for a speck or a quotation mark that lies outside it. */
+const MARGIN_QUANTILE = 0.07;
+const LINE_PITCH_QUANTILE = 0.4;
 
-function isIndented(rows: Row[], index: number): boolean {
-  const nearRows = rows.slice(Math.max(0, index - MARGIN_ROW_RADIUS), index + MARGIN_ROW_RADIUS + 1);
-  const margin = getQuantile(
-    nearRows.map(({ left }) => left),
-    0.15,
-  );
-  return rows[index].left - margin >= MIN_INDENT * rows[index].ascent;
+/** A row with its distances from the margins of its column. */
+interface MeasuredRow extends Row {
+  indent: number;
+  freeWidth: number;
+  /** The usual distance between the column's baselines, or 0 in a column of one row. */
+  linePitch: number;
 }
 
-/** Tells, for each of a column's `rows`, whether it starts a paragraph. */
-export function findParagraphStarts(rows: Row[]): boolean[] {
+function measureRows(rows: Row[]): MeasuredRow[] {
   const pitches = rows.slice(1).map((row, index) => row.y - rows[index].y);
-  const linePitch = pitches.length > 0 ? getQuantile(pitches, 0.4) : 0;
+  const linePitch = pitches.length > 0 ? computeQuantile(pitches, LINE_PITCH_QUANTILE) : 0;
   return rows.map((row, index) => {
-    if (rows.length === 1 || row.fragments[0].dropCap) return true;
-    if (index === 0) return isIndented(rows, index);
-    const previous = rows[index - 1];
-    const sizeRatio = Math.max(row.ascent / previous.ascent, previous.ascent / row.ascent);
-    return (
-      pitches[index - 1] >= MIN_SPACED_PITCH * linePitch ||
-      sizeRatio >= MIN_SIZE_RATIO * 1.3 ||
-      isIndented(rows, index)
+    const nearRows = rows.slice(Math.max(0, index - MARGIN_ROW_RADIUS), index + MARGIN_ROW_RADIUS + 1);
+    const leftMargin = computeQuantile(
+      nearRows.map(({ left }) => left),
+      MARGIN_QUANTILE,
     );
+    const rightMargin = computeQuantile(
+      nearRows.map(({ right }) => right),
+      1 - MARGIN_QUANTILE,
+    );
+    return { ...row, indent: row.left - leftMargin, freeWidth: rightMargin - row.right, linePitch };
   });
+}
+
+/** Capitals change only the x-height, and a line without tall letters only the ascent. */
+function isLargerType(row: Row, other: Row): boolean {
+  return Math.min(row.xHeight / other.xHeight, row.ascent / other.ascent) >= MIN_TYPE_SIZE_RATIO;
+}
+
+function isBesideDropCap(row: Row, previous: Row): boolean {
+  return previous.dropCap !== null && row.y - row.ascent < previous.dropCap.bottom;
+}
+
+function startsParagraph(row: MeasuredRow, previous: MeasuredRow): boolean {
+  const [firstWord] = row.words;
+  if (row.dropCap || firstWord.text === BULLET) return true;
+  if (isBesideDropCap(row, previous)) return false;
+  if (row.y - previous.y >= MIN_SPACED_PITCH * Math.min(row.linePitch, previous.linePitch)) return true;
+
+  const isContinuedSentence = startsWithLowerCase(firstWord.text);
+  if (!isContinuedSentence && (isLargerType(row, previous) || isLargerType(previous, row))) return true;
+
+  const wordWidth = Math.min(firstWord.right - firstWord.left, MAX_WORD_WIDTH * row.ascent);
+  const followsShortRow = previous.freeWidth >= wordWidth + WORD_CLEARANCE * row.ascent;
+  const followsSentence = endsSentence(previous.words[previous.words.length - 1].text);
+  const minIndent = MIN_INDENT * row.ascent;
+  if (row.indent < minIndent) return followsShortRow && followsSentence;
+  // Hanging list items and text beside a picture are indented too, but continue the row above.
+  return (
+    followsSentence ||
+    (!isContinuedSentence && (followsShortRow || row.indent - previous.indent >= minIndent))
+  );
+}
+
+/** Tells, for each row of the `columns` in order, whether it starts a paragraph. */
+export function findParagraphStarts(columns: Row[][]): boolean[] {
+  const rows = columns.flatMap(measureRows);
+  return rows.map((row, index) => index === 0 || startsParagraph(row, rows[index - 1]));
 }

@@ -1,13 +1,14 @@
+import { hasUnspacedCharacter } from '../text/characters';
 import type { DecodedCharacter } from './ctc-decoding';
+import type { OcrLanguage } from './languages';
 import type { Span, TextLine } from './layout/types';
-import { normalizeWord } from './normalization';
+import { normalizeWord, restoreHyphen } from './normalization';
 import { computeSum } from './statistics';
 
 /** How far from the emitted space its gap may lie, in the line's ascents. */
 const GAP_SEARCH_MARGIN = 0.25;
 
-/** Han characters, kana, and their punctuation and full-width forms: text that is written without spaces. */
-const UNSPACED_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
+const LATIN_LETTER_OR_DIGIT = /[0-9A-Za-z]/;
 
 /** `left` and `right` are in pixels of the page image. */
 export interface Word extends Span {
@@ -37,6 +38,12 @@ export function computeConfidence(words: Word[]): number {
   );
 }
 
+/** The Chinese and Japanese networks emit spaces in text that has none. Those beside Latin words are real. */
+function isSpuriousSpace(previous = '', next = ''): boolean {
+  const neighbours = previous + next;
+  return hasUnspacedCharacter(neighbours) && !LATIN_LETTER_OR_DIGIT.test(neighbours);
+}
+
 function splitAtSpaces(characters: DecodedCharacter[]): DecodedCharacter[][] {
   const groups: DecodedCharacter[][] = [[]];
   characters.forEach((character, index) => {
@@ -44,10 +51,9 @@ function splitAtSpaces(characters: DecodedCharacter[]): DecodedCharacter[][] {
       groups[groups.length - 1].push(character);
       return;
     }
-    const neighbours = [characters[index - 1], characters[index + 1]];
-    if (!neighbours.every((neighbour) => UNSPACED_CHARACTER.test(neighbour?.text ?? ''))) groups.push([]);
+    if (!isSpuriousSpace(characters[index - 1]?.text, characters[index + 1]?.text)) groups.push([]);
   });
-  return groups.filter((group) => group.some(({ text }) => text !== ''));
+  return groups.filter((group) => group.length > 0);
 }
 
 /** Returns the widest ink-free range that touches `range`, or the middle of `range` if there is none. */
@@ -65,11 +71,16 @@ function findWordGap({ gaps, ascent }: TextLine, range: Span, minLeft: number): 
 }
 
 /** Groups the `characters` read in `crop` into words. Time steps are coarse, so word edges snap to the ink. */
-export function buildWords(characters: DecodedCharacter[], line: TextLine, crop: Span): Word[] {
+export function buildWords(
+  characters: DecodedCharacter[],
+  line: TextLine,
+  crop: Span,
+  language: OcrLanguage,
+): Word[] {
   const toPageX = (fraction: number) => crop.left + fraction * (crop.right - crop.left);
   const groups = splitAtSpaces(characters);
   let left = line.dropCap?.left ?? line.left;
-  return groups.map((group, index) => {
+  const words = groups.map((group, index) => {
     const nextGroup = groups[index + 1];
     const gap = nextGroup
       ? findWordGap(
@@ -78,8 +89,9 @@ export function buildWords(characters: DecodedCharacter[], line: TextLine, crop:
           left,
         )
       : { left: Math.max(left, line.right), right: line.right };
+    const text = normalizeWord(group.map((character) => character.text).join(''), language, index === 0);
     const word = {
-      text: normalizeWord(group.map(({ text }) => text).join('')),
+      text: !nextGroup && line.endsWithDash ? restoreHyphen(text) : text,
       left,
       right: gap.left,
       confidence: computeSum(group.map(({ probability }) => probability)) / group.length,
@@ -87,4 +99,5 @@ export function buildWords(characters: DecodedCharacter[], line: TextLine, crop:
     left = gap.right;
     return word;
   });
+  return words.filter(({ text }) => text !== '');
 }

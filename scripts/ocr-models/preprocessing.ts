@@ -1,24 +1,25 @@
+import { GREEN_OFFSET } from '../../lib/ocr/layout/thresholds';
 import { ELEMENT_TYPES, type GraphBuilder } from './graph-builder';
 
 const HEIGHT_AXIS = 2;
 const WIDTH_AXIS = 3;
 const UNBOUNDED_WIDTH = 1_000_000;
-const RGBA_LUMA_WEIGHTS = [0.299, 0.587, 0.114, 0];
 
 /** The reach of the paper and ink estimates to each side, in line heights. */
 const PAPER_RADIUS = 0.25;
 const INK_RADIUS = 1;
 /** In 8-bit levels. It keeps noise on blank paper from being stretched to black. */
 const MIN_CONTRAST = 24;
-/** The fractions of the range from the darkest ink to the brightest paper that become black and white. */
-const BLACK_POINT = 0.1;
-const WHITE_POINT = 0.9;
+/** This fraction of the darkest ink becomes black. Nothing is clipped at white, which would erase hairlines. */
+const BLACK_COVERAGE = 0.8;
 
-/** Converts RGBA bytes [height, width, 4] to luminance [1, 1, targetHeight, scaled width]. */
-function addScaledLuminance(graph: GraphBuilder, pixels: string, targetHeight: number): string {
-  const channels = graph.addNode('Cast', [pixels], { to: ELEMENT_TYPES.float32 });
-  const luminance = graph.addNode('MatMul', [channels, graph.addConstant('float32', RGBA_LUMA_WEIGHTS)]);
-  const image = graph.addNode('Unsqueeze', [luminance, graph.addConstant('int64', [0, 1])]);
+/** Converts RGBA bytes [height, width, 4] to their green channel [1, 1, targetHeight, scaled width]. */
+function addScaledImage(graph: GraphBuilder, pixels: string, targetHeight: number): string {
+  const green = graph.addNode('Gather', [pixels, graph.addConstant('int64', [GREEN_OFFSET], [])], {
+    axis: 2,
+  });
+  const levels = graph.addNode('Cast', [green], { to: ELEMENT_TYPES.float32 });
+  const image = graph.addNode('Unsqueeze', [levels, graph.addConstant('int64', [0, 1])]);
   return graph.addNode(
     'Resize',
     [image, '', '', graph.addConstant('int64', [targetHeight, UNBOUNDED_WIDTH])],
@@ -44,17 +45,15 @@ function addUpperEnvelope(graph: GraphBuilder, image: string, radius: number): s
  */
 export function addPreprocessing(graph: GraphBuilder, pixels: string, targetHeight: number): string {
   const addScalar = (value: number) => graph.addConstant('float32', [value], []);
-  const image = addScaledLuminance(graph, pixels, targetHeight);
+  const image = addScaledImage(graph, pixels, targetHeight);
   const paper = addUpperEnvelope(graph, image, Math.round(PAPER_RADIUS * targetHeight));
   const darkness = graph.addNode('Sub', [paper, image]);
   const ink = addUpperEnvelope(graph, darkness, Math.round(INK_RADIUS * targetHeight));
   const coverage = graph.addNode('Div', [darkness, graph.addNode('Max', [ink, addScalar(MIN_CONTRAST)])]);
-
-  const gain = 2 / (WHITE_POINT - BLACK_POINT);
-  const offset = 1 + gain * (1 - WHITE_POINT);
-  const stretched = graph.addNode('Sub', [
-    addScalar(offset),
-    graph.addNode('Mul', [coverage, addScalar(gain)]),
+  const scaledCoverage = graph.addNode('Mul', [coverage, addScalar(2 / BLACK_COVERAGE)]);
+  return graph.addNode('Clip', [
+    graph.addNode('Sub', [addScalar(1), scaledCoverage]),
+    addScalar(-1),
+    addScalar(1),
   ]);
-  return graph.addNode('Clip', [stretched, addScalar(-1), addScalar(1)]);
 }

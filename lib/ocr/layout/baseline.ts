@@ -1,4 +1,4 @@
-import { computeTrimmedMean, getMedian } from '../statistics';
+import { computeTrimmedMean, computeMedian } from '../statistics';
 import { getCenterX } from './glyph-index';
 import type { Baseline, Glyph, LineShape } from './types';
 
@@ -48,7 +48,7 @@ function fitIntercept(offsets: number[], ys: number[]): number {
 }
 
 function fitBaseline(letters: Glyph[]): Baseline {
-  const letterHeight = getMedian(letters.map(({ height }) => height));
+  const letterHeight = computeMedian(letters.map(({ height }) => height));
   const centers = letters.map(getCenterX);
   const left = Math.min(...centers);
   const right = Math.max(...centers);
@@ -72,20 +72,12 @@ function fitBaseline(letters: Glyph[]): Baseline {
 /** Fits a smooth baseline to the bottoms of `letters`, and measures their heights above it. */
 export function fitLineShape(letters: Glyph[]): LineShape {
   const baseline = fitBaseline(letters);
-  const heights = letters.map((letter) =>
-    Math.max(1, getBaselineY(baseline, getCenterX(letter)) - letter.top),
-  );
+  const heights = letters
+    .map((letter) => Math.max(1, getBaselineY(baseline, getCenterX(letter)) - letter.top))
+    .sort((a, b) => a - b);
   return {
     baseline,
     xHeight: computeTrimmedMean(heights, 0.15, 0.45),
     ascent: computeTrimmedMean(heights, 0.88, 0.97),
   };
-}
-
-/** Returns the fraction of `letters` that rest on the baseline. */
-export function measureAlignment(letters: Glyph[], { baseline, ascent }: LineShape): number {
-  const tolerance = Math.max(1, BASELINE_TOLERANCE * ascent);
-  const isAligned = (letter: Glyph) =>
-    Math.abs(getBaselineY(baseline, getCenterX(letter)) - letter.bottom) <= tolerance;
-  return letters.filter(isAligned).length / letters.length;
 }

@@ -8,8 +8,14 @@ export const MIN_LETTER_HEIGHT = 4;
 const MAX_LETTER_ASPECT = 1.6;
 const SLICE_ASPECT = 0.6;
 
+/** In pixels. A rule is longer than a dash and thinner than a blurred word. */
+const MIN_RULE_WIDTH = 40;
+const MAX_RULE_THICKNESS = 5;
+/** Joined letters have two or more runs for each pixel of width; a rule has few, even if it is curved. */
+const MAX_RULE_RUN_DENSITY = 0.7;
+
 function createEmptyGlyph(): Glyph {
-  return { left: Infinity, top: Infinity, right: 0, bottom: 0, width: 0, height: 0, area: 0 };
+  return { left: Infinity, top: Infinity, right: 0, bottom: 0, width: 0, height: 0, area: 0, runCount: 0 };
 }
 
 /** Runs arrive in row order, so `row` is always the glyph's last row. */
@@ -19,6 +25,7 @@ function addRun(glyph: Glyph, left: number, right: number, row: number): void {
   if (right > glyph.right) glyph.right = right;
   glyph.bottom = row + 1;
   glyph.area += right - left;
+  glyph.runCount++;
 }
 
 function setSize(glyph: Glyph): void {
@@ -63,13 +70,20 @@ function labelComponents(runs: Runs): { components: Glyph[]; labels: Int32Array 
   return { components, labels };
 }
 
-function createSlices({ width, height }: Glyph): Glyph[] | null {
-  if (height < MIN_LETTER_HEIGHT || width <= MAX_LETTER_ASPECT * height) return null;
+function isRule({ width, area, runCount }: Glyph): boolean {
+  return (
+    width >= MIN_RULE_WIDTH && area <= MAX_RULE_THICKNESS * width && runCount <= MAX_RULE_RUN_DENSITY * width
+  );
+}
+
+function createSlices(component: Glyph): Glyph[] | null {
+  const { width, height } = component;
+  if (height < MIN_LETTER_HEIGHT || width <= MAX_LETTER_ASPECT * height || isRule(component)) return null;
   return Array.from({ length: Math.round(width / (SLICE_ASPECT * height)) }, createEmptyGlyph);
 }
 
 /**
- * Returns the connected components of `runs`, and the same ink as glyphs. Blur and connected scripts join a
+ * Returns the connected components of `runs`, and the same ink, without rules, as glyphs. Blur and connected scripts join a
  * word's letters; slicing such a component keeps one descender from lowering the whole word.
  */
 export function findComponents(runs: Runs): { components: Glyph[]; glyphs: Glyph[] } {
@@ -91,7 +105,7 @@ export function findComponents(runs: Runs): { components: Glyph[]; glyphs: Glyph
   }
   const glyphs = components
     .flatMap((component, label) => slicesByLabel[label] ?? component)
-    .filter(({ area }) => area > 0);
+    .filter((glyph) => glyph.area > 0 && !isRule(glyph));
   glyphs.forEach(setSize);
   return { components, glyphs };
 }

@@ -31,13 +31,13 @@ function isBesideGlyph(line: GlyphLine, glyph: Glyph): boolean {
 }
 
 /** Returns the line that `glyph` is the oversized initial of, or null if it is none. */
-export function matchDropCap(
+function matchDropCap(
   glyph: Glyph,
   lines: GlyphLine[],
 ): { line: GlyphLine; dropCap: TextLine['dropCap'] } | null {
   if (glyph.width > MAX_ASPECT * glyph.height) return null;
   const neighbours = lines
-    .filter((line) => line.letters.length >= MIN_NEIGHBOUR_LETTER_COUNT && isBesideGlyph(line, glyph))
+    .filter((line) => isBesideGlyph(line, glyph))
     .sort((a, b) => a.baseline.knots[0] - b.baseline.knots[0]);
   const restsOnBaseline = neighbours.some(
     ({ baseline, ascent }) =>
@@ -51,4 +51,17 @@ export function matchDropCap(
     line,
     dropCap: { left, top, right, bottom, gap: indent >= MIN_WORD_SPACE * line.ascent ? indent : 0 },
   };
+}
+
+/** Takes the drop caps out of `candidates`, and returns them by the line that each one starts. */
+export function extractDropCaps(candidates: GlyphLine[]) {
+  const wordLines = candidates.filter(({ letters }) => letters.length >= MIN_NEIGHBOUR_LETTER_COUNT);
+  const dropCaps = new Map<GlyphLine, TextLine['dropCap']>();
+  const lines: GlyphLine[] = [];
+  for (const candidate of candidates) {
+    const match = candidate.letters.length === 1 ? matchDropCap(candidate.letters[0], wordLines) : null;
+    if (match) dropCaps.set(match.line, match.dropCap);
+    else lines.push(candidate);
+  }
+  return { lines, dropCaps };
 }

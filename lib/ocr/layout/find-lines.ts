@@ -1,10 +1,12 @@
 import type { RgbaImage } from '../../vision/images/rendering';
-import { measureAlignment } from './baseline';
+import type { ScriptShape } from '../scripts';
 import { findComponents } from './components';
-import { matchDropCap } from './drop-caps';
+import { extractDropCaps } from './drop-caps';
 import { getCenterX } from './glyph-index';
 import { assembleLines, type GlyphLine } from './line-assembly';
+import { measureLine } from './line-measurements';
 import { findRuns } from './runs';
+import { mergeStackedParts, refitToWholeCharacters } from './square-glyphs';
 import { computeThresholds } from './thresholds';
 import type { Bounds, Glyph, Span, TextLine } from './types';
 
@@ -32,45 +34,23 @@ function containsLine(picture: Bounds, line: GlyphLine): boolean {
   return isLarger && x > picture.left && x < picture.right && y > picture.top && y <= picture.bottom;
 }
 
-function findGaps(glyphs: Glyph[]): Span[] {
-  const [first, ...rest] = [...glyphs].sort((a, b) => a.left - b.left);
-  const gaps: Span[] = [];
-  let inkRight = first.right;
-  for (const glyph of rest) {
-    if (glyph.left > inkRight) gaps.push({ left: inkRight, right: glyph.left });
-    if (glyph.right > inkRight) inkRight = glyph.right;
-  }
-  return gaps;
+function buildLines(glyphs: Glyph[], scriptShape: ScriptShape): GlyphLine[] {
+  if (scriptShape !== 'square') return assembleLines(glyphs);
+  return assembleLines(mergeStackedParts(glyphs)).map(refitToWholeCharacters);
 }
 
-function describeLines(glyphs: Glyph[], pictures: Glyph[], isInverted: boolean): TextLine[] {
-  const lines = assembleLines(glyphs);
-  const dropCaps = new Map<GlyphLine, TextLine['dropCap']>();
-  const dropCapLines = new Set<GlyphLine>();
-  for (const candidate of lines.filter(({ letters }) => letters.length === 1)) {
-    const match = matchDropCap(candidate.letters[0], lines);
-    if (!match) continue;
-    dropCaps.set(match.line, match.dropCap);
-    dropCapLines.add(candidate);
-  }
-  return lines
-    .filter((line) => !dropCapLines.has(line))
-    .map((line) => {
-      const { letters, glyphs: lineGlyphs, ...geometry } = line;
-      return {
-        ...geometry,
-        gaps: findGaps(lineGlyphs),
-        letterCount: letters.length,
-        alignment: measureAlignment(letters, line),
-        isInverted,
-        isInPicture: pictures.some((picture) => containsLine(picture, line)),
-        dropCap: dropCaps.get(line) ?? null,
-      };
-    });
+function describeLines(glyphLines: GlyphLine[], pictures: Glyph[], isInverted: boolean): TextLine[] {
+  const { lines, dropCaps } = extractDropCaps(glyphLines);
+  return lines.map((line) => ({
+    ...measureLine(line),
+    isInverted,
+    isInPicture: isInverted || pictures.some((picture) => containsLine(picture, line)),
+    dropCap: dropCaps.get(line) ?? null,
+  }));
 }
 
 /** Returns everything in `image` that may be a line of text. Recognition decides which ones are. */
-export function findLines(image: RgbaImage): TextLine[] {
+export function findLines(image: RgbaImage, scriptShape: ScriptShape): TextLine[] {
   const thresholds = computeThresholds(image);
   const pageBounds = { left: 0, top: 0, right: image.width, bottom: image.height };
   const { components, glyphs } = findComponents(findRuns(image, thresholds, pageBounds, false));
@@ -78,7 +58,10 @@ export function findLines(image: RgbaImage): TextLine[] {
   const lightGlyphs = pictures
     .filter((picture) => getFill(picture) >= MIN_PANEL_FILL)
     .flatMap((panel) => findComponents(findRuns(image, thresholds, panel, true)).glyphs);
-  return [...describeLines(glyphs, pictures, false), ...describeLines(lightGlyphs, pictures, true)];
+  return [
+    ...describeLines(buildLines(glyphs, scriptShape), pictures, false),
+    ...describeLines(buildLines(lightGlyphs, scriptShape), pictures, true),
+  ];
 }
 
 /** Converts `line` to the pixels of an image that is `scale` times as large. */

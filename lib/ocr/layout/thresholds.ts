@@ -8,8 +8,8 @@ const SAMPLE_STEP = 3;
 /** A tile holds ink only if its range of levels exceeds both limits. Show-through and shadows stay under them. */
 const MIN_CONTRAST = 28;
 const MIN_RELATIVE_CONTRAST = 0.22;
-/** The threshold's position from the darkest (0) to the brightest (1) nearby level. */
-const THRESHOLD_FRACTION = 0.55;
+/** The threshold's position from the darkest (0) to the brightest (1) nearby level. It favours faint strokes. */
+const THRESHOLD_FRACTION = 0.66;
 
 /** The level that separates dark from light in each tile, row by row. It is 0 for a tile without contrast. */
 export interface ThresholdMap {

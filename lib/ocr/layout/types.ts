@@ -12,6 +12,8 @@ export interface Glyph extends Bounds {
   height: number;
   /** The count of ink pixels. */
   area: number;
+  /** The count of horizontal runs of ink pixels. */
+  runCount: number;
 }
 
 /** A horizontal range in pixels. */
@@ -41,6 +43,8 @@ export interface TextLine extends LineShape, Span {
   letterCount: number;
   /** The fraction of those glyphs that rest on the baseline. It is low for fragments of a picture. */
   alignment: number;
+  /** True if the last glyph has the shape and position of a hyphen. */
+  endsWithDash: boolean;
   /** True for light text on a dark background. */
   isInverted: boolean;
   isInPicture: boolean;

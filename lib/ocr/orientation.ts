@@ -1,0 +1,22 @@
+import type { TextLine } from './layout/types';
+
+const SAMPLE_LINE_COUNT = 3;
+/** In ascents: about five words. */
+const MAX_SAMPLE_WIDTH = 22;
+const MIN_SAMPLE_LETTER_COUNT = 6;
+const MIN_SAMPLE_ALIGNMENT = 0.6;
+
+/** Returns the middle of the longest of `lines`: enough text to tell which way up it is. */
+export function selectOrientationSamples(lines: TextLine[]): TextLine[] {
+  return lines
+    .filter(
+      ({ letterCount, alignment }) =>
+        letterCount >= MIN_SAMPLE_LETTER_COUNT && alignment >= MIN_SAMPLE_ALIGNMENT,
+    )
+    .sort((a, b) => b.letterCount - a.letterCount)
+    .slice(0, SAMPLE_LINE_COUNT)
+    .map((line) => {
+      const excess = Math.max(0, line.right - line.left - MAX_SAMPLE_WIDTH * line.ascent);
+      return { ...line, left: line.left + excess / 2, right: line.right - excess / 2, dropCap: null };
+    });
+}
