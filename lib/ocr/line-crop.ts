@@ -15,7 +15,7 @@ const DROP_CAP_KERNING = 0.06;
 
 /** The rows that a network expects above and below the baseline, in ascents. */
 const EXTENTS: Record<ScriptShape, { above: number; below: number }> = {
-  alphabetic: { above: 1.3, below: 0.52 },
+  alphabetic: { above: 1.42, below: 0.56 },
   devanagari: { above: 1.2, below: 0.48 },
   square: { above: 1.26, below: 0.3 },
 };
