@@ -1,6 +1,6 @@
 import type { Size } from '../geometry/types';
-import { readBlurredPixels } from '../images/blur';
-import { drawScaledImage, renderImage } from '../images/rendering';
+import { renderBlurredImage } from '../images/blur';
+import { drawScaledImage, readScaledPixels, renderImage } from '../images/rendering';
 import { withResources } from '../images/resources';
 import { BlendMode, FilterMode, MipmapMode, type SkCanvas, type SkiaApi, type SkImage } from '../images/skia';
 
@@ -49,9 +49,10 @@ function drawCellExtremes(skia: SkiaApi, canvas: SkCanvas, frame: SkImage, blend
 export function readCellImage(skia: SkiaApi, frame: SkImage): CellImage {
   const size = { width: frame.width() / CELL_SIZE, height: frame.height() / CELL_SIZE };
   const readCells = (draw: (canvas: SkCanvas) => void) =>
-    withResources(
-      (track) => readBlurredPixels(skia, track(renderImage(skia, size, draw)), BLUR_SIGMA_CELLS).pixels,
-    );
+    withResources((track) => {
+      const blurred = track(renderBlurredImage(skia, track(renderImage(skia, size, draw)), BLUR_SIGMA_CELLS));
+      return readScaledPixels(skia, blurred, Infinity).pixels;
+    });
   // A cell's brightest pixel is the paper between the strokes.
   const maxima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Lighten));
   const minima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Darken));

@@ -9,7 +9,7 @@ const STRIP_WIDTH_CELLS = 5;
 const MAX_SLOPE = 4;
 const SLOPE_COUNT = 2 * MAX_SLOPE + 1;
 /** The cost of changing slope by one row a strip, and of any sharper bend, such as the notch at the spine. */
-const BEND_COST = 0.6;
+const BEND_COST = 1;
 const KINK_COST = 3.5;
 /** The cost of a strip, times its squared slope: a page's edges are roughly square to its sides. */
 const SLOPE_COST = 0.12;

@@ -7,7 +7,7 @@ import { getRegionIndex, type RegionMap } from './region-map';
 /** The contrast across two cells under which a change is noise. */
 const MIN_CONTRAST = 0.03;
 /** The contrast at which `strength` is 0.5. Saturation makes an edge's length count more than its contrast. */
-const HALF_STRENGTH_CONTRAST = 0.08;
+const HALF_STRENGTH_CONTRAST = 0.065;
 
 /** An edge is judged by the regions this many cells to either side. */
 const REACH_CELLS = 3;
@@ -15,9 +15,9 @@ const REACH_CELLS = 3;
 /** background inside it, as wood grain does; */
 const INNER_BACKGROUND_PENALTY = 0.9;
 /** print right inside it, as a shadow's edge does, where a page has a margin; */
-const INNER_PRINT_PENALTY = 0.7;
+const INNER_PRINT_PENALTY = 0.5;
 /** foreground outside it, as a picture's edge does; */
-const OUTER_FOREGROUND_PENALTY = 0.4;
+const OUTER_FOREGROUND_PENALTY = 0.3;
 /** its darker side inside, since paper is usually lighter than what lies around it. */
 const DARK_INTERIOR_PENALTY = 0.3;
 /** A gradient that continues this many cells to either side is shading, and is discounted by this weight. */

@@ -25,7 +25,7 @@ export function findPages(frame: RgbaImage, cells: CellImage, mode: CaptureMode)
   // The second outline is the first one turned by 90°, so one survey serves both.
   const text = surveyText(frame, convertToPixels(outlines[0]));
   const layouts = outlines.map((outline, index) =>
-    createLayout(frame, mode, convertToPixels(outline), {
+    createLayout(frame, convertToPixels(outline), {
       ...measureOutline(outline, cells, edges, regions),
       ...text,
       acrossFraction: index === 0 ? text.acrossFraction : -text.acrossFraction,

@@ -13,11 +13,11 @@ export const LENGTH_COST = 0.3;
 export const BORDER_STRENGTH = 0.2;
 
 /** The score of a cell inside the outline: always, if joined to the centre, and if joined to the border. */
-const AREA_SCORE = 0.004;
+const AREA_SCORE = 0.002;
 const FOREGROUND_SCORE = 0.02;
 const BACKGROUND_SCORE = -0.09;
 /** Print belongs inside the outline, unless it is the texture of the background. */
-const PRINT_SCORE = 0.04;
+const PRINT_SCORE = 0.06;
 
 /** `inwardNormal` is the component of the point's normal that points into the outline. */
 export function scoreEdgePoint(point: EdgePoint, inwardNormal: number): number {

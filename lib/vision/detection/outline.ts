@@ -1,6 +1,9 @@
 import type { PageEdges, Point, Quad, Size } from '../geometry/types';
 import { computeDistance, interpolatePoints, subtractPoints } from '../geometry/vector';
 
+/** A side this near to the frame's border is where the frame cuts the book. */
+const BORDER_DISTANCE_PIXELS = 14;
+
 /** A straight line down a page, parallel to the spine in space. */
 export interface Ruling {
   top: Point;
@@ -76,4 +79,10 @@ export function mapOutline({ top, bottom }: PageEdges, mapPoint: (point: Point) 
 
 export function normalizeOutline(outline: PageEdges, { width, height }: Size): PageEdges {
   return mapOutline(outline, ({ x, y }) => ({ x: x / width, y: y / height }));
+}
+
+/** `side` is in frame pixels. */
+export function isOnBorder({ top, bottom }: Ruling, { width, height }: Size): boolean {
+  const { x, y } = interpolatePoints(top, bottom, 0.5);
+  return Math.min(x, y, width - x, height - y) < BORDER_DISTANCE_PIXELS;
 }

@@ -1,8 +1,18 @@
 import { computeQuantile } from '../geometry/statistics';
-import type { PageEdges } from '../geometry/types';
-import { computeDotProduct, getDirection, interpolatePoints, subtractPoints } from '../geometry/vector';
+import type { PageEdges, Size } from '../geometry/types';
+import { interpolatePoints } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
-import { getLeftSide, getRightSide, getRuling, getRulingDistance, clipRuling, type Ruling } from './outline';
+import { NOTCH_RADIUS_RULINGS, scoreNotches } from './notches';
+import {
+  getLeftSide,
+  getRightSide,
+  getSignedDistance,
+  createRulingInterpolator,
+  isOnBorder,
+  getRulingDistance,
+  clipRuling,
+  type Ruling,
+} from './outline';
 import {
   BAND_ROW_COUNT,
   findBestLines,
@@ -22,9 +32,6 @@ const FULL_VALLEY_CONTRAST = 0.06;
 const STEP_SHARE = 0.4;
 const FULL_INK_CONTRAST = 0.3;
 const INK_WEIGHT = 0.4;
-/** The notch is measured against the edge this many columns to either side. */
-const NOTCH_RADIUS_COLUMNS = 14;
-const HALF_NOTCH_SLOPE = 0.15;
 const NOTCH_WEIGHT = 0.7;
 const CREASE_RADIUS_PIXELS = 4;
 const CREASE_RADII = [1, 3];
@@ -33,12 +40,8 @@ const RIVAL_QUANTILE = 0.8;
 
 export interface Spine {
   ruling: Ruling;
-  /** The position from the outline's left side (0) to its right side (1). */
-  fraction: number;
   /** About 1 for a clear gutter, and under 0.2 inside a page. */
   score: number;
-  /** From -1 to 1: how far the top and bottom edges dip towards each other at the spine. */
-  notch: number;
 }
 
 function clampUnit(value: number): number {
@@ -62,17 +65,6 @@ function scoreGutter({ columnCount, paper, ink }: RulingBand, radii: number[]): 
   return scores;
 }
 
-/** Returns from -1 to 1: how far the `end` edge of the book dips at `middle`, against the rulings beside it. */
-function scoreNotch([before, middle, after]: Ruling[], end: keyof Ruling): number {
-  const inward = getDirection(middle[end], middle[end === 'top' ? 'bottom' : 'top']);
-  const depth = computeDotProduct(
-    subtractPoints(middle[end], interpolatePoints(before[end], after[end], 0.5)),
-    inward,
-  );
-  const slope = depth / (NOTCH_RADIUS_COLUMNS * COLUMN_WIDTH_PIXELS);
-  return slope > 0 ? slope / (slope + HALF_NOTCH_SLOPE) : 0;
-}
-
 /** Returns the darkest line within a few pixels of `ruling`. */
 export function findCrease(frame: RgbaImage, ruling: Ruling): Ruling {
   const padding = 3 * CREASE_RADIUS_PIXELS;
@@ -92,6 +84,19 @@ export function findCrease(frame: RgbaImage, ruling: Ruling): Ruling {
   );
 }
 
+/** The frame's border is no ruling, so a side that it cuts takes the direction of the other side. */
+function getTrueSides(outline: PageEdges, frameSize: Size): Ruling[] {
+  const sides = [getLeftSide(outline), getRightSide(outline)];
+  return sides.map((side, index) => {
+    const otherSide = sides[1 - index];
+    if (!isOnBorder(side, frameSize) || isOnBorder(otherSide, frameSize)) return side;
+    return shiftRuling(
+      otherSide,
+      getSignedDistance(otherSide, interpolatePoints(side.top, side.bottom, 0.5)),
+    );
+  });
+}
+
 /** Finds the most gutter-like ruling between two fractions of the way across `outline`. */
 export function findSpine(
   frame: RgbaImage,
@@ -99,30 +104,25 @@ export function findSpine(
   firstFraction: number,
   lastFraction: number,
 ): Spine {
-  const width = getRulingDistance(getLeftSide(outline), getRightSide(outline));
+  const [left, right] = getTrueSides(outline, frame);
+  const getRuling = (fraction: number) =>
+    clipRuling(outline, createRulingInterpolator(left, right)(fraction));
+  const width = getRulingDistance(left, right);
   const columnFraction = COLUMN_WIDTH_PIXELS / width;
   const padding = Math.max(...VALLEY_RADII);
   const columnCount = Math.round((lastFraction - firstFraction) / columnFraction) + 2 * padding + 1;
   const getFraction = (column: number) => firstFraction + (column - padding) * columnFraction;
   const band = sampleBand(
     frame,
-    getRuling(outline, getFraction(0)),
-    getRuling(outline, getFraction(columnCount - 1)),
+    getRuling(getFraction(0)),
+    getRuling(getFraction(columnCount - 1)),
     columnCount,
   );
-  const rulings = Array.from({ length: columnCount + 2 * NOTCH_RADIUS_COLUMNS }, (_, index) =>
-    clipRuling(outline, band.getColumnRuling(index - NOTCH_RADIUS_COLUMNS)),
+  const rulings = Array.from({ length: columnCount + 2 * NOTCH_RADIUS_RULINGS }, (_, index) =>
+    clipRuling(outline, band.getColumnRuling(index - NOTCH_RADIUS_RULINGS)),
   );
-  const [topNotches, bottomNotches] = (['top', 'bottom'] as const).map((end) =>
-    rulings
-      .slice(0, columnCount)
-      .map((before, column) =>
-        scoreNotch(
-          [before, rulings[column + NOTCH_RADIUS_COLUMNS], rulings[column + 2 * NOTCH_RADIUS_COLUMNS]],
-          end,
-        ),
-      ),
-  );
+  const topNotches = scoreNotches(frame, rulings, 'top');
+  const bottomNotches = scoreNotches(frame, rulings, 'bottom');
   const getNotch = (column: number, tilt: number) =>
     ((topNotches[column - tilt] ?? 0) + (bottomNotches[column + tilt] ?? 0)) / 2;
   const lines = findBestLines(
@@ -133,15 +133,10 @@ export function findSpine(
   const rivalScore = Math.max(
     0,
     computeQuantile(
-      lines.map((line) => line.score),
+      lines.map(({ column, tilt, score }) => score - NOTCH_WEIGHT * getNotch(column, tilt)),
       RIVAL_QUANTILE,
     ),
   );
   const best = lines.reduce((a, b) => (b.score > a.score ? b : a));
-  return {
-    ruling: getBandRuling(band, best),
-    fraction: getFraction(best.column),
-    score: best.score - rivalScore,
-    notch: getNotch(best.column, best.tilt),
-  };
+  return { ruling: getBandRuling(band, best), score: best.score - rivalScore };
 }

@@ -1,60 +1,83 @@
 import { clamp } from '../geometry/statistics';
-import type { Quad } from '../geometry/types';
-import { interpolatePoints } from '../geometry/vector';
-import type { RgbaImage } from '../images/rendering';
+import type { Box, Quad, Size } from '../geometry/types';
+import { renderPixels } from '../images/rendering';
+import { FilterMode, MipmapMode, type SkiaApi, type SkImage } from '../images/skia';
 
-const GRID_SIZE = 48;
+/** The measured area spans this fraction of the book, around its centre. */
+const MEASURED_FRACTION = 0.7;
+/** This many rows and this many columns of pixels are read. */
+const LINE_COUNT = 12;
 const LONG_STEP_PIXELS = 3;
 /**
  * The squared change over one pixel, divided by that over `LONG_STEP_PIXELS`, is 1/9 on a smooth ramp and 1/3
  * or more on sharp print. These ratios map to a sharpness of 0 and 1.
  */
 const BLURRED_RATIO = 1 / 9;
-const SHARP_RATIO = 0.27;
+const SHARP_RATIO = 0.23;
 /** Changes in green under this are sensor noise. A blank page has no others, and counts as sharp. */
 const NOISE_STEP = 10;
+const BLANK_PAGE_ENERGY = 2000;
 
 export interface FrameQuality {
   brightness: number;
   sharpness: number;
 }
 
-/** Measures the area of `frame` inside the normalized `corners`. */
-export function measureQuality(
-  { width, height, pixels }: RgbaImage,
-  [topLeft, topRight, bottomRight, bottomLeft]: Quad,
-): FrameQuality {
-  // Motion blurs one direction only, so each is measured apart.
-  const axes = [4, width * 4].map((stride) => ({
-    stride,
-    shortEnergy: SHARP_RATIO * NOISE_STEP ** 2,
-    longEnergy: NOISE_STEP ** 2,
-  }));
-  let [luminanceSum, count] = [0, 0];
-  for (let row = 0; row < GRID_SIZE; row++) {
-    const start = interpolatePoints(topLeft, bottomLeft, (row + 0.5) / GRID_SIZE);
-    const end = interpolatePoints(topRight, bottomRight, (row + 0.5) / GRID_SIZE);
-    for (let column = 0; column < GRID_SIZE; column++) {
-      const fraction = (column + 0.5) / GRID_SIZE;
-      const x = ((start.x + (end.x - start.x) * fraction) * width) | 0;
-      const y = ((start.y + (end.y - start.y) * fraction) * height) | 0;
-      if (x < 0 || y < 0 || x >= width - LONG_STEP_PIXELS || y >= height - LONG_STEP_PIXELS) continue;
-      const index = (y * width + x) * 4 + 1;
-      luminanceSum += 0.3 * pixels[index - 1] + 0.59 * pixels[index] + 0.11 * pixels[index + 1];
-      count++;
-      for (let axisIndex = 0; axisIndex < axes.length; axisIndex++) {
-        const axis = axes[axisIndex];
-        const longStep = pixels[index + LONG_STEP_PIXELS * axis.stride] - pixels[index];
-        if (longStep < NOISE_STEP && longStep > -NOISE_STEP) continue;
-        const shortStep = pixels[index + 2 * axis.stride] - pixels[index + axis.stride];
-        axis.shortEnergy += shortStep * shortStep;
-        axis.longEnergy += longStep * longStep;
-      }
-    }
+function getMeasuredBox(frame: SkImage, corners: Quad): Box {
+  const getRange = (positions: number[], length: number) => {
+    const [first, last] = [Math.min(...positions), Math.max(...positions)].map(
+      (position) => clamp(position, 0, 1) * length,
+    );
+    const size = Math.ceil((last - first) * MEASURED_FRACTION) || 1;
+    return [Math.floor((first + last - size) / 2), size];
+  };
+  const [x, width] = getRange(
+    corners.map((corner) => corner.x),
+    frame.width(),
+  );
+  const [y, height] = getRange(
+    corners.map((corner) => corner.y),
+    frame.height(),
+  );
+  return { x, y, width, height };
+}
+
+/** Returns the sharpness of RGBA `pixels` in the direction in which a step is `stride` bytes. */
+function measureSharpness(pixels: Uint8Array, stride: number): number {
+  let shortEnergy = SHARP_RATIO * BLANK_PAGE_ENERGY;
+  let longEnergy = BLANK_PAGE_ENERGY;
+  for (let index = 1, end = pixels.length - LONG_STEP_PIXELS * stride; index < end; index += 4) {
+    const longStep = pixels[index + LONG_STEP_PIXELS * stride] - pixels[index];
+    if (longStep < NOISE_STEP && longStep > -NOISE_STEP) continue;
+    const shortStep = pixels[index + 2 * stride] - pixels[index + stride];
+    shortEnergy += shortStep * shortStep;
+    longEnergy += longStep * longStep;
   }
-  const ratio = Math.min(...axes.map(({ shortEnergy, longEnergy }) => shortEnergy / longEnergy));
+  return clamp((shortEnergy / longEnergy - BLURRED_RATIO) / (SHARP_RATIO - BLURRED_RATIO), 0, 1);
+}
+
+function measureBrightness(pixels: Uint8Array): number {
+  let sum = 0;
+  for (let index = 0; index < pixels.length; index += 4) {
+    sum += 0.3 * pixels[index] + 0.59 * pixels[index + 1] + 0.11 * pixels[index + 2];
+  }
+  return sum / (pixels.length / 4) / 255;
+}
+
+/** Measures the area of `frame` inside the normalized `corners`. */
+export function measureQuality(skia: SkiaApi, frame: SkImage, corners: Quad): FrameQuality {
+  const box = getMeasuredBox(frame, corners);
+  const readLines = (size: Size) =>
+    renderPixels(skia, size, (canvas) => {
+      const source = skia.XYWHRect(box.x, box.y, box.width, box.height);
+      const target = skia.XYWHRect(0, 0, size.width, size.height);
+      canvas.drawImageRectOptions(frame, source, target, FilterMode.Nearest, MipmapMode.None);
+    }).pixels;
+  const rows = readLines({ width: box.width, height: LINE_COUNT });
+  const columns = readLines({ width: LINE_COUNT, height: box.height });
   return {
-    brightness: luminanceSum / Math.max(1, count) / 255,
-    sharpness: clamp((ratio - BLURRED_RATIO) / (SHARP_RATIO - BLURRED_RATIO), 0, 1),
+    brightness: measureBrightness(rows),
+    // Motion blurs one direction only, so the worse one counts.
+    sharpness: Math.min(measureSharpness(rows, 4), measureSharpness(columns, LINE_COUNT * 4)),
   };
 }

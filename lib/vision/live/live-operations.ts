@@ -2,7 +2,10 @@ import { createBookDetection, orientPages } from '../detection/book-detection';
 import { searchImage } from '../detection/image-search';
 import type { EngineContext } from '../engine-context';
 import { FULL_FRAME_QUAD } from '../geometry/quad';
+import type { DetectedPage } from '../geometry/types';
 import { createImageFromPixels } from '../images/rendering';
+import { withResources } from '../images/resources';
+import type { SkImage } from '../images/skia';
 import { trackBook, type TrackedBook } from './book-tracker';
 import { measureQuality } from './frame-quality';
 import { fitSurface, moveMesh, type SurfaceFit } from './preview-meshes';
@@ -20,49 +23,60 @@ interface LiveState {
   fittedAtMs: number;
 }
 
+/** Returns the surface fits of `previous` while they are current, and otherwise new ones. */
+function updateFits(
+  previous: LiveState | null,
+  book: TrackedBook,
+  pages: DetectedPage[],
+  frame: PreviewFrame,
+) {
+  const hasSameOutline = previous?.book.keyframe === book.keyframe;
+  if (hasSameOutline && frame.timestampMs - previous.fittedAtMs < REFIT_INTERVAL_MS) return previous;
+  return {
+    fits: pages.map((page, index) =>
+      fitSurface(page, frame, hasSameOutline ? previous.fits[index] : undefined),
+    ),
+    fittedAtMs: frame.timestampMs,
+  };
+}
+
 export function createLiveOperations({ skia }: EngineContext) {
   let state: LiveState | null = null;
 
-  function locateBook(frame: PreviewFrame, { mode }: LiveOptions, previous: TrackedBook | null) {
-    const image = createImageFromPixels(skia, frame);
-    try {
-      return trackBook(previous, readPyramid(skia, image), frame.timestampMs, () =>
-        searchImage(skia, image, mode),
-      );
-    } finally {
-      image.dispose();
+  function analyzeImage(
+    image: SkImage,
+    frame: PreviewFrame,
+    { mode, preferredQuarterTurns }: LiveOptions,
+  ): FrameAnalysis {
+    const configuration = [frame.width, frame.height, mode, preferredQuarterTurns].join();
+    const previous = state?.configuration === configuration ? state : null;
+    const searchFrame = () => searchImage(skia, image, mode);
+    const book = trackBook(previous?.book ?? null, readPyramid(skia, image), frame.timestampMs, searchFrame);
+    if (!book) {
+      state = null;
+      return {
+        detection: null,
+        meshes: [],
+        signature: null,
+        ...measureQuality(skia, image, FULL_FRAME_QUAD),
+      };
     }
+
+    const detection = createBookDetection(orientPages(book.pages, preferredQuarterTurns));
+    const { fits, fittedAtMs } = updateFits(previous, book, detection.pages, frame);
+    state = { configuration, book, fits, fittedAtMs };
+    return {
+      detection,
+      meshes: detection.pages.map((page, index) => moveMesh(fits[index], page.corners)),
+      signature: book.signature,
+      ...measureQuality(skia, image, detection.corners),
+    };
   }
 
   return {
     /** Tracks the book from the previous frame, or searches for it when there is none. */
-    analyzeFrame(frame: PreviewFrame, options: LiveOptions): FrameAnalysis {
-      const configuration = [frame.width, frame.height, options.mode, options.preferredQuarterTurns].join();
-      const previous = state?.configuration === configuration ? state : null;
-      const book = locateBook(frame, options, previous?.book ?? null);
-      if (!book) {
-        state = null;
-        return { detection: null, meshes: [], signature: null, ...measureQuality(frame, FULL_FRAME_QUAD) };
-      }
-
-      const detection = createBookDetection(orientPages(book.pages, options.preferredQuarterTurns));
-      const isFitCurrent =
-        previous?.book.keyframe === book.keyframe &&
-        frame.timestampMs - previous.fittedAtMs < REFIT_INTERVAL_MS;
-      const { fits, fittedAtMs } = isFitCurrent
-        ? previous
-        : {
-            fits: detection.pages.map((page, index) => fitSurface(page, frame, previous?.fits[index])),
-            fittedAtMs: frame.timestampMs,
-          };
-      state = { configuration, book, fits, fittedAtMs };
-      return {
-        detection,
-        meshes: detection.pages.map((page, index) => moveMesh(fits[index], page.corners)),
-        signature: book.signature,
-        ...measureQuality(frame, detection.corners),
-      };
-    },
+    analyzeFrame: (frame: PreviewFrame, options: LiveOptions): FrameAnalysis =>
+      withResources((track) => analyzeImage(track(createImageFromPixels(skia, frame)), frame, options)),
 
     resetTracking(): void {
       state = null;

@@ -1,6 +1,6 @@
-import type { Size } from '../geometry/types';
-import { readBlurredPixels } from '../images/blur';
-import { drawScaledImage, getImageSize, renderImage, type RgbaImage } from '../images/rendering';
+import { renderBlurredImage } from '../images/blur';
+import { drawScaledImage, readScaledPixels, renderImage, type RgbaImage } from '../images/rendering';
+import { withResources } from '../images/resources';
 import type { SkiaApi, SkImage } from '../images/skia';
 
 /** The longer side of the finest level is at most this many pixels. */
@@ -9,24 +9,24 @@ const LEVEL_COUNT = 3;
 /** Removes the moiré that lines of text leave in a small image, which does not move with the page. */
 const BLUR_SIGMA_PIXELS = 1;
 
-function halveSize({ width, height }: Size): Size {
-  return { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
+function renderHalfSize(skia: SkiaApi, image: SkImage): SkImage {
+  const size = { width: Math.ceil(image.width() / 2), height: Math.ceil(image.height() / 2) };
+  return renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
 }
 
-/** Returns small copies of `frame`, the finest first, each half the size of the one before. */
+/** Returns small, blurred copies of `frame`, the finest first, each half the size of the one before. */
 export function readPyramid(skia: SkiaApi, frame: SkImage): RgbaImage[] {
-  const levels: RgbaImage[] = [];
-  let image = frame;
-  while (levels.length < LEVEL_COUNT) {
-    const source = image;
-    const size = halveSize(getImageSize(source));
-    image = renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, source, size));
-    if (source !== frame) source.dispose();
-    if (Math.max(size.width, size.height) <= MAX_LEVEL_SIDE)
-      levels.push(readBlurredPixels(skia, image, BLUR_SIGMA_PIXELS));
-  }
-  image.dispose();
-  return levels;
+  return withResources((track) => {
+    const levels: RgbaImage[] = [];
+    let image = frame;
+    while (levels.length < LEVEL_COUNT) {
+      image = track(renderHalfSize(skia, image));
+      if (Math.max(image.width(), image.height()) > MAX_LEVEL_SIDE) continue;
+      image = track(renderBlurredImage(skia, image, BLUR_SIGMA_PIXELS));
+      levels.push(readScaledPixels(skia, image, MAX_LEVEL_SIDE));
+    }
+    return levels;
+  });
 }
 
 /** Returns the green channel, interpolated at a normalized position, or NaN outside the image. */
