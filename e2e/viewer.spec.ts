@@ -12,8 +12,9 @@ async function openCorrectedPage(page) {
 test('a swipe shows the next page', async ({ page }) => {
   await openFakePage(page);
 
-  await startDrag(page, page.getByRole('img', { name: 'Page 1' }), { x: -190, y: 0 });
-  await page.mouse.move(-60, 420);
+  await page.mouse.move(370, 420);
+  await page.mouse.down();
+  await page.mouse.move(10, 420, { steps: 8 });
   await page.mouse.up();
 
   await expect(page.getByRole('heading', { name: 'Page 2 of 2' })).toBeVisible();

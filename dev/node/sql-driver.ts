@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js';
 import type { SqlDriver } from '@/lib/platform/sql-driver';
 
 export interface NodeSqlDriver extends SqlDriver {
-  /** Returns the database file's bytes. It reopens the connection, which rolls back an open transaction. */
+  /** Returns the database file's bytes. No transaction may be open. */
   exportBytes(): Uint8Array;
 }
 

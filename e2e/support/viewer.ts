@@ -6,6 +6,7 @@ export const getButton = (page, name) => page.getByRole('button', { name, exact:
 export async function openFirstDemoPage(page, { scenario = 'demo-spread', query = '' } = {}) {
   await page.goto(`/books/demo/page?${new URLSearchParams({ scenario, query })}`);
   await expect(page.getByRole('heading', { name: 'Page 1 of 2' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeInViewport({ ratio: 1 });
 }
 
 /** Presses on the centre of `locator` and moves by `offset`. The caller releases the mouse. */
