@@ -8,7 +8,7 @@ import { createStylesHook } from '@/context/theme';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { countAddedPages } from '@/lib/features/scanning/scan-state';
 import { findPageAtIndex, type ScanTarget } from '@/lib/features/scanning/scan-target';
-import { DURATIONS_MS, RADII } from '@/lib/theme';
+import { applyOpacity, DURATIONS_MS, RADII } from '@/lib/theme';
 
 import { Rotated } from './Rotated';
 import { useScanSession, useScanState } from './scan-session-context';
@@ -32,22 +32,22 @@ export function LastPageThumbnail({ pageCount }: { pageCount: number }) {
     read: (queries) => findPageAtIndex(queries, target.bookId, index),
     keepsPreviousData: true,
   });
-  const isPending = page?.state === 'captured' || page?.state === 'processing';
+  const isLoading = index >= 0 && page?.index !== index;
+  const isPending = isLoading || page?.state === 'captured' || page?.state === 'processing';
   const label = t(isPending ? 'scanner.counterProcessing' : 'common.pageCount', { count: pageCount });
 
   return (
     <View accessible role="img" aria-label={label}>
       <Rotated>
         <View style={styles.page}>
-          {page ? (
+          {index < 0 && <Icon name="file-outline" size={20} color="textSecondary" />}
+          {page && (
             <Image
               source={fileStore.getUri(page.thumbnailPath ?? page.rawImagePath)}
               contentFit="cover"
               transition={DURATIONS_MS.stateChange}
               style={StyleSheet.absoluteFill}
             />
-          ) : (
-            <Icon name="file-outline" size={20} color="textSecondary" />
           )}
           {isPending && (
             <View style={styles.scrim}>
@@ -86,7 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.scrim,
+    backgroundColor: applyOpacity(colors.screen, 0.45),
   },
   counter: {
     position: 'absolute',

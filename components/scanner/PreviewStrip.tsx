@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getExclusionReason } from '@/lib/features/scanning/capture-rules';
 import { layoutPreviewPages } from '@/lib/features/scanning/flat-preview';
 import type { ScanState } from '@/lib/features/scanning/scan-state';
 import type { CaptureMode, PageSide, Size } from '@/lib/vision/geometry/types';
@@ -23,7 +22,7 @@ const selectLiveView = (state: ScanState) => state.liveView;
 function selectPreviewStatus({ liveView, rules, isTakingPhoto }: ScanState): PagePreviewStatus {
   if (!liveView?.meshes.length) return 'empty';
   if (rules.detection.status !== 'detected') return 'stabilizing';
-  return !isTakingPhoto && getExclusionReason(rules) === 'captured' ? 'captured' : 'detected';
+  return !isTakingPhoto && rules.exclusionReason === 'captured' ? 'captured' : 'detected';
 }
 
 /** The pages in the current frame, flattened. It is the only component that renders on every frame. */

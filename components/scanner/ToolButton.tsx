@@ -7,7 +7,7 @@ import { useScanState } from './scan-session-context';
 
 export const TOOL_BUTTON_WIDTH = 76;
 /** A rotated caption runs along the button's height, which is smaller, and wraps to this width. */
-const ROTATED_CONTENT_WIDTH = 54;
+const ROTATED_CONTENT_WIDTH = 48;
 
 interface ToolButtonProps extends Omit<TouchableProps, 'children' | 'style' | 'aria-checked'> {
   icon: IconName;

@@ -230,6 +230,13 @@ describe('the hint', () => {
     expect(replay.getHint()).toBe(expectedHint);
   });
 
+  it('does not claim that pages are captured after a tap on an undetected book', () => {
+    const replay = createReplay(10);
+    replay.tap({ isManual: true });
+    replay.play(3000, showBook());
+    expect(replay.getHint()).toBe('tapToRescan');
+  });
+
   it('asks for a page turn only once the photo is taken', () => {
     const replay = createReplay(10);
     replay.play(1000, showBook());

@@ -4,7 +4,7 @@ import type { FrameAnalysis } from '@/lib/vision/live/types';
 
 import { type DetectionState, MIN_STEADY_DURATION_MS, SEARCHING, updateDetectionState } from './steadiness';
 
-export const MIN_CAPTURE_INTERVAL_MS = 1500;
+const MIN_CAPTURE_INTERVAL_MS = 1500;
 const MIN_SHARPNESS = 0.5;
 const MIN_BRIGHTNESS = 0.15;
 /** Signatures that differ by more than this belong to different pages. */
@@ -14,13 +14,16 @@ const CONTENT_MOTION_DIFFERENCE = 0.35;
 
 export type CaptureTrigger = 'tap' | 'auto';
 
+/** `unconfirmed` pages may or may not be in the book: after Undo, or after a tap on an undetected book. */
+type ExclusionReason = 'captured' | 'unconfirmed';
+
 /**
  * The pages that auto-capture must not take. A `signature` of null stands for pages that the analysis
  * did not see: the next pages that hold still are assumed to be those.
  */
 interface ExcludedPages {
   signature: Float32Array | null;
-  reason: 'captured' | 'undone';
+  reason: ExclusionReason;
 }
 
 export interface CaptureState {
@@ -31,6 +34,8 @@ export interface CaptureState {
   latestFrame: Pick<FrameAnalysis, 'signature'> & { timestampMs: number; isSharp: boolean; isDark: boolean };
   /** By mode, because signatures of one page and of two are not comparable. */
   excludedPages: Partial<Record<CaptureMode, ExcludedPages>>;
+  /** Why auto-capture skips the pages in view, or null if it may take them. */
+  exclusionReason: ExclusionReason | null;
   lastCapture: { trigger: CaptureTrigger; timestampMs: number } | null;
 }
 
@@ -49,7 +54,7 @@ const NO_BOOK_IN_VIEW = {
 } satisfies Partial<CaptureState>;
 
 export function createCaptureState(mode: CaptureMode): CaptureState {
-  return { ...NO_BOOK_IN_VIEW, mode, excludedPages: {}, lastCapture: null };
+  return { ...NO_BOOK_IN_VIEW, mode, excludedPages: {}, exclusionReason: null, lastCapture: null };
 }
 
 function setExcludedPages(state: CaptureState, pages: ExcludedPages | undefined): CaptureState {
@@ -91,7 +96,7 @@ function applyFrame(state: CaptureState, analysis: FrameAnalysis, timestampMs: n
     : nextState;
 }
 
-export function reduceCaptureState(state: CaptureState, event: CaptureEvent): CaptureState {
+function applyEvent(state: CaptureState, event: CaptureEvent): CaptureState {
   switch (event.type) {
     case 'frameAnalyzed':
       return applyFrame(state, event.analysis, event.timestampMs);
@@ -99,20 +104,21 @@ export function reduceCaptureState(state: CaptureState, event: CaptureEvent): Ca
       return { ...state, ...NO_BOOK_IN_VIEW };
     case 'modeChanged':
       return { ...state, ...NO_BOOK_IN_VIEW, mode: event.mode };
-    case 'captureStarted':
+    case 'captureStarted': {
+      const signature = getSignatureInView(state);
       return setExcludedPages(
         { ...state, lastCapture: { trigger: event.trigger, timestampMs: event.timestampMs } },
-        { signature: getSignatureInView(state), reason: 'captured' },
+        { signature, reason: signature ? 'captured' : 'unconfirmed' },
       );
+    }
     case 'captureFailed':
       return setExcludedPages(state, undefined);
     case 'captureUndone':
-      return setExcludedPages(state, { signature: getSignatureInView(state), reason: 'undone' });
+      return setExcludedPages(state, { signature: getSignatureInView(state), reason: 'unconfirmed' });
   }
 }
 
-/** Returns why auto-capture skips the pages in view, or null if it may take them. */
-export function getExclusionReason(state: CaptureState): ExcludedPages['reason'] | null {
+function computeExclusionReason(state: CaptureState): ExclusionReason | null {
   const excludedPages = state.excludedPages[state.mode];
   if (!excludedPages) return null;
   const signature = getSignatureInView(state);
@@ -123,12 +129,17 @@ export function getExclusionReason(state: CaptureState): ExcludedPages['reason']
   return isPageTurned ? null : excludedPages.reason;
 }
 
+export function reduceCaptureState(state: CaptureState, event: CaptureEvent): CaptureState {
+  const nextState = applyEvent(state, event);
+  return { ...nextState, exclusionReason: computeExclusionReason(nextState) };
+}
+
 /** Returns whether auto-capture fires on the latest frame. */
 export function shouldAutoCapture(state: CaptureState): boolean {
   const { lastCapture, latestFrame } = state;
   const isTooSoon =
     lastCapture !== null && latestFrame.timestampMs - lastCapture.timestampMs < MIN_CAPTURE_INTERVAL_MS;
-  return !isTooSoon && isReadyForPhoto(state) && getExclusionReason(state) === null;
+  return !isTooSoon && isReadyForPhoto(state) && state.exclusionReason === null;
 }
 
 export function isShutterEnabled(state: CaptureState, isManual: boolean): boolean {

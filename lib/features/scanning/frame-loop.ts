@@ -4,7 +4,7 @@ import type { FrameAnalysis, LiveOptions, PreviewFrame } from '@/lib/vision/live
 /** Cameras deliver at most 30 frames a second. */
 const MIN_FRAME_INTERVAL_MS = 33;
 const RETRY_DELAY_MS = 200;
-export const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
 
 interface FrameLoopCallbacks {
   getOptions(): LiveOptions;

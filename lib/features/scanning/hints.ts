@@ -1,4 +1,4 @@
-import { type CaptureState, getExclusionReason } from './capture-rules';
+import type { CaptureState } from './capture-rules';
 
 export type ScanHint =
   | 'pointAtBook'
@@ -31,7 +31,7 @@ export function selectHint(state: CaptureState, { isManual, isTakingPhoto }: Hin
   }
   if (status === 'tooFar') return 'moveCloser';
 
-  const exclusionReason = getExclusionReason(state);
+  const { exclusionReason } = state;
   if (exclusionReason) return exclusionReason === 'captured' ? 'turnPage' : 'tapToRescan';
   if (isDark && !isSharp) return 'moreLight';
   return status === 'detected' && isSharp ? detectedHint : 'holdStill';

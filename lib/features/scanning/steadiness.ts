@@ -1,10 +1,10 @@
 import type { BookDetection, Quad } from '@/lib/vision/geometry/types';
 import { computeDistance } from '@/lib/vision/geometry/vector';
 
-export const MIN_COVERAGE = 0.3;
+const MIN_COVERAGE = 0.3;
 export const MIN_STEADY_DURATION_MS = 500;
 /** A book that the analysis misses for at most this long keeps its state and outline. */
-export const LOST_BOOK_TIMEOUT_MS = 300;
+const LOST_BOOK_TIMEOUT_MS = 300;
 
 /** How far a corner may move within `MIN_STEADY_DURATION_MS`, as a fraction of the frame. */
 const MAX_CORNER_DRIFT = 0.03;

@@ -76,6 +76,15 @@ it('starts no photo while another is being taken', async () => {
   expect(mockTakePicture).toHaveBeenCalledTimes(1);
 });
 
+it('takes photos again after a view was unmounted during one', async () => {
+  const { camera, view } = mountCamera();
+  mockTakePicture.mockReturnValueOnce(new Promise(() => {}));
+  void camera.takePhoto();
+  view.unmount();
+  render(<camera.Viewfinder mode="spread" isTorchOn={false} onReady={jest.fn()} onError={jest.fn()} />);
+  expect(await camera.takePhoto()).toMatchObject({ uri: 'file:///photo.jpg' });
+});
+
 it.each([
   [{ width: 4000, height: 3000, exif: { Orientation: 6 } }, 0],
   [{ width: 4000, height: 3000, exif: { Orientation: 1 } }, 3],

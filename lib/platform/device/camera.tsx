@@ -20,16 +20,22 @@ interface MountedCamera {
   viewTag: number | null;
   emptyReadCount: number;
   usesStills: boolean;
+  /** iOS rejects overlapping captures. Each view has its own: on Android, an unmounted one never settles. */
+  captureMutex: Mutex;
 }
 
 /** expo-camera, with frames from `modules/preview-frames`, or from downscaled stills where that fails. */
 export function createDeviceCamera(): ScannerCamera {
   let mountedCamera: MountedCamera | null = null;
-  // iOS rejects a capture that overlaps another.
-  const captureMutex = new Mutex();
 
   function setCameraView(view: CameraView | null) {
-    mountedCamera = view && { view, viewTag: findNodeHandle(view), emptyReadCount: 0, usesStills: false };
+    mountedCamera = view && {
+      view,
+      viewTag: findNodeHandle(view),
+      emptyReadCount: 0,
+      usesStills: false,
+      captureMutex: new Mutex(),
+    };
   }
 
   function Viewfinder({ isTorchOn, onReady, onError }: ViewfinderProps) {
@@ -48,11 +54,10 @@ export function createDeviceCamera(): ScannerCamera {
     );
   }
 
-  function takePhoto() {
-    return captureMutex.runExclusive(() => {
-      if (!mountedCamera) throw new AppError('captureFailed', 'The viewfinder is not mounted');
-      return takeCameraPhoto(mountedCamera.view);
-    });
+  async function takePhoto() {
+    if (!mountedCamera) throw new AppError('captureFailed', 'The viewfinder is not mounted');
+    const { view, captureMutex } = mountedCamera;
+    return captureMutex.runExclusive(() => takeCameraPhoto(view));
   }
 
   async function readPreviewPixels(camera: MountedCamera): Promise<Uint8Array | null> {
