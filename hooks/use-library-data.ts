@@ -1,5 +1,5 @@
 import { findBook, listBooks } from '@/lib/features/books/book-queries';
-import { countPendingPages, findPage, listPages, listTextBlocks } from '@/lib/features/books/page-queries';
+import { findPage, listPages, listTextBlocks } from '@/lib/features/books/page-queries';
 import type { Settings } from '@/lib/database/schema';
 import { readSettings } from '@/lib/features/settings/settings';
 
@@ -45,6 +45,3 @@ export const useTextBlocks = (pageId: string) =>
     tables: ['text_blocks'],
     read: (queries) => listTextBlocks(queries, pageId),
   });
-
-export const usePendingPageCount = () =>
-  useDatabaseQuery({ key: ['pendingPageCount'], tables: ['pages'], read: countPendingPages });

@@ -5,6 +5,7 @@ import { startServices, type Services } from '@/lib/features/services';
 
 import { parseScenarios } from '../scenarios';
 import { createBrowserAdapters } from './adapters';
+import { keepCoveredScreensLaidOut } from './covered-screens';
 
 const scenarios = parseScenarios(location.search);
 
@@ -21,4 +22,5 @@ async function startBrowserServices(): Promise<Services> {
   return services;
 }
 
+keepCoveredScreensLaidOut();
 registerApp(startBrowserServices);
