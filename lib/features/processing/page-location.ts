@@ -83,6 +83,8 @@ export function createPageLocator(vision: VisionRuntime, orientationDetector: Or
     const pages = await detectPages(request);
     if (!pages) return locateInWholeFrame(request);
     const quarterTurns = await readQuarterTurns(request, pages);
+    // Without text, what was detected in an import may be any object in a picture, which must not be cropped.
+    if (quarterTurns === null && request.rawImageKind === 'image') return locateInWholeFrame(request);
     if (quarterTurns === null) {
       // A sideways book without text most likely lies the same way as in the last photo that had some.
       const detectedTurns = getUprightQuarterTurns(pages[0].corners);

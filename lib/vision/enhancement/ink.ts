@@ -25,10 +25,14 @@ function isEdgeLine({ box, cells }: Region): boolean {
   return box.height >= Math.max(MIN_EDGE_LINE_HEIGHT, MIN_EDGE_LINE_SLENDERNESS * meanWidth);
 }
 
-export function findDarkCells(brightness: Uint8Array, paperBrightness: Float32Array): Mask {
+export function findDarkCells(
+  brightness: Uint8Array,
+  paperBrightness: Float32Array,
+  maxRatio = DARK_BRIGHTNESS_RATIO,
+): Mask {
   const mask = new Uint8Array(brightness.length);
   for (let cell = 0, end = mask.length; cell < end; cell++) {
-    if (brightness[cell] < DARK_BRIGHTNESS_RATIO * paperBrightness[cell]) mask[cell] = 1;
+    if (brightness[cell] < maxRatio * paperBrightness[cell]) mask[cell] = 1;
   }
   return mask;
 }

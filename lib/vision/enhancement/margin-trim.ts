@@ -7,7 +7,7 @@ import { countCells, findRegions, type Mask } from './masks';
 const MIN_INK_DENSITY = 0.01;
 /** The margin that is left around the content, as a fraction of the page. */
 const TRIM_PADDING = 0.03;
-/** A mark of at least this many cells may be a page number, and is kept however empty its row is. */
+/** A mark of this many cells, or a certain one, may be a page number, and is kept however empty its row is. */
 const MIN_GLYPH_CELL_COUNT = 2;
 /** A page with less ink than this fraction of its cells is blank but for specks. */
 const MIN_CONTENT_FRACTION = 0.003;
@@ -21,19 +21,31 @@ function measureMargins(hasContent: boolean[]): [number, number] {
   return [toCrop(hasContent.indexOf(true)), toCrop(hasContent.length - 1 - hasContent.lastIndexOf(true))];
 }
 
-/** Returns the trim for a page with the `ink` cells and the `pictures`. A blank page is not trimmed. */
-export function computeMarginTrim(ink: Mask, pictures: Box[], size: Size): MarginCrop {
+/**
+ * Returns the trim for a page with the `ink` cells and the `pictures`. A blank page is not trimmed.
+ * `isCertain` tells whether a cell's ink is too dark to be a speck.
+ */
+export function computeMarginTrim(
+  ink: Mask,
+  pictures: Box[],
+  size: Size,
+  isCertain: (cell: number) => boolean,
+): MarginCrop {
   if (pictures.length === 0 && countCells(ink) < MIN_CONTENT_FRACTION * ink.length) return NO_MARGIN_CROP;
   const rowCounts = new Array<number>(size.height).fill(0);
   const columnCounts = new Array<number>(size.width).fill(0);
-  for (let cell = 0; cell < ink.length; cell++) {
-    if (!ink[cell]) continue;
-    rowCounts[(cell / size.width) | 0]++;
-    columnCounts[cell % size.width]++;
+  for (let row = 0, cell = 0; row < size.height; row++) {
+    for (let column = 0, end = size.width; column < end; column++, cell++) {
+      if (!ink[cell]) continue;
+      rowCounts[row]++;
+      columnCounts[column]++;
+    }
   }
   const rows = rowCounts.map((count) => count * CELL_INK_COVERAGE >= MIN_INK_DENSITY * size.width);
   const columns = columnCounts.map((count) => count * CELL_INK_COVERAGE >= MIN_INK_DENSITY * size.height);
-  const glyphs = findRegions(ink, size).filter(({ cells }) => cells.length >= MIN_GLYPH_CELL_COUNT);
+  const glyphs = findRegions(ink, size).filter(
+    ({ cells }) => cells.length >= MIN_GLYPH_CELL_COUNT || isCertain(cells[0]),
+  );
   for (const box of [...pictures, ...glyphs.map((glyph) => glyph.box)]) {
     rows.fill(true, box.y, box.y + box.height);
     columns.fill(true, box.x, box.x + box.width);

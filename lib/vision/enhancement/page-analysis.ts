@@ -1,5 +1,5 @@
 import { NO_MARGIN_CROP } from '../geometry/quad';
-import { computeQuantile } from '../geometry/statistics';
+
 import type { Box, MarginCrop, Point, Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { CELL_SIZE, convertToLuminance, createCellGrid, type CellGrid } from './cell-grid';
@@ -19,6 +19,7 @@ import {
 } from './masks';
 import { findObjects } from './objects';
 import { findPaper, interpolatePaper } from './paper-mask';
+import { PICTURE_WHITE_POINT } from './tone-levels';
 
 const ANALYSIS_CELL_COUNT = 11_000;
 /** With less paper than this fraction, a page is a picture as a whole. */
@@ -32,13 +33,18 @@ const MAX_BRIGHTER_CELL_FRACTION = 0.015;
 const BRIGHTER_CELL_RATIO = 1.25;
 /** The fraction of each side that is left out of that count, because a white desk may show there. */
 const BORDER_FRACTION = 0.1;
-/** The share of the cells that lie below white on a page with even light. */
-const WHITE_LEVEL_QUANTILE = 0.98;
+/** The share of the brightest cells that define white. */
+const WHITE_CELL_FRACTION = 0.02;
 /** Limits how much a page without white is brightened. */
 const MIN_WHITE_LEVEL = 170;
+const UNCHANGED_WHITE_LEVEL = 255 / PICTURE_WHITE_POINT;
 
 /** Paper of this brightness was rendered or already cleaned, and has no shading to remove. */
 const MIN_CLEAN_PAPER_LEVEL = 250;
+/** On such paper, anything below this fraction of its brightness is print. A hairline is hardly darker. */
+const CLEAN_PAPER_INK_RATIO = 0.97;
+/** A single cell of a photo below this fraction of the paper's brightness is print, not a speck. */
+const CERTAIN_INK_RATIO = 0.72;
 
 /** What enhancement and the trim need to know about a flat page. Boxes and masks are in cells. */
 export interface PageAnalysis {
@@ -106,9 +112,21 @@ function segmentPage(image: RgbaImage, grid: CellGrid, textLines: Point[][]) {
   };
 }
 
+function measureWhiteLevel({ background }: CellGrid): number {
+  const histogram = new Int32Array(256);
+  for (let cell = background.length - 1; cell >= 0; cell--) histogram[background[cell]]++;
+  let level = 255;
+  for (
+    let count = histogram[level];
+    count < WHITE_CELL_FRACTION * background.length;
+    count += histogram[level]
+  )
+    level--;
+  return level;
+}
+
 /** Treats the whole page as one evenly lit picture: nothing is flattened, erased or trimmed. */
-function analyzeAsPicture({ width, height, background }: CellGrid): PageAnalysis {
-  const whiteLevel = Math.max(MIN_WHITE_LEVEL, computeQuantile(background, WHITE_LEVEL_QUANTILE));
+function analyzeAsPicture({ width, height, background }: CellGrid, whiteLevel: number): PageAnalysis {
   return {
     gridSize: { width, height },
     paperLuminance: new Float32Array(background.length).fill(whiteLevel),
@@ -123,7 +141,7 @@ function analyzeAsPicture({ width, height, background }: CellGrid): PageAnalysis
 export function analyzePhotographedPage(image: RgbaImage, textLines: Point[][]): PageAnalysis {
   const grid = createCellGrid(image);
   const segments = segmentPage(image, grid, textLines);
-  if (!segments) return analyzeAsPicture(grid);
+  if (!segments) return analyzeAsPicture(grid, Math.max(MIN_WHITE_LEVEL, measureWhiteLevel(grid)));
   const { text, printArea, pictureBoxes, pictures, intruders, darkCells, paperLuminance } = segments;
   const ink = removeBorderMarks(grid, subtractMask(darkCells, pictures), intruders, printArea);
   const print = uniteMasks(ink, text);
@@ -139,26 +157,33 @@ export function analyzePhotographedPage(image: RgbaImage, textLines: Point[][]):
     pictures,
     erasures: findRuns(uniteMasks(intruders, blankMargins), grid),
     print,
-    marginCrop: computeMarginTrim(print, pictureBoxes, grid),
+    marginCrop: computeMarginTrim(
+      print,
+      pictureBoxes,
+      grid,
+      (cell) => grid.darkest[cell] < CERTAIN_INK_RATIO * grid.background[cell],
+    ),
   };
 }
 
 /** Analyzes a flat scan or a rendered document. All of it is content, so nothing is erased. */
 export function analyzeFlatPage(image: RgbaImage, textLines: Point[][]): PageAnalysis {
   const grid = createCellGrid(image);
-  const asPicture = analyzeAsPicture(grid);
-  const needsCleaning = textLines.length > 0 && asPicture.paperLuminance[0] < MIN_CLEAN_PAPER_LEVEL;
-  const segments = needsCleaning ? segmentPage(image, grid, textLines) : null;
-  if (!segments) {
-    const marks = findDarkCells(grid.darkest, asPicture.paperLuminance);
-    return { ...asPicture, marginCrop: computeMarginTrim(marks, [], grid) };
+  const unchanged = analyzeAsPicture(grid, UNCHANGED_WHITE_LEVEL);
+  const whiteLevel = measureWhiteLevel(grid);
+  if (whiteLevel >= MIN_CLEAN_PAPER_LEVEL) {
+    const paperBrightness = new Float32Array(grid.darkest.length).fill(whiteLevel);
+    const ink = findDarkCells(grid.darkest, paperBrightness, CLEAN_PAPER_INK_RATIO);
+    return { ...unchanged, marginCrop: computeMarginTrim(ink, [], grid, () => true) };
   }
+  const segments = textLines.length > 0 ? segmentPage(image, grid, textLines) : null;
+  if (!segments) return unchanged;
   const { pictureBoxes, pictures, darkCells, paperLuminance } = segments;
   return {
-    ...asPicture,
+    ...unchanged,
     paperLuminance,
     pictures,
     print: subtractMask(darkCells, pictures),
-    marginCrop: computeMarginTrim(darkCells, pictureBoxes, grid),
+    marginCrop: computeMarginTrim(darkCells, pictureBoxes, grid, () => true),
   };
 }

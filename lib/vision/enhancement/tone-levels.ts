@@ -15,7 +15,7 @@ const MAX_BLACK_POINT = 0.68;
 const BLANK_PAGE_BLACK_POINT = 0.3;
 const MAX_WHITE_POINT = 0.9;
 const PICTURE_BLACK_POINT = 0.03;
-const PICTURE_WHITE_POINT = 0.96;
+export const PICTURE_WHITE_POINT = 0.96;
 /** Marks with less than this share of the ink's contrast turn white: grain, show-through, leftover shading. */
 const WHITE_CONTRAST_FRACTION = 0.2;
 
