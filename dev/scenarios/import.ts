@@ -6,6 +6,13 @@ import type { Scenario, Scenarios } from './scenario';
 
 const SLOW_RECOGNITION_MS = 1500;
 const DAMAGED_PAGE_INDEX = 2;
+const STORY_LINES = [
+  'Twice a day the sea leaves the harbour, and twice a day it comes back.',
+  'The boats settle on the mud and lean against the wall, and the gulls walk',
+  'between them as if they owned the place. Nobody who lives here needs',
+  'a table to know when the water will return.',
+  '',
+];
 
 const createFileUri = (bytes: Uint8Array) => URL.createObjectURL(new Blob([bytes.slice()]));
 
@@ -26,7 +33,10 @@ function createStoryPages(pageCount: number): TestPdfOptions['pages'] {
     operators: `0.08 0.2 0.36 rg 0 0 595 842 re f 1 0.82 0.4 rg 72 470 120 8 re f
       1 g BT /F1 72 Tf 84 TL 72 620 Td (Tides and) Tj (Harbours) ' ET`,
   };
-  return [cover, ...createNumberedPages(pageCount).slice(1)];
+  const textPage = {
+    lines: Array.from({ length: 30 }, (_, index) => STORY_LINES[index % STORY_LINES.length]),
+  };
+  return [cover, ...Array.from({ length: pageCount - 1 }, () => textPage)];
 }
 
 /** The `import-…-pdf` and `import-photos` scenarios answer the picker at once. */

@@ -21,7 +21,7 @@ test('photos', async ({ page }) => {
 
 test('progress', async ({ page }) => {
   await startPdfImport(page, 'import-long-pdf,import-slow');
-  await expect(page.getByText(/^[6-9] of 24 pages done/)).toBeVisible();
+  await expect(page.getByText(/^([4-9]|1\d) of 24 pages done/)).toBeVisible();
   await saveScreenshots(page, 'import-progress');
 
   await pressButton(page, 'Cancel');

@@ -82,7 +82,7 @@ export const importStrings = {
   },
   status: {
     running: 'Importing: {{done}} of {{total}} pages added',
-    stopped: 'Stopped at {{done}} of {{total}} pages',
+    stopped: 'Import stopped at {{done}} of {{total}} pages',
     cancelled: 'The rest is not in the book yet.',
     pageUnreadable: 'Page {{pageNumber}} of “{{fileName}}” cannot be read.',
     storageFull: 'Storage full. Free up some space, then resume.',
