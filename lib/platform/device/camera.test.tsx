@@ -9,13 +9,11 @@ import { convertPhotoToFramePixels } from './still-frames';
 const mockTakePicture = jest.fn();
 
 jest.mock('expo-camera', () => {
-  const { Component } = require('react');
-  return {
-    CameraView: class extends Component {
-      takePictureAsync = mockTakePicture;
-      render = () => null;
-    },
-  };
+  class CameraView extends jest.requireActual('react').Component {
+    takePictureAsync = mockTakePicture;
+    render = () => null;
+  }
+  return { CameraView };
 });
 jest.mock('@/modules/preview-frames', () => ({ PreviewFrames: { readFrame: jest.fn() } }));
 jest.mock('./still-frames', () => ({ convertPhotoToFramePixels: jest.fn() }));
