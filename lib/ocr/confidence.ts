@@ -1,7 +1,7 @@
 import { isPrintedLine } from './line-filter';
 import { computeSum } from './statistics';
 import { MIN_TRUSTED_CONFIDENCE } from './types';
-import { computeConfidence, type ReadLine } from './words';
+import type { ReadLine } from './words';
 
 /** Mean character probabilities: that of a garbled page, and that at which errors start to hinder reading. */
 const GARBLED_PROBABILITY = 0.6;
@@ -21,9 +21,7 @@ function calibrateConfidence(probability: number): number {
 
 /** Returns the mean character probability of `lines`, weighted by their printed length. */
 export function computeMeanProbability(lines: ReadLine[]): number {
-  const weightedSum = computeSum(
-    lines.map(({ words, letterCount }) => letterCount * computeConfidence(words)),
-  );
+  const weightedSum = computeSum(lines.map(({ confidence, letterCount }) => letterCount * confidence));
   return weightedSum / Math.max(1, computeSum(lines.map(({ letterCount }) => letterCount)));
 }
 

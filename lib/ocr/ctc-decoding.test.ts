@@ -1,6 +1,6 @@
 import { decodeCharacters } from './ctc-decoding';
 
-const ALPHABET = { blankCode: 9, symbols: { 1: 'a', 2: 'b', '3,4': '日', '3,4,5': '明' } };
+const ALPHABET = { blankCode: 9, maxCodeCount: 3, symbols: { 1: 'a', 2: 'b', '3,4': '日', '3,4,5': '明' } };
 
 function decode(codes, probabilities = codes.map(() => 1)) {
   return decodeCharacters(

@@ -1,8 +1,5 @@
 import type { Alphabet, NetworkOutput } from './network';
 
-/** Han characters take the most codes. */
-const MAX_CODE_COUNT = 5;
-
 /** `start` and `end` are fractions (0 to 1) of the line image's width. The network emits near the glyph. */
 export interface DecodedCharacter {
   text: string;
@@ -35,40 +32,31 @@ function collapseCodes({ codes, probabilities }: NetworkOutput, blankCode: numbe
   return emissions;
 }
 
-/** One character's codes can be a prefix of another's, so the longest match wins. */
-function matchSymbol(
-  emissions: Emission[],
-  start: number,
-  symbols: Alphabet['symbols'],
-  maxCodeCount: number,
-) {
-  let match = { text: '', codeCount: 1 };
-  let key = '';
-  for (let codeCount = 1; codeCount <= maxCodeCount && start + codeCount <= emissions.length; codeCount++) {
-    key += (codeCount > 1 ? ',' : '') + emissions[start + codeCount - 1].code;
-    if (symbols[key] !== undefined) match = { text: symbols[key], codeCount };
-  }
-  return match;
-}
-
 /** Greedy CTC decoding. A code sequence that is no character yields an empty text with probability 0. */
 export function decodeCharacters(
   output: NetworkOutput,
-  { blankCode, symbols }: Alphabet,
+  { blankCode, maxCodeCount, symbols }: Alphabet,
 ): DecodedCharacter[] {
   const emissions = collapseCodes(output, blankCode);
   const stepCount = output.codes.length;
   const characters: DecodedCharacter[] = [];
-  for (let index = 0; index < emissions.length;) {
-    const { text, codeCount } = matchSymbol(emissions, index, symbols, MAX_CODE_COUNT);
-    const parts = emissions.slice(index, index + codeCount);
-    characters.push({
-      text,
-      start: parts[0].startStep / stepCount,
-      end: parts[codeCount - 1].endStep / stepCount,
-      probability: text ? Math.min(...parts.map(({ probability }) => probability)) : 0,
-    });
-    index += codeCount;
+  let nextIndex = 0;
+  while (nextIndex < emissions.length) {
+    const firstIndex = nextIndex++;
+    const start = emissions[firstIndex].startStep / stepCount;
+    let character = { text: '', start, end: start, probability: 0 };
+    let key = '';
+    let probability = 1;
+    // One character's codes can be a prefix of another's, so the longest match wins.
+    for (let index = firstIndex; index < emissions.length && index < firstIndex + maxCodeCount; index++) {
+      const emission = emissions[index];
+      key = key ? `${key},${emission.code}` : String(emission.code);
+      if (emission.probability < probability) probability = emission.probability;
+      if (symbols[key] === undefined) continue;
+      character = { text: symbols[key], start, end: emission.endStep / stepCount, probability };
+      nextIndex = index + 1;
+    }
+    characters.push(character);
   }
   return characters;
 }

@@ -1,10 +1,13 @@
 import { LETTERS, startsWithLowerCase } from '../text/characters';
 import type { TextLine } from './layout/types';
-import { computeConfidence, joinWords, type ReadLine } from './words';
+import { joinWords, type ReadLine } from './words';
 
 /** A line with this many letters on a common baseline is print, however badly it reads. */
 const PRINT_LIMITS = { letterCount: 12, alignment: 0.6 };
 const PRINT_IN_PICTURE_LIMITS = { letterCount: 24, alignment: 0.8 };
+
+/** Another script has no baseline where the layout expects it, but no drawing gives a line this long. */
+const MIN_UNALIGNED_PRINT_LETTER_COUNT = 26;
 
 /** The mean character probability that each kind of line needs to count as text. */
 const MIN_CONFIDENCES = { print: 0.5, besidePrint: 0.7, number: 0.55, isolated: 0.92, inPicture: 0.95 };
@@ -24,6 +27,7 @@ const LETTER_OR_DIGIT = new RegExp(`[0-9${LETTERS}]`, 'g');
 const NUMBER = /^[-—([]? ?(\d{1,4}|[IVXLC]{1,7}|[ivx]{2,5}) ?[-—.)\]]?$/;
 
 export function isPrintedLine({ letterCount, alignment, isInPicture }: TextLine): boolean {
+  if (!isInPicture && letterCount >= MIN_UNALIGNED_PRINT_LETTER_COUNT) return true;
   const limits = isInPicture ? PRINT_IN_PICTURE_LIMITS : PRINT_LIMITS;
   return letterCount >= limits.letterCount && alignment >= limits.alignment;
 }
@@ -38,7 +42,7 @@ export function isTextCandidate(line: TextLine, bodyXHeight: number): boolean {
 /** Returns the doubtful `lines` that a second reading may improve. Their count is limited, to bound the cost. */
 export function selectDoubtfulLines(lines: ReadLine[]): ReadLine[] {
   return lines
-    .filter((line) => !line.isInPicture && computeConfidence(line.words) < MIN_UNDOUBTED_CONFIDENCE)
+    .filter((line) => !line.isInPicture && line.confidence < MIN_UNDOUBTED_CONFIDENCE)
     .slice(0, MAX_DOUBTFUL_LINE_COUNT);
 }
 
@@ -63,7 +67,7 @@ function countLetters({ words }: ReadLine): number {
 
 /** A short line with no print beside it may be a heading, a label or a page number, or else part of a picture. */
 function isStandaloneText(line: ReadLine, lines: ReadLine[]): boolean {
-  const confidence = computeConfidence(line.words);
+  const { confidence } = line;
   const letterCount = countLetters(line);
   if (line.isInPicture) return letterCount >= MIN_WORD_LENGTH && confidence >= MIN_CONFIDENCES.inPicture;
   const text = joinWords(line.words);
@@ -71,8 +75,7 @@ function isStandaloneText(line: ReadLine, lines: ReadLine[]): boolean {
   if (confidence < (isNumber ? MIN_CONFIDENCES.number : MIN_CONFIDENCES.isolated)) return false;
   if (letterCount > MIN_WORD_LENGTH) return true;
   const isCluttered = lines.some(
-    (other) =>
-      other !== line && computeConfidence(other.words) < MIN_CONFIDENCES.besidePrint && isNear(line, other),
+    (other) => other !== line && other.confidence < MIN_CONFIDENCES.besidePrint && isNear(line, other),
   );
   return !isCluttered && (isNumber || !startsWithLowerCase(text));
 }
@@ -80,13 +83,15 @@ function isStandaloneText(line: ReadLine, lines: ReadLine[]): boolean {
 /** Returns the `lines` that are text. The less a line looks like print, the better it must read. */
 export function selectTextLines(lines: ReadLine[]): ReadLine[] {
   const legibleLines = lines.filter(
-    (line) => countLetters(line) > 0 && computeConfidence(line.words) >= MIN_CONFIDENCES.print,
+    (line) => countLetters(line) > 0 && line.confidence >= MIN_CONFIDENCES.print,
   );
   const printedLines = legibleLines.filter(isPrintedLine);
-  return legibleLines.filter((line) => {
+  const textLines = legibleLines.filter((line) => {
     if (isPrintedLine(line)) return true;
-    if (isBesidePrint(line, printedLines))
-      return computeConfidence(line.words) >= MIN_CONFIDENCES.besidePrint;
+    if (isBesidePrint(line, printedLines)) return line.confidence >= MIN_CONFIDENCES.besidePrint;
     return isStandaloneText(line, lines);
   });
+  // Among a picture's many fragments, a few read as a letter or a digit by chance.
+  const hasWord = textLines.some((line) => countLetters(line) > MIN_WORD_LENGTH);
+  return hasWord || lines.length - textLines.length <= textLines.length ? textLines : [];
 }

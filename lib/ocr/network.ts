@@ -10,6 +10,8 @@ export interface NetworkOutput {
 export interface Alphabet {
   /** The CTC blank: no character starts at this time step. */
   blankCode: number;
+  /** The length of the longest code sequence in `symbols`. */
+  maxCodeCount: number;
   /** Characters by their comma-separated codes. Han and Hangul characters take several codes. */
   symbols: Record<string, string>;
 }

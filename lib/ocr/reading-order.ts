@@ -89,7 +89,8 @@ export function orderLines(lines: ReadLine[]): Row[][] {
   const placedLines = placeLines(lines);
   const rows = groupRows(placedLines);
   const header = isMarginRow(rows[0], rows[1]) ? rows[0] : [];
-  const footer = rows.length > 2 && isMarginRow(rows.at(-1), rows.at(-2)) ? rows[rows.length - 1] : [];
+  const [secondLastRow, lastRow] = rows.slice(1).slice(-2);
+  const footer = isMarginRow(lastRow, secondLastRow) ? lastRow : [];
   const columns = splitColumns(
     placedLines.filter((line) => !header.includes(line) && !footer.includes(line)),
   );

@@ -8,6 +8,11 @@ import { computeSum } from './statistics';
 /** How far from the emitted space its gap may lie, in the line's ascents. */
 const GAP_SEARCH_MARGIN = 0.25;
 
+/** The symbols that the networks emit for shapes that are no characters. */
+const STRAY_SYMBOL = /[|\\{}~@_°®©™¥¢<>]/;
+const MAX_STRAY_MARK_LENGTH = 5;
+const MIN_SYMBOL_CONFIDENCE = 0.85;
+
 const LATIN_LETTER_OR_DIGIT = /[0-9A-Za-z]/;
 
 /** `left` and `right` are in pixels of the page image. */
@@ -20,6 +25,8 @@ export interface Word extends Span {
 /** A line with the words that the network read in it. */
 export interface ReadLine extends TextLine {
   words: Word[];
+  /** The mean probability of all characters in `words`, or 0 if there are none. */
+  confidence: number;
 }
 
 export function joinWords(words: Word[]): string {
@@ -30,8 +37,7 @@ export function countCharacters(words: Word[]): number {
   return computeSum(words.map(({ text }) => text.length));
 }
 
-/** Returns the mean probability of all characters in `words`, or 0 if there are none. */
-export function computeConfidence(words: Word[]): number {
+function computeConfidence(words: Word[]): number {
   return (
     computeSum(words.map(({ text, confidence }) => text.length * confidence)) /
     Math.max(1, countCharacters(words))
@@ -70,8 +76,15 @@ function findWordGap({ gaps, ascent }: TextLine, range: Span, minLeft: number): 
   return widestGap;
 }
 
-/** Groups the `characters` read in `crop` into words. Time steps are coarse, so word edges snap to the ink. */
-export function buildWords(
+/** Removes what a speck, a page edge or an adjoining picture added to either end of a line. */
+function trimStrayMarks(words: Word[]): Word[] {
+  const isKept = ({ text, confidence }: Word) =>
+    confidence >= MIN_SYMBOL_CONFIDENCE || text.length > MAX_STRAY_MARK_LENGTH || !STRAY_SYMBOL.test(text);
+  return words.slice(Math.max(0, words.findIndex(isKept)), words.findLastIndex(isKept) + 1);
+}
+
+/** Time steps are coarse, so word edges snap to the ink. */
+function buildWords(
   characters: DecodedCharacter[],
   line: TextLine,
   crop: Span,
@@ -99,5 +112,16 @@ export function buildWords(
     left = gap.right;
     return word;
   });
-  return words.filter(({ text }) => text !== '');
+  return trimStrayMarks(words.filter(({ text }) => text !== ''));
+}
+
+/** Groups the `characters` that the network read in `crop` into the words of `line`. */
+export function buildReadLine(
+  characters: DecodedCharacter[],
+  line: TextLine,
+  crop: Span,
+  language: OcrLanguage,
+): ReadLine {
+  const words = buildWords(characters, line, crop, language);
+  return { ...line, words, confidence: computeConfidence(words) };
 }

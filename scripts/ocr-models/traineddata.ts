@@ -41,5 +41,7 @@ export function parseTraineddata(file: Buffer): { layers: Layer[]; alphabet: Alp
   const layers = readLayers(reader);
   reader.readString(); // The network's specification.
   reader.readBytes(12); // Training flags and two iteration counts.
-  return { layers, alphabet: { blankCode: reader.readInt32(), symbols: readSymbols(file) } };
+  const symbols = readSymbols(file);
+  const maxCodeCount = Math.max(...Object.keys(symbols).map((codes) => codes.split(',').length));
+  return { layers, alphabet: { blankCode: reader.readInt32(), maxCodeCount, symbols } };
 }

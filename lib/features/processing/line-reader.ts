@@ -4,7 +4,7 @@ import type { OcrLanguage } from '@/lib/ocr/languages';
 import type { TextLine } from '@/lib/ocr/layout/types';
 import { measureBodyXHeight, planLineCrop, type Framing } from '@/lib/ocr/line-crop';
 import { getScriptShape } from '@/lib/ocr/scripts';
-import { buildWords, type ReadLine } from '@/lib/ocr/words';
+import { buildReadLine, type ReadLine } from '@/lib/ocr/words';
 import type { PlatformAdapters } from '@/lib/platform/platform';
 import type { ImageHandle } from '@/lib/vision/images/image-registry';
 
@@ -36,6 +36,6 @@ export async function readLines(
   const outputs = await inference.runNetwork(language, lineImages);
   return lines.map((line, index) => {
     const characters = decodeCharacters(outputs[index], alphabets[language]);
-    return { ...line, words: buildWords(characters, line, crops[index], language) };
+    return buildReadLine(characters, line, crops[index], language);
   });
 }

@@ -3,7 +3,7 @@ import { measureBodyXHeight } from '@/lib/ocr/line-crop';
 import { isTextCandidate, selectDoubtfulLines } from '@/lib/ocr/line-filter';
 import { assemblePage } from '@/lib/ocr/page-assembly';
 import { getScriptShape } from '@/lib/ocr/scripts';
-import { computeConfidence, type ReadLine } from '@/lib/ocr/words';
+import type { ReadLine } from '@/lib/ocr/words';
 import type { FileStore } from '@/lib/platform/file-store';
 import type { ImageHandle } from '@/lib/vision/images/image-registry';
 
@@ -30,9 +30,7 @@ export function createTextRecognizer(
     });
     return lines.map((line) => {
       const rereadLine: ReadLine | undefined = rereadLines[doubtfulLines.indexOf(line)];
-      return rereadLine && computeConfidence(rereadLine.words) > computeConfidence(line.words)
-        ? rereadLine
-        : line;
+      return rereadLine && rereadLine.confidence > line.confidence ? rereadLine : line;
     });
   }
 

@@ -11,6 +11,7 @@ const BAND_ABOVE = 1.3;
 const MAX_GLYPH_HEIGHT = 1.9;
 const MIN_LETTER_HEIGHT_RATIO = 0.5;
 const MAX_GLYPH_GAP = 0.9;
+const MAX_GROWTH = 25;
 /** How far punctuation extends a line beyond its last letter. It keeps rules and specks out. */
 const MAX_MARK_OVERHANG = 2.6;
 /** In square ascents. A full stop is larger. */
@@ -22,11 +23,16 @@ export interface GlyphLine extends LineShape, Span {
   glyphs: Glyph[];
 }
 
-/** Returns the glyphs whose centre lies in the line's band, on the whole width of the page. */
+/** Returns the glyphs whose centre lies in the line's band, also beyond its ends. */
 function findBandGlyphs(queryGlyphs: GlyphQuery, { baseline, ascent }: LineShape): Glyph[] {
   const top = Math.min(...baseline.knots) - BAND_ABOVE * ascent;
   const bottom = Math.max(...baseline.knots) + BAND_BELOW * ascent;
-  return queryGlyphs({ left: 0, right: Infinity, top, bottom }).filter((glyph) => {
+  return queryGlyphs({
+    left: baseline.left - MAX_GROWTH * ascent,
+    right: baseline.right + MAX_GROWTH * ascent,
+    top,
+    bottom,
+  }).filter((glyph) => {
     if (glyph.height > MAX_GLYPH_HEIGHT * ascent) return false;
     const rise = (getBaselineY(baseline, getCenterX(glyph)) - getCenterY(glyph)) / ascent;
     return rise >= -BAND_BELOW && rise <= BAND_ABOVE;
@@ -55,13 +61,10 @@ function growLine(chain: Glyph[], queryFreeGlyphs: GlyphQuery): GlyphLine {
   const bandGlyphs = findBandGlyphs(queryFreeGlyphs, shape);
   const left = extendEdge(chain[0].left, -1, bandGlyphs, shape.ascent);
   const right = extendEdge(Math.max(...chain.map((glyph) => glyph.right)), 1, bandGlyphs, shape.ascent);
-  const glyphs = [
-    ...new Set([...chain, ...bandGlyphs.filter((glyph) => glyph.left >= left && glyph.right <= right)]),
-  ];
-  const addedLetters = glyphs
-    .slice(chain.length)
-    .filter((glyph) => glyph.height >= MIN_LETTER_HEIGHT_RATIO * shape.ascent);
-  const letters = [...chain, ...addedLetters];
+  const addedGlyphs = bandGlyphs.filter((glyph) => glyph.left >= left && glyph.right <= right);
+  const addedLetters = addedGlyphs.filter((glyph) => glyph.height >= MIN_LETTER_HEIGHT_RATIO * shape.ascent);
+  const letters = chain.concat(addedLetters);
+  const glyphs = chain.concat(addedGlyphs);
   return { ...(addedLetters.length > 0 ? fitLineShape(letters) : shape), left, right, letters, glyphs };
 }
 
@@ -71,13 +74,15 @@ export function assembleLines(glyphs: Glyph[]): GlyphLine[] {
   chains.sort((a, b) => b.length - a.length || b[0].height - a[0].height);
   const claimedGlyphs = new Set<Glyph>();
   const isFree = (glyph: Glyph) => !claimedGlyphs.has(glyph);
+  const claim = (glyph: Glyph) => claimedGlyphs.add(glyph);
   const queryGlyphs = indexGlyphs(glyphs);
   const lines: GlyphLine[] = [];
   for (const chain of chains) {
     const freeLetters = chain.filter(isFree);
     if (freeLetters.length === 0) continue;
+    freeLetters.forEach(claim);
     const line = growLine(freeLetters, (region) => queryGlyphs(region).filter(isFree));
-    line.glyphs.forEach((glyph) => claimedGlyphs.add(glyph));
+    line.glyphs.slice(freeLetters.length).forEach(claim);
     lines.push(line);
   }
   return lines;

@@ -11,13 +11,15 @@ const MAX_DASH_RISE = 0.72;
 
 /** In x-heights, but at least one pixel. */
 const ALIGNMENT_TOLERANCE = 0.2;
+/** In x-heights. */
+const MIN_WORD_GAP = 0.2;
 
-function findGaps(glyphs: Glyph[]): Span[] {
-  const [first, ...rest] = [...glyphs].sort((a, b) => a.left - b.left);
+function findGaps({ glyphs, xHeight }: GlyphLine): Span[] {
+  const sortedGlyphs = glyphs.slice().sort((a, b) => a.left - b.left);
   const gaps: Span[] = [];
-  let inkRight = first.right;
-  for (const glyph of rest) {
-    if (glyph.left > inkRight) gaps.push({ left: inkRight, right: glyph.left });
+  let inkRight = sortedGlyphs[0].right;
+  for (const glyph of sortedGlyphs) {
+    if (glyph.left - inkRight >= MIN_WORD_GAP * xHeight) gaps.push({ left: inkRight, right: glyph.left });
     if (glyph.right > inkRight) inkRight = glyph.right;
   }
   return gaps;
@@ -41,7 +43,7 @@ export function measureLine(line: GlyphLine): Omit<TextLine, 'isInverted' | 'isI
   const { letters, glyphs, ...geometry } = line;
   return {
     ...geometry,
-    gaps: findGaps(glyphs),
+    gaps: findGaps(line),
     letterCount: letters.length,
     alignment: measureAlignment(line),
     endsWithDash: endsWithDash(line),

@@ -37,7 +37,7 @@ export interface LineShape {
 
 /** A run of text on one baseline, in the pixels of the page image. A wide gap splits a printed line in two. */
 export interface TextLine extends LineShape, Span {
-  /** The ink-free ranges inside the line, from left to right. */
+  /** The ink-free ranges inside the line that are wide enough to separate words, from left to right. */
   gaps: Span[];
   /** The count of letter-sized glyphs. */
   letterCount: number;
