@@ -1,13 +1,9 @@
 import { computeQuadArea, getUprightQuarterTurns } from '../geometry/quad';
-import type { BookDetection, PageEdges, PageSide, Quad, QuarterTurns } from '../geometry/types';
-import { getCorners, getLeftSide, getRightSide } from './outline';
+import type { BookDetection, PageEdges, PageSide, QuarterTurns } from '../geometry/types';
+import { getOuterCorners } from './outline';
 
 /** For each axis: most people hold the phone upright, or turn it counter-clockwise. */
 const USUAL_QUARTER_TURNS: QuarterTurns[] = [0, 3];
-
-export function getOuterCorners(pages: PageEdges[]): Quad {
-  return getCorners(getLeftSide(pages[0]), getRightSide(pages[pages.length - 1]));
-}
 
 /**
  * Turns `pages` by 180° if they seem upside down. `preferredQuarterTurns` decides for pages on its own axis,

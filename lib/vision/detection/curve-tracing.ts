@@ -1,178 +1,165 @@
-import type { Point } from '../geometry/types';
-
-import { getCorridorPoint, getCorridorRow, getCorridorWidth, type Corridor } from './corridor';
+// Finds the best-scoring curve across a corridor by dynamic programming. A state is the depth at a strip's
+// right end and the slope across that strip, indexed as depth × SLOPE_COUNT + slope + MAX_SLOPE.
+import type { PageEdges } from '../geometry/types';
+import { getCorridorPoint, getCorridorWidth, type Corridor } from './corridor';
 import type { EdgePoint } from './edge-map';
-import { addAreaScores, addSideScores, LENGTH_COST, scoreEdgePoint, type AreaScores } from './outline-score';
+import { addAreaScores, addSideScores, LENGTH_COST, type AreaScores } from './outline-score';
+import { MAX_SLOPE, scoreSegments, SLOPE_COUNT, type CorridorHalf } from './segment-scores';
 
 const STRIP_WIDTH_CELLS = 5;
-/** The most rows that a curve rises or falls across one strip. */
-const MAX_SLOPE = 4;
-const SLOPE_COUNT = 2 * MAX_SLOPE + 1;
+/** A book reaches at least this many rows from its middle, and at most this many beyond the frame. */
+const MIN_DEPTH = 16;
+const OVERSHOOT_ROW_COUNT = 3;
 /** The cost of changing slope by one row a strip, and of any sharper bend, such as the notch at the spine. */
 const BEND_COST = 1;
 const KINK_COST = 3.5;
 /** The cost of a strip, times its squared slope: a page's edges are roughly square to its sides. */
-const SLOPE_COST = 0.12;
-/** An edge point supports the segments within these distances, in rows and in rows a strip. */
-const ROW_TOLERANCE = 1.6;
-const SLOPE_TOLERANCE = 2.5;
+const SLOPE_COST = 0.2;
 /** A partial curve that scores this much less than the best one is not continued. */
-const BEAM_WIDTH = 45;
+const BEAM_WIDTH = 25;
 
-export interface TracedCurve {
-  /** From the left line to the right line, in cells. */
-  points: Point[];
+const SLOPE_COSTS = Array.from({ length: SLOPE_COUNT }, (_, index) => SLOPE_COST * (index - MAX_SLOPE) ** 2);
+
+export interface TracedOutline extends PageEdges {
   score: number;
 }
 
-/** The rows from `innerRow` to the frame's end: upwards for `direction` -1, downwards for 1. */
-interface CorridorHalf {
-  corridor: Corridor;
-  stripCount: number;
-  innerRow: number;
-  direction: 1 | -1;
-  /** A depth is a distance in rows from `innerRow`. */
-  depthCount: number;
-}
-
-/** Returns the edge score of each segment, indexed by strip, then by its starting depth, then by slope. */
-function scoreSegments(half: CorridorHalf, points: EdgePoint[]): Float32Array {
-  const { corridor, stripCount, innerRow, direction, depthCount } = half;
-  const { down, left } = corridor;
-  const scores = new Float32Array(stripCount * depthCount * SLOPE_COUNT);
-  const leftSlope = left.step.x * down.y - left.step.y * down.x;
-  for (const point of points) {
-    const normalDown = point.normalX * down.x + point.normalY * down.y;
-    if (normalDown * normalDown < 0.4) continue;
-    const row = getCorridorRow(corridor, point);
-    const depth = (row - innerRow) * direction;
-    if (depth < 0) continue;
-    const stripWidth = getCorridorWidth(corridor, row) / stripCount;
-    const position =
-      ((point.x - left.start.x) * down.y - (point.y - left.start.y) * down.x - leftSlope * row) / stripWidth;
-    if (stripWidth <= 0 || position < 0 || position >= stripCount) continue;
-
-    const strip = position | 0;
-    const pointSlope =
-      (-direction * stripWidth * (point.normalX * down.y - point.normalY * down.x)) / normalDown;
-    const score = scoreEdgePoint(point, -direction * normalDown);
-    const lastSlope = Math.min(MAX_SLOPE, pointSlope + SLOPE_TOLERANCE);
-    for (
-      let slope = Math.max(-MAX_SLOPE, Math.ceil(pointSlope - SLOPE_TOLERANCE));
-      slope <= lastSlope;
-      slope++
-    ) {
-      const slopeError = (slope - pointSlope) / SLOPE_TOLERANCE;
-      const slopeScore = score * (1 - slopeError * slopeError);
-      const startDepth = depth - slope * (position - strip);
-      const nearestDepth = (startDepth + 0.5) | 0;
-      if (nearestDepth < 1 || nearestDepth >= depthCount - 1) continue;
-      for (let candidate = nearestDepth - 1; candidate <= nearestDepth + 1; candidate++) {
-        const rowError = (candidate - startDepth) / ROW_TOLERANCE;
-        scores[(strip * depthCount + candidate) * SLOPE_COUNT + slope + MAX_SLOPE] +=
-          slopeScore * (1 - rowError * rowError);
-      }
-    }
-  }
-  return scores;
-}
-
-/** Returns, for each depth, the sum of `rowScores` between the inner row and that depth. */
-function accumulateOutward({ innerRow, direction, depthCount }: CorridorHalf, rowScores: Float32Array) {
-  const sums = new Float32Array(depthCount);
-  const firstRow = direction > 0 ? innerRow : innerRow - 1;
-  for (let depth = 1; depth < depthCount; depth++) {
-    sums[depth] = sums[depth - 1] + (rowScores[firstRow + (depth - 1) * direction] ?? 0);
-  }
-  return sums;
-}
-
-/** Finds the best curve by dynamic programming over depth and slope, strip by strip. */
-function traceHalf(half: CorridorHalf, points: EdgePoint[], rowScores: RowScores): TracedCurve {
-  const { corridor, stripCount, innerRow, direction, depthCount } = half;
-  const stateCount = depthCount * SLOPE_COUNT;
-  const segmentScores = scoreSegments(half, points);
-  const previousSlopes = new Uint8Array(stripCount * stateCount);
-  const leftScores = accumulateOutward(half, rowScores.left);
-  let totals = new Float32Array(stateCount).map((_, state) => leftScores[(state / SLOPE_COUNT) | 0]);
-
-  let leadingTotal = -Infinity;
-  for (let strip = 0; strip < stripCount; strip++) {
-    const minTotal = leadingTotal - BEAM_WIDTH;
-    leadingTotal = -Infinity;
-    const areaScores = accumulateOutward(half, rowScores.strips[strip]);
-    const nextTotals = new Float32Array(stateCount).fill(-Infinity);
-    for (let depth = 0; depth < depthCount; depth++) {
-      const first = depth * SLOPE_COUNT;
-      let bestSlope = 0;
-      for (let slope = 1; slope < SLOPE_COUNT; slope++) {
-        if (totals[first + slope] > totals[first + bestSlope]) bestSlope = slope;
-      }
-      if (totals[first + bestSlope] <= minTotal) continue;
-      const kinkTotal = totals[first + bestSlope] - KINK_COST;
-      const stripScore =
-        areaScores[depth] -
-        (LENGTH_COST * getCorridorWidth(corridor, innerRow + depth * direction)) / stripCount;
-      for (let slope = 0; slope < SLOPE_COUNT; slope++) {
-        const nextDepth = depth + slope - MAX_SLOPE;
-        if (nextDepth < 0 || nextDepth >= depthCount) continue;
-        let total = totals[first + slope];
-        let previousSlope = slope;
-        if (kinkTotal > total) {
-          total = kinkTotal;
-          previousSlope = bestSlope;
-        }
-        if (slope > 0 && totals[first + slope - 1] - BEND_COST > total) {
-          total = totals[first + slope - 1] - BEND_COST;
-          previousSlope = slope - 1;
-        }
-        if (slope < SLOPE_COUNT - 1 && totals[first + slope + 1] - BEND_COST > total) {
-          total = totals[first + slope + 1] - BEND_COST;
-          previousSlope = slope + 1;
-        }
-        const nextState = nextDepth * SLOPE_COUNT + slope;
-        total +=
-          stripScore +
-          segmentScores[strip * stateCount + first + slope] -
-          SLOPE_COST * (slope - MAX_SLOPE) * (slope - MAX_SLOPE);
-        nextTotals[nextState] = total;
-        if (total > leadingTotal) leadingTotal = total;
-        previousSlopes[strip * stateCount + nextState] = previousSlope;
-      }
-    }
-    totals = nextTotals;
-  }
-
-  const rightScores = accumulateOutward(half, rowScores.right);
-  totals = totals.map((total, state) => total + rightScores[(state / SLOPE_COUNT) | 0]);
-  const lastState = totals.reduce((best, total, state) => (total > totals[best] ? state : best), 0);
-  const depths = [Math.floor(lastState / SLOPE_COUNT)];
-  for (let strip = stripCount - 1, slope = lastState % SLOPE_COUNT; strip >= 0; strip--) {
-    const depth = depths[0];
-    depths.unshift(depth - (slope - MAX_SLOPE));
-    slope = previousSlopes[strip * stateCount + depth * SLOPE_COUNT + slope];
-  }
-  return {
-    points: depths.map((depth, index) =>
-      getCorridorPoint(corridor, index / stripCount, innerRow + depth * direction),
-    ),
-    score: totals[lastState],
-  };
-}
-
+/** What each row adds to an outline that includes it: along either side, and inside each strip. */
 interface RowScores {
   left: Float32Array;
   right: Float32Array;
   strips: Float32Array[];
 }
 
-/** Traces the top and the bottom edge across `corridor`, above and below `middleRow`. */
+/** The best curves from the left side to the right end of one strip. */
+interface Frontier {
+  /** The score of the best curve into each state, and its slope index in the strip before. */
+  totals: Float32Array;
+  previousSlopes: Uint8Array;
+  /** The best of `totals` at each depth, and its slope index. */
+  depthTotals: Float32Array;
+  depthSlopes: Uint8Array;
+  bestTotal: number;
+}
+
+function createFrontier(depthCount: number): Frontier {
+  return {
+    totals: new Float32Array(depthCount * SLOPE_COUNT).fill(-Infinity),
+    previousSlopes: new Uint8Array(depthCount * SLOPE_COUNT),
+    depthTotals: new Float32Array(depthCount).fill(-Infinity),
+    depthSlopes: new Uint8Array(depthCount),
+    bestTotal: -Infinity,
+  };
+}
+
+/** Returns, for each depth, the sum of `rowScores` between the inner row and that depth. */
+function accumulateOutward({ innerRow, direction, depthCount }: CorridorHalf, rowScores: Float32Array) {
+  const sums = new Float32Array(depthCount);
+  const firstRow = direction > 0 ? innerRow : innerRow - 1;
+  for (let depth = 1, sum = 0; depth < depthCount; depth++) {
+    sum += rowScores[firstRow + (depth - 1) * direction] ?? 0;
+    sums[depth] = sum;
+  }
+  return sums;
+}
+
+/** Extends the curves of `frontier` across one strip. `segmentScores` and `areaScores` are that strip's. */
+function crossStrip(
+  half: CorridorHalf,
+  frontier: Frontier,
+  segmentScores: Float32Array,
+  areaScores: Float32Array,
+): Frontier {
+  const { corridor, stripCount, innerRow, direction, minDepth, depthCount } = half;
+  const { totals, depthTotals, depthSlopes } = frontier;
+  const next = createFrontier(depthCount);
+  for (let depth = minDepth; depth < depthCount; depth++) {
+    if (depthTotals[depth] <= frontier.bestTotal - BEAM_WIDTH) continue;
+    const stripWidth = getCorridorWidth(corridor, innerRow + depth * direction) / stripCount;
+    const stripScore = areaScores[depth] - LENGTH_COST * stripWidth;
+    const firstState = depth * SLOPE_COUNT;
+    for (let slope = 0; slope < SLOPE_COUNT; slope++) {
+      const nextDepth = depth + slope - MAX_SLOPE;
+      if (nextDepth < minDepth || nextDepth >= depthCount) continue;
+      let previousSlope = depthSlopes[depth];
+      let total = depthTotals[depth] - KINK_COST;
+      for (
+        let candidate = slope > 0 ? slope - 1 : 0;
+        candidate <= slope + 1 && candidate < SLOPE_COUNT;
+        candidate++
+      ) {
+        const candidateTotal = totals[firstState + candidate] - (candidate === slope ? 0 : BEND_COST);
+        if (candidateTotal > total) {
+          total = candidateTotal;
+          previousSlope = candidate;
+        }
+      }
+      total += stripScore + segmentScores[firstState + slope] - SLOPE_COSTS[slope];
+      next.totals[nextDepth * SLOPE_COUNT + slope] = total;
+      next.previousSlopes[nextDepth * SLOPE_COUNT + slope] = previousSlope;
+      if (total > next.depthTotals[nextDepth]) {
+        next.depthTotals[nextDepth] = total;
+        next.depthSlopes[nextDepth] = slope;
+        if (total > next.bestTotal) next.bestTotal = total;
+      }
+    }
+  }
+  return next;
+}
+
+/** Returns the depths, from left to right, of the best curve that ends at `lastDepth`. */
+function backtrack(frontiers: Frontier[], lastDepth: number): number[] {
+  const depths = [lastDepth];
+  let slope = frontiers[frontiers.length - 1].depthSlopes[lastDepth];
+  for (const { previousSlopes } of frontiers.slice(1).reverse()) {
+    const depth = depths[0];
+    depths.unshift(depth - (slope - MAX_SLOPE));
+    slope = previousSlopes[depth * SLOPE_COUNT + slope];
+  }
+  return depths;
+}
+
+function traceHalf(half: CorridorHalf, points: EdgePoint[], rowScores: RowScores) {
+  const { corridor, stripCount, innerRow, direction, depthCount } = half;
+  const stateCount = depthCount * SLOPE_COUNT;
+  const segmentScores = scoreSegments(half, points);
+  const start = createFrontier(depthCount);
+  start.depthTotals = accumulateOutward(half, rowScores.left);
+  start.depthTotals.forEach((total, depth) =>
+    start.totals.fill(total, depth * SLOPE_COUNT, (depth + 1) * SLOPE_COUNT),
+  );
+  const frontiers = [start];
+  for (let strip = 0; strip < stripCount; strip++) {
+    const stripSegmentScores = segmentScores.subarray(strip * stateCount, (strip + 1) * stateCount);
+    frontiers.push(
+      crossStrip(
+        half,
+        frontiers[strip],
+        stripSegmentScores,
+        accumulateOutward(half, rowScores.strips[strip]),
+      ),
+    );
+  }
+  const totals = accumulateOutward(half, rowScores.right).map(
+    (sideScore, depth) => sideScore + frontiers[stripCount].depthTotals[depth],
+  );
+  const score = Math.max(...totals);
+  const depths = backtrack(frontiers, totals.indexOf(score));
+  return {
+    score,
+    points: depths.map((depth, index) =>
+      getCorridorPoint(corridor, index / stripCount, innerRow + depth * direction),
+    ),
+  };
+}
+
+/** Traces the top and the bottom edge across `corridor`, above and below `middleRow`, in cells. */
 export function traceCurves(
   corridor: Corridor,
   middleRow: number,
   points: EdgePoint[],
   areaScores: AreaScores,
-) {
+): TracedOutline {
   const { rowCount } = corridor;
   const stripCount = Math.round(getCorridorWidth(corridor, middleRow) / STRIP_WIDTH_CELLS);
   const [left, right] = [corridor.left, corridor.right].map((side) => {
@@ -185,13 +172,11 @@ export function traceCurves(
     addAreaScores(scores, areaScores, corridor, { index, count: stripCount }, 1);
     return scores;
   });
-  const trace = (direction: 1 | -1, depthCount: number) =>
-    traceHalf({ corridor, stripCount, innerRow: middleRow, direction, depthCount }, points, {
-      left,
-      right,
-      strips,
-    });
-  const top = trace(-1, middleRow + 3);
-  const bottom = trace(1, rowCount - middleRow + 3);
+  const [top, bottom] = ([-1, 1] as const).map((direction) => {
+    const depthCount =
+      Math.max(MIN_DEPTH, direction < 0 ? middleRow : rowCount - middleRow) + OVERSHOOT_ROW_COUNT;
+    const half = { corridor, stripCount, innerRow: middleRow, direction, minDepth: MIN_DEPTH, depthCount };
+    return traceHalf(half, points, { left, right, strips });
+  });
   return { top: top.points, bottom: bottom.points, score: top.score + bottom.score };
 }

@@ -1,10 +1,11 @@
+import { isConvexQuad } from '../geometry/quad';
 import type { CaptureMode, PageEdges } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { isBook } from './book-verification';
 import { CELL_SIZE, type CellImage } from './cell-image';
 import { findEdges } from './edge-map';
 import { createLayout, scoreAxis } from './layout';
-import { mapOutline } from './outline';
+import { getOuterCorners, mapOutline } from './outline';
 import { measureOutline } from './outline-measures';
 import { findOutlines } from './outline-search';
 import { isolatePage, splitSpread } from './page-splitting';
@@ -15,11 +16,15 @@ function convertToPixels(outline: PageEdges): PageEdges {
   return mapOutline(outline, ({ x, y }) => ({ x: x * CELL_SIZE, y: y * CELL_SIZE }));
 }
 
+function isConvex(outline: PageEdges): boolean {
+  return isConvexQuad(getOuterCorners([outline]));
+}
+
 /** Returns the edges of each page in frame pixels, the left page first, or no pages if there is no book. */
 export function findPages(frame: RgbaImage, cells: CellImage, mode: CaptureMode): PageEdges[] {
   const regions = computeRegionMap(cells);
   const edges = findEdges(cells, regions);
-  const outlines = findOutlines(edges, regions);
+  const outlines = findOutlines(edges, regions).filter(isConvex);
   if (outlines.length === 0) return [];
 
   // The second outline is the first one turned by 90°, so one survey serves both.
@@ -33,5 +38,6 @@ export function findPages(frame: RgbaImage, cells: CellImage, mode: CaptureMode)
   );
   const best = layouts.reduce((a, b) => (scoreAxis(b, mode) > scoreAxis(a, mode) ? b : a));
   if (!isBook(best, mode)) return [];
-  return mode === 'spread' ? splitSpread(frame, best) : [isolatePage(frame, best)];
+  const pages = mode === 'spread' ? splitSpread(frame, best) : [isolatePage(frame, best)];
+  return pages.every(isConvex) ? pages : [];
 }

@@ -8,13 +8,14 @@ import {
 } from '../geometry/vector';
 import type { Point } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
+import { DARK_OFFSET } from './cell-image';
 import type { Ruling } from './outline';
 
 /** The coarse outline may bridge a notch, so the paper is sought this many steps inside it. */
 const STEP_COUNT = 16;
 const STEP_PIXELS = 2.5;
 /** The paper begins where the brightness stays at this share of the greatest for several steps. */
-const PAPER_SHARE = 0.65;
+const PAPER_SHARE = 0.7;
 const MIN_PAPER_STEP_COUNT = 4;
 /** A notch is measured against the edge this many rulings to either side. */
 export const NOTCH_RADIUS_RULINGS = 14;
@@ -36,7 +37,7 @@ function findPaperStart({ width, height, pixels }: RgbaImage, start: Point, inwa
   let runStart = 0;
   for (let step = 0; step < runStart + MIN_PAPER_STEP_COUNT; step++) {
     if (step === STEP_COUNT) return start;
-    if (greens[step] < PAPER_SHARE * brightest) runStart = step + 1;
+    if (greens[step] + DARK_OFFSET < PAPER_SHARE * (brightest + DARK_OFFSET)) runStart = step + 1;
   }
   return offsetPoint(start, inward, runStart * STEP_PIXELS);
 }
@@ -49,10 +50,14 @@ export function scoreNotches(frame: RgbaImage, rulings: Ruling[], end: keyof Rul
   const middle = rulings[Math.floor(rulings.length / 2)];
   const inward = getDirection(middle[end], middle[end === 'top' ? 'bottom' : 'top']);
   const points = rulings.map((ruling) => findPaperStart(frame, ruling[end], inward));
-  return points.slice(NOTCH_RADIUS_RULINGS, -NOTCH_RADIUS_RULINGS).map((point, index) => {
+  const scores = points.slice(NOTCH_RADIUS_RULINGS, -NOTCH_RADIUS_RULINGS).map((point, index) => {
     const [before, after] = [points[index], points[index + 2 * NOTCH_RADIUS_RULINGS]];
     const depth = computeDotProduct(subtractPoints(point, interpolatePoints(before, after, 0.5)), inward);
     const slope = (2 * depth) / computeDistance(before, after);
     return slope > 0 ? slope / (slope + HALF_NOTCH_SLOPE) : 0;
   });
+  // A notch spans several rulings, while a letter or noise near the edge touches one.
+  return scores.map((score, index) =>
+    Math.min(scores[index - 1] ?? score, score, scores[index + 1] ?? score),
+  );
 }

@@ -1,8 +1,8 @@
+import { FULL_FRAME_QUAD } from '../geometry/quad';
 import type { PageEdges, Point, Size } from '../geometry/types';
-import { computeDotProduct, getDirection } from '../geometry/vector';
-
+import { computeDotProduct, getDirection, offsetPoint } from '../geometry/vector';
 import { createCorridor, getCorridorWidth, type Corridor } from './corridor';
-import { traceCurves } from './curve-tracing';
+import { traceCurves, type TracedOutline } from './curve-tracing';
 import type { EdgeMap, EdgePoint } from './edge-map';
 import { findLines, findSupportingPoints, getLineOffset, type Line } from './line-candidates';
 import {
@@ -20,37 +20,33 @@ const MIN_PARALLELISM = Math.cos((48 * Math.PI) / 180);
 const MIN_WIDTH_FRACTION = 0.3;
 /** The book covers the frame's centre, so its sides are at least this fraction of the shorter side from it. */
 const MIN_CENTER_DISTANCE_FRACTION = 0.12;
+/** A curve follows a line while it stays this near, and its chord leaves out this share at each corner. */
 const MAX_SIDE_DEVIATION_CELLS = 1.5;
+const CORNER_FRACTION = 0.15;
+/** Every corridor is ranked on this coarse grid, and the best few are traced. */
 const RANKING_ROW_STEP = 5;
 const RANKING_STRIP_COUNT = 10;
 const TRACED_CORRIDOR_COUNT = 5;
 
-export function getBorderLines({ width, height }: Size): Line[] {
-  const createLine = (
-    x: number,
-    y: number,
-    directionX: number,
-    directionY: number,
-    length: number,
-  ): Line => ({
-    origin: { x, y },
-    direction: { x: directionX, y: directionY },
-    points: Array.from({ length }, (_, index) => ({
-      x: x + directionX * (index + 0.5),
-      y: y + directionY * (index + 0.5),
-      normalX: -directionY,
-      normalY: directionX,
-      strengthAlong: BORDER_STRENGTH,
-      strengthAgainst: 0,
-      strength: BORDER_STRENGTH,
-    })),
+/** Returns the frame's four borders as faint edges that face inward. */
+function getBorderLines({ width, height }: Size): Line[] {
+  const corners = FULL_FRAME_QUAD.map(({ x, y }) => ({ x: x * width, y: y * height }));
+  return corners.map((origin, index) => {
+    const direction = getDirection(origin, corners[(index + 1) % 4]);
+    const points = Array.from({ length: index % 2 === 0 ? width : height }, (_, step): EdgePoint => {
+      const { x, y } = offsetPoint(origin, direction, step + 0.5);
+      return {
+        x,
+        y,
+        normalX: -direction.y,
+        normalY: direction.x,
+        strengthAlong: BORDER_STRENGTH,
+        strengthAgainst: 0,
+        strength: BORDER_STRENGTH,
+      };
+    });
+    return { origin, direction, points };
   });
-  return [
-    createLine(0, 0, 1, 0, width),
-    createLine(width, 0, 0, 1, height),
-    createLine(width, height, -1, 0, width),
-    createLine(0, height, 0, -1, height),
-  ];
 }
 
 /** Scores the best run of rows by its sides and its area alone, which is far cheaper than tracing it. */
@@ -92,13 +88,16 @@ function createCorridors(lines: Line[], size: Size): Corridor[] {
 
 /** Returns the straight line that follows most of `curve`. */
 function fitSide(curve: Point[], edges: EdgeMap, lines: Line[]): Line {
-  const origin = curve[Math.floor(curve.length * 0.15)];
-  const chord = { origin, direction: getDirection(origin, curve[Math.floor(curve.length * 0.85)]) };
-  const countNearPoints = (line: Line) =>
-    curve.filter((point) => Math.abs(getLineOffset(line, point)) < MAX_SIDE_DEVIATION_CELLS).length;
-  return [...lines, { ...chord, points: findSupportingPoints(edges, chord) }].reduce((a, b) =>
-    countNearPoints(b) > countNearPoints(a) ? b : a,
+  const origin = curve[Math.floor(curve.length * CORNER_FRACTION)];
+  const chord = {
+    origin,
+    direction: getDirection(origin, curve[Math.floor(curve.length * (1 - CORNER_FRACTION))]),
+  };
+  const candidates = [...lines, { ...chord, points: findSupportingPoints(edges, chord) }];
+  const nearPointCounts = candidates.map(
+    (line) => curve.filter((point) => Math.abs(getLineOffset(line, point)) < MAX_SIDE_DEVIATION_CELLS).length,
   );
+  return candidates[nearPointCounts.indexOf(Math.max(...nearPointCounts))];
 }
 
 /**
@@ -111,8 +110,9 @@ export function findOutlines(edges: EdgeMap, regions: RegionMap): PageEdges[] {
   const lines = [...findLines(edges), ...borderLines];
   const points: EdgePoint[] = edges.points.concat(...borderLines.map((line) => line.points));
   const minWidth = MIN_WIDTH_FRACTION * Math.min(edges.width, edges.height);
-  const traceBest = (corridors: Corridor[]) =>
-    corridors
+
+  function traceBestCorridor(corridors: Corridor[]): TracedOutline | undefined {
+    return corridors
       .map((corridor) => rankCorridor(corridor, areaScores))
       .filter(
         ({ corridor, score, middleRow }) => score > 0 && getCorridorWidth(corridor, middleRow) > minWidth,
@@ -120,12 +120,12 @@ export function findOutlines(edges: EdgeMap, regions: RegionMap): PageEdges[] {
       .sort((a, b) => b.score - a.score)
       .slice(0, TRACED_CORRIDOR_COUNT)
       .map(({ corridor, middleRow }) => traceCurves(corridor, middleRow, points, areaScores))
-      .sort((a, b) => b.score - a.score)
-      .slice(0, 1);
-  return traceBest(createCorridors(lines, edges)).flatMap((outline) => [
-    outline,
-    ...traceBest([
-      createCorridor(fitSide(outline.top, edges, lines), fitSide(outline.bottom, edges, lines), edges),
-    ]),
-  ]);
+      .sort((a, b) => b.score - a.score)[0];
+  }
+
+  const outline = traceBestCorridor(createCorridors(lines, edges));
+  if (!outline) return [];
+  const [topSide, bottomSide] = [outline.top, outline.bottom].map((curve) => fitSide(curve, edges, lines));
+  const turnedOutline = traceBestCorridor([createCorridor(topSide, bottomSide, edges)]);
+  return turnedOutline ? [outline, turnedOutline] : [outline];
 }

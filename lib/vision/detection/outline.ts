@@ -1,5 +1,11 @@
 import type { PageEdges, Point, Quad, Size } from '../geometry/types';
-import { computeDistance, interpolatePoints, subtractPoints } from '../geometry/vector';
+import {
+  computeDistance,
+  getDirection,
+  interpolatePoints,
+  offsetPoint,
+  subtractPoints,
+} from '../geometry/vector';
 
 /** A side this near to the frame's border is where the frame cuts the book. */
 const BORDER_DISTANCE_PIXELS = 14;
@@ -18,7 +24,10 @@ export function getRightSide({ top, bottom }: PageEdges): Ruling {
   return { top: top[top.length - 1], bottom: bottom[bottom.length - 1] };
 }
 
-export function getCorners(left: Ruling, right: Ruling): Quad {
+/** `pages` run from left to right. */
+export function getOuterCorners(pages: PageEdges[]): Quad {
+  const left = getLeftSide(pages[0]);
+  const right = getRightSide(pages[pages.length - 1]);
   return [left.top, right.top, right.bottom, left.bottom];
 }
 
@@ -54,13 +63,31 @@ export function getSignedDistance({ top, bottom }: Ruling, point: Point): number
   return ((point.x - top.x) * down.y - (point.y - top.y) * down.x) / Math.hypot(down.x, down.y);
 }
 
+/** Returns `ruling` moved to the right by `distance`. */
+export function shiftRuling({ top, bottom }: Ruling, distance: number): Ruling {
+  const down = getDirection(top, bottom);
+  const right = { x: down.y, y: -down.x };
+  return { top: offsetPoint(top, right, distance), bottom: offsetPoint(bottom, right, distance) };
+}
+
 /** Returns where the line through `ruling` crosses `curve`, whose end segments extend without limit. */
-export function intersectCurve(curve: Point[], ruling: Ruling): Point {
-  let index = 1;
-  while (index < curve.length - 1 && getSignedDistance(ruling, curve[index]) < 0) index++;
-  const before = getSignedDistance(ruling, curve[index - 1]);
-  const after = getSignedDistance(ruling, curve[index]);
-  return interpolatePoints(curve[index - 1], curve[index], before / (before - after));
+export function intersectCurve(curve: Point[], { top, bottom }: Ruling): Point {
+  const downX = bottom.x - top.x;
+  const downY = bottom.y - top.y;
+  const getOffset = ({ x, y }: Point) => (x - top.x) * downY - (y - top.y) * downX;
+  let before = 0;
+  let after = curve.length - 1;
+  while (after - before > 1) {
+    const middle = (before + after) >> 1;
+    if (getOffset(curve[middle]) < 0) before = middle;
+    else after = middle;
+  }
+  const beforeOffset = getOffset(curve[before]);
+  return interpolatePoints(
+    curve[before],
+    curve[after],
+    beforeOffset / (beforeOffset - getOffset(curve[after])),
+  );
 }
 
 /** Shortens or extends `ruling` to the top and bottom edges of `outline`. */
@@ -81,8 +108,9 @@ export function normalizeOutline(outline: PageEdges, { width, height }: Size): P
   return mapOutline(outline, ({ x, y }) => ({ x: x / width, y: y / height }));
 }
 
-/** `side` is in frame pixels. */
+/** Returns whether all of `side`, in frame pixels, runs along one border of the frame. */
 export function isOnBorder({ top, bottom }: Ruling, { width, height }: Size): boolean {
-  const { x, y } = interpolatePoints(top, bottom, 0.5);
-  return Math.min(x, y, width - x, height - y) < BORDER_DISTANCE_PIXELS;
+  const isNear = (axis: keyof Point, border: number) =>
+    [top, bottom].every((end) => Math.abs(end[axis] - border) < BORDER_DISTANCE_PIXELS);
+  return isNear('x', 0) || isNear('x', width) || isNear('y', 0) || isNear('y', height);
 }

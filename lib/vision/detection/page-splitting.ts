@@ -24,7 +24,7 @@ function refineBoundPage(
   spineSide: 'left' | 'right',
 ): PageEdges {
   const coarseSide = spineSide === 'left' ? getRightSide(outline) : getLeftSide(outline);
-  const side = refineSide(frame, coarseSide, spine, true);
+  const side = refineSide(frame, coarseSide, spine);
   const [left, right] = spineSide === 'left' ? [spine, side] : [side, spine];
   return refineCurves(frame, outline, { left, right, spineSide, isPaper: true });
 }
@@ -60,11 +60,8 @@ export function isolatePage(frame: RgbaImage, layout: Layout): PageEdges {
     return refineBoundPage(frame, outline, findCrease(frame, gutter), isCenterOnRight ? 'left' : 'right');
   }
   // A cover's design must not be taken for a page stack.
-  const isPaper = hasTextLines(layout);
-  return refineCurves(frame, outline, {
-    left: refineSide(frame, left, right, isPaper),
-    right: refineSide(frame, right, left, isPaper),
-    spineSide: null,
-    isPaper,
-  });
+  if (!hasTextLines(layout))
+    return refineCurves(frame, outline, { left, right, spineSide: null, isPaper: false });
+  const sides = { left: refineSide(frame, left, right), right: refineSide(frame, right, left) };
+  return refineCurves(frame, outline, { ...sides, spineSide: null, isPaper: true });
 }

@@ -1,4 +1,3 @@
-import { getDirection, offsetPoint } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
 import { LOGARITHMS } from './cell-image';
 import { createRulingInterpolator, type Ruling } from './outline';
@@ -23,6 +22,7 @@ export interface BandLine {
   column: number;
   /** The columns that the line moves from the middle row to the bottom. */
   tilt: number;
+  score: number;
 }
 
 export function sampleBand(
@@ -70,18 +70,19 @@ export function averageAlongLines(values: Float32Array, tilt: number): Float32Ar
   for (let row = 0; row < BAND_ROW_COUNT; row++) {
     const shift = getRowShift(row, tilt);
     const offset = row * columnCount + shift;
-    const end = Math.min(columnCount, columnCount - shift);
-    for (let column = Math.max(0, -shift); column < end; column++) sums[column] += values[offset + column];
+    const end = shift > 0 ? columnCount - shift : columnCount;
+    for (let column = shift > 0 ? 0 : -shift; column < end; column++) sums[column] += values[offset + column];
   }
-  return sums.map((sum) => sum / BAND_ROW_COUNT);
+  for (let column = 0; column < columnCount; column++) sums[column] /= BAND_ROW_COUNT;
+  return sums;
 }
 
-/** Returns, for each column, the line through it along which the mean of `values` has the best `getScore`. */
-export function findBestLines(
+/** Returns, for each column, the line through it whose mean of `values` has the best `getScore`. */
+export function scoreColumns(
   values: Float32Array,
   maxTilt: number,
   getScore: (mean: number, column: number, tilt: number) => number,
-) {
+): BandLine[] {
   const lines = Array.from({ length: values.length / BAND_ROW_COUNT }, (_, column) => ({
     column,
     tilt: 0,
@@ -89,24 +90,18 @@ export function findBestLines(
   }));
   for (let tilt = -maxTilt; tilt <= maxTilt; tilt++) {
     const means = averageAlongLines(values, tilt);
-    for (const line of lines) {
-      const score = getScore(means[line.column], line.column, tilt);
-      if (score > line.score) {
-        line.score = score;
-        line.tilt = tilt;
-      }
+    for (let column = 0; column < lines.length; column++) {
+      const score = getScore(means[column], column, tilt);
+      if (score > lines[column].score) lines[column] = { column, tilt, score };
     }
   }
   return lines;
 }
 
-export function getBandRuling({ getColumnRuling }: RulingBand, { column, tilt }: BandLine): Ruling {
-  return { top: getColumnRuling(column - tilt).top, bottom: getColumnRuling(column + tilt).bottom };
+export function findBestLine(lines: BandLine[]): BandLine {
+  return lines.reduce((best, line) => (line.score > best.score ? line : best));
 }
 
-/** Returns `ruling` moved to the right by `distance`. */
-export function shiftRuling({ top, bottom }: Ruling, distance: number): Ruling {
-  const down = getDirection(top, bottom);
-  const right = { x: down.y, y: -down.x };
-  return { top: offsetPoint(top, right, distance), bottom: offsetPoint(bottom, right, distance) };
+export function getBandRuling({ getColumnRuling }: RulingBand, { column, tilt }: BandLine): Ruling {
+  return { top: getColumnRuling(column - tilt).top, bottom: getColumnRuling(column + tilt).bottom };
 }

@@ -1,5 +1,4 @@
-import { getOuterCorners } from '../detection/book-detection';
-import { mapOutline } from '../detection/outline';
+import { getOuterCorners, mapOutline } from '../detection/outline';
 import { applyHomography, IDENTITY_HOMOGRAPHY, type Homography } from '../geometry/homography';
 import type { PageEdges, Point } from '../geometry/types';
 import { computeDistance, interpolatePoints } from '../geometry/vector';
