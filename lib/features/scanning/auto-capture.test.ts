@@ -3,12 +3,14 @@ import { readFileSync } from 'node:fs';
 import { loadSkia } from '@/dev/node/skia';
 import { createNodeVisionRuntime } from '@/dev/node/vision-runtime';
 import { drawScaledImage, renderImage, renderPixels } from '@/lib/vision/images/rendering';
+import { FilterMode, MipmapMode } from '@/lib/vision/images/skia';
 
 import { createCaptureState, reduceCaptureState, shouldAutoCapture } from './capture-rules';
 
 const FRAME_SIZE = { width: 640, height: 480 };
-const FRAME_INTERVAL_MS = 200;
+const FRAME_INTERVAL_MS = 250;
 const SHAKE_PIXELS = 3;
+const SHAKE_DEGREES = 0.4;
 
 let skia;
 let spreads;
@@ -27,11 +29,9 @@ function renderFrame(spread, timestampMs, handProgress) {
   const image = renderPixels(skia, FRAME_SIZE, (canvas) => {
     const paint = skia.Paint();
     canvas.drawImage(spread, 0, 0);
-    canvas.drawImage(
-      spread,
-      Math.round(SHAKE_PIXELS * Math.sin(timestampMs / 170)),
-      Math.round(SHAKE_PIXELS * Math.cos(timestampMs / 290)),
-    );
+    canvas.translate(SHAKE_PIXELS * Math.sin(timestampMs / 170), SHAKE_PIXELS * Math.cos(timestampMs / 290));
+    canvas.rotate(SHAKE_DEGREES * Math.sin(timestampMs / 410), FRAME_SIZE.width / 2, FRAME_SIZE.height / 2);
+    canvas.drawImageOptions(spread, 0, 0, FilterMode.Linear, MipmapMode.None);
     paint.setColor(skia.Color('#C68863'));
     if (handProgress !== null) canvas.drawOval(skia.XYWHRect(430 - 400 * handProgress, 110, 190, 520), paint);
   });

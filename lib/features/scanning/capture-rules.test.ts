@@ -37,7 +37,7 @@ function createReplay(framesPerSecond, { autoCapture = true } = {}) {
       replay.state = reduceCaptureState(replay.state, event);
     },
     capture(trigger, timestampMs) {
-      replay.captures.push({ trigger, timestampMs, spread: replay.state.latestFrame.signature?.[0] });
+      replay.captures.push({ trigger, timestampMs, spread: replay.state.content?.signature[0] });
       replay.dispatch({ type: 'captureStarted', trigger, timestampMs });
     },
     /** `view` is an analysis, or a function from the time in milliseconds to one. */
@@ -129,6 +129,15 @@ describe.each([1, 10, 30])('at %i frames a second', (framesPerSecond) => {
     const intervals = times.slice(1).map((timeMs, index) => timeMs - times[index]);
     expect(intervals.length).toBeGreaterThan(1);
     expect(Math.min(...intervals)).toBeGreaterThanOrEqual(1500);
+  });
+
+  it('captures through a noisy signature, after a longer wait', () => {
+    const replay = createReplay(framesPerSecond);
+    let frameCount = 0;
+    replay.play(4000, () => showBook({ spread: 1 + 0.3 * (frameCount++ % 2) }));
+    expect(replay.captures.map(({ timestampMs }) => timestampMs)).toEqual([
+      Math.max(1500, 2 * frameIntervalMs),
+    ]);
   });
 
   it('waits for a sharp frame', () => {

@@ -2,15 +2,14 @@ import type { CaptureMode } from '@/lib/vision/geometry/types';
 import { compareSignatures } from '@/lib/vision/live/signature';
 import type { FrameAnalysis } from '@/lib/vision/live/types';
 
-import { type DetectionState, MIN_STEADY_DURATION_MS, SEARCHING, updateDetectionState } from './steadiness';
+import { type PageContent, updatePageContent } from './content-stillness';
+import { type DetectionState, SEARCHING, updateDetectionState } from './steadiness';
 
 const MIN_CAPTURE_INTERVAL_MS = 1500;
 const MIN_SHARPNESS = 0.5;
 const MIN_BRIGHTNESS = 0.15;
 /** Signatures that differ by more than this belong to different pages. */
 const PAGE_TURN_DIFFERENCE = 0.5;
-/** A larger change of the signature means that a hand or a page is moving over the book. */
-const CONTENT_MOTION_DIFFERENCE = 0.35;
 
 export type CaptureTrigger = 'tap' | 'auto';
 
@@ -29,9 +28,8 @@ interface ExcludedPages {
 export interface CaptureState {
   mode: CaptureMode;
   detection: DetectionState;
-  /** What is printed on the pages in view, and since when it has not changed. */
-  content: { signature: Float32Array; sinceMs: number } | null;
-  latestFrame: Pick<FrameAnalysis, 'signature'> & { timestampMs: number; isSharp: boolean; isDark: boolean };
+  content: PageContent | null;
+  latestFrame: { timestampMs: number; showsBook: boolean; isSharp: boolean; isDark: boolean };
   /** By mode, because signatures of one page and of two are not comparable. */
   excludedPages: Partial<Record<CaptureMode, ExcludedPages>>;
   /** Why auto-capture skips the pages in view, or null if it may take them. */
@@ -50,7 +48,7 @@ export type CaptureEvent =
 const NO_BOOK_IN_VIEW = {
   detection: SEARCHING,
   content: null,
-  latestFrame: { signature: null, timestampMs: 0, isSharp: false, isDark: false },
+  latestFrame: { timestampMs: 0, showsBook: false, isSharp: false, isDark: false },
 } satisfies Partial<CaptureState>;
 
 export function createCaptureState(mode: CaptureMode): CaptureState {
@@ -61,33 +59,31 @@ function setExcludedPages(state: CaptureState, pages: ExcludedPages | undefined)
   return { ...state, excludedPages: { ...state.excludedPages, [state.mode]: pages } };
 }
 
-function getSignatureInView({ latestFrame, content }: CaptureState): Float32Array | null {
-  return latestFrame.signature ?? content?.signature ?? null;
+function getSignatureInView({ content }: CaptureState): Float32Array | null {
+  return content?.signature ?? null;
 }
 
 /** Returns whether the latest frame shows a detected, sharp book on which nothing moves. */
 function isReadyForPhoto({ detection, content, latestFrame }: CaptureState): boolean {
   return (
     detection.status === 'detected' &&
-    latestFrame.signature !== null &&
+    latestFrame.showsBook &&
     latestFrame.isSharp &&
-    content !== null &&
-    latestFrame.timestampMs - content.sinceMs >= MIN_STEADY_DURATION_MS
+    content?.isStill === true
   );
 }
 
 function applyFrame(state: CaptureState, analysis: FrameAnalysis, timestampMs: number): CaptureState {
   const { signature, sharpness, brightness } = analysis;
   const detection = updateDetectionState(state.detection, analysis.detection, timestampMs);
-  let content = detection.status === 'searching' ? null : state.content;
-  if (
-    signature &&
-    (!content || compareSignatures(content.signature, signature) > CONTENT_MOTION_DIFFERENCE)
-  ) {
-    content = { signature, sinceMs: timestampMs };
-  }
-  const isSharp = sharpness >= MIN_SHARPNESS;
-  const latestFrame = { signature, timestampMs, isSharp, isDark: brightness < MIN_BRIGHTNESS };
+  const previousContent = detection.status === 'searching' ? null : state.content;
+  const content = signature ? updatePageContent(previousContent, signature, timestampMs) : previousContent;
+  const latestFrame = {
+    timestampMs,
+    showsBook: signature !== null,
+    isSharp: sharpness >= MIN_SHARPNESS,
+    isDark: brightness < MIN_BRIGHTNESS,
+  };
   const nextState = { ...state, detection, content, latestFrame };
 
   const excludedPages = state.excludedPages[state.mode];

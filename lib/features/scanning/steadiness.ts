@@ -2,7 +2,7 @@ import type { BookDetection, Quad } from '@/lib/vision/geometry/types';
 import { computeDistance } from '@/lib/vision/geometry/vector';
 
 export const MIN_COVERAGE = 0.3;
-export const MIN_STEADY_DURATION_MS = 500;
+const MIN_STEADY_DURATION_MS = 500;
 /** A book that the analysis misses for at most this long keeps its state and outline. */
 const LOST_BOOK_TIMEOUT_MS = 300;
 
