@@ -7,7 +7,7 @@ import {
   pressButton,
 } from './support/listen';
 import { expect, test } from './support/test';
-import { replacePageText } from './support/viewer';
+import { replacePageText, startDrag } from './support/viewer';
 
 const startingWith = (text) => ({ text: expect.stringMatching(new RegExp(`^${text}`)) });
 
@@ -56,10 +56,12 @@ test('speaks a tapped sentence with the chosen voice and speed', async ({ page }
   await expectUtterance(page, { text: 'Nobody had come to meet her.', rate: 1.5, voice: { name: 'Orla' } });
 });
 
-test('follows the sentence in a long book until the user scrolls away', async ({ page }) => {
+test('follows a seek in a long book until the user scrolls away', async ({ page }) => {
   await openBookRoute(page, 'listen', 'listen-long-book', '&pageId=demo-399&charOffset=900');
-  await pressButton(page, 'Next page');
-  const getSentenceTop = async () => (await getActiveSentence(page).boundingBox()).y;
+  await startDrag(page, page.getByRole('slider'), { x: -60, y: 0 });
+  await page.mouse.up();
+  await expect(page.getByText(/^Page 1\d\d of 500/).filter({ visible: true })).toBeVisible();
+  const getSentenceTop = async () => (await getActiveSentence(page).boundingBox())?.y;
   await expect.poll(async () => Math.abs((await getSentenceTop()) - 260)).toBeLessThan(50);
 
   await page.mouse.move(200, 300);

@@ -115,7 +115,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.screen,
   },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
   skipButton: { flex: 1, alignItems: 'center' },
   chips: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.sm },
   chip: { flex: 1 },
