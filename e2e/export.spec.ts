@@ -1,7 +1,7 @@
 import { readEpub } from '../dev/fixtures/read-epub';
 import { readPdf } from '../dev/fixtures/read-pdf';
 import { createTestPdf } from '../dev/fixtures/test-pdf';
-import { choosePdf, clickForSharedFile, getButton, getExportButton } from './support/export';
+import { choosePdf, clickForSharedFile, getButton, getExportButton, measureInkFraction } from './support/export';
 import { getCounter, openScanner } from './support/scanner';
 import { expect, test } from './support/test';
 
@@ -23,6 +23,11 @@ test('four scanned pages become a searchable PDF without a network, and the book
   expect(name).toBe('The Harbour Light.pdf');
   expect(pages).toHaveLength(4);
   expect(pages[0].text).toContain('came into the harbour');
+  // The highlight is on the printed line, and not in the space below it.
+  const { box } = pages[0].runs.find(({ text }) => text.includes('harbour'));
+  const spaceBelow = { ...box, y: box.y + box.height, height: box.height / 5 };
+  expect(await measureInkFraction(bytes, box)).toBeGreaterThan(0.1);
+  expect(await measureInkFraction(bytes, spaceBelow)).toBeLessThan(0.02);
   await page.goto('/');
   await expect(page.getByRole('button', { name: /^The Harbour Light/ })).toBeVisible();
 });

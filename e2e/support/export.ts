@@ -1,5 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+
+/** An export can include the wait for its pages to be flattened and recognized. */
+const EXPORT_TIMEOUT_MS = 240_000;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
 export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Book detail, beneath the sheet, has a button of the same name. */
@@ -7,7 +13,7 @@ export const getExportButton = (page) => getButton(page, 'Export PDF').last();
 
 /** Clicks `button`, and returns the file that reaches the share sheet, which is a download in the browser. */
 export async function clickForSharedFile(page, button) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
+  const [download] = await Promise.all([page.waitForEvent('download', { timeout: EXPORT_TIMEOUT_MS }), button.click()]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
@@ -17,4 +23,18 @@ export async function choosePdf(page, name, bytes) {
     page.getByRole('button', { name: /^Choose a PDF/ }).click(),
   ]);
   await chooser.setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) });
+}
+
+/** Returns the fraction of dark pixels in `box`, which is normalized to the first page image of `pdf`. */
+export async function measureInkFraction(pdf, box) {
+  const image = await loadImage(pdf.subarray(pdf.indexOf(JPEG_SIGNATURE)));
+  const context = createCanvas(image.width, image.height).getContext('2d');
+  context.drawImage(image, 0, 0);
+  const { data } = context.getImageData(
+    box.x * image.width,
+    box.y * image.height,
+    box.width * image.width,
+    box.height * image.height,
+  );
+  return data.filter((value, index) => index % 4 === 0 && value < 128).length / (data.length / 4);
 }
