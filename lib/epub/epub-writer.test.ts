@@ -97,7 +97,7 @@ it('refuses a source without text', async () => {
   await expect(build({ paragraphs: [] })).rejects.toMatchObject({ code: 'noReadableText' });
 });
 
-it('zips no further file until the progress listener has settled', async () => {
+it('takes no further step until the progress listener has settled', async () => {
   const events = [];
   const onProgress = async (completedCount) => {
     events.push(`start ${completedCount}`);
@@ -107,11 +107,15 @@ it('zips no further file until the progress listener has settled', async () => {
 
   await build({ onProgress });
 
-  expect(events).toEqual([1, 2, 3, 4, 5, 6].flatMap((count) => [`start ${count}`, `end ${count}`]));
+  expect(events).toEqual([1, 2, 3, 4, 5, 6, 7].flatMap((count) => [`start ${count}`, `end ${count}`]));
 });
 
-it('stops when the progress listener rejects', async () => {
-  await expect(build({ onProgress: () => Promise.reject(new Error('Cancelled')) })).rejects.toThrow(
+it('stops zipping when the progress listener rejects', async () => {
+  const onProgress = async (completedCount) => {
+ if (completedCount === 3) throw new Error('Cancelled');
+};
+
+  await expect(build({ onProgress })).rejects.toThrow(
     'Cancelled',
   );
 });

@@ -26,8 +26,8 @@ export interface EpubContent {
   formatChapterTitle(chapter: Chapter): string;
 }
 
-/** Is awaited after each zipped file, so the caller can yield to the interface, or reject to stop. */
-export type EpubProgressListener = (completedFileCount: number, totalFileCount: number) => Promise<void>;
+/** Is awaited after each formatted chapter and each zipped file. It can yield, or reject to stop. */
+export type EpubProgressListener = (completedStepCount: number, stepCount: number) => Promise<void>;
 
 /** Returns the bytes of a text-only EPUB 3. Rejects with `noReadableText` when there are no paragraphs. */
 export async function buildEpub(
@@ -56,15 +56,20 @@ export async function buildEpub(
   addContentFile(PACKAGE_FILE_NAME, formatPackageDocument(metadata, chapters));
   addContentFile(NAVIGATION_FILE_NAME, formatNavigationDocument(metadata, chapters));
   addContentFile(STYLESHEET_FILE_NAME, STYLESHEET);
-  for (const chapter of chapters) addContentFile(chapter.fileName, formatChapterDocument(metadata, chapter));
-  return generateZip(zip, onProgress);
+  const fileCount = Object.keys(zip.files).length + chapters.length;
+  const stepCount = chapters.length + fileCount;
+  for (const [index, chapter] of chapters.entries()) {
+    addContentFile(chapter.fileName, formatChapterDocument(metadata, chapter));
+    await onProgress(index + 1, stepCount);
+  }
+  return generateZip(zip, (zippedFileCount) => onProgress(chapters.length + zippedFileCount, stepCount));
 }
 
 /**
  * jszip schedules its steps with `setImmediate`, which React Native runs before any touch or frame.
  * So the stream is paused at each new file until `onProgress` settles.
  */
-async function generateZip(zip: JSZip, onProgress: EpubProgressListener): Promise<Uint8Array> {
+async function generateZip(zip: JSZip, onProgress: (zippedFileCount: number) => Promise<void>): Promise<Uint8Array> {
   const paths = Object.keys(zip.files);
   const stream = zip.generateInternalStream({
     type: 'uint8array',
@@ -79,7 +84,7 @@ async function generateZip(zip: JSZip, onProgress: EpubProgressListener): Promis
         if (!currentFile || currentFile === reportedPath) return;
         reportedPath = currentFile;
         stream.pause();
-        lastReport = onProgress(paths.indexOf(currentFile) + 1, paths.length);
+        lastReport = onProgress(paths.indexOf(currentFile) + 1);
         lastReport.then(() => stream.resume(), reject);
       })
       .then(resolve, reject);

@@ -38,7 +38,7 @@ async function writeEpub(
           ? i18n.t('common.pageNumber', { number: firstPage })
           : i18n.t('export.chapterTitle', { firstPage, lastPage }),
     },
-    (completedFileCount, totalFileCount) => reportProgress('saving', completedFileCount, totalFileCount),
+    (completedStepCount, stepCount) => reportProgress('saving', completedStepCount, stepCount),
   );
   await fileStore.write(partialPath, epub);
 }
