@@ -1,7 +1,13 @@
 import { readEpub } from '../dev/fixtures/read-epub';
 import { readPdf } from '../dev/fixtures/read-pdf';
 import { createTestPdf } from '../dev/fixtures/test-pdf';
-import { choosePdf, clickForSharedFile, getButton, getExportButton, measureInkFraction } from './support/export';
+import {
+  choosePdf,
+  clickForSharedFile,
+  getButton,
+  getExportButton,
+  measureInkFraction,
+} from './support/export';
 import { getCounter, openScanner } from './support/scanner';
 import { expect, test } from './support/test';
 

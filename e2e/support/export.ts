@@ -13,7 +13,10 @@ export const getExportButton = (page) => getButton(page, 'Export PDF').last();
 
 /** Clicks `button`, and returns the file that reaches the share sheet, which is a download in the browser. */
 export async function clickForSharedFile(page, button) {
-  const [download] = await Promise.all([page.waitForEvent('download', { timeout: EXPORT_TIMEOUT_MS }), button.click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: EXPORT_TIMEOUT_MS }),
+    button.click(),
+  ]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 

@@ -112,10 +112,8 @@ it('takes no further step until the progress listener has settled', async () => 
 
 it('stops zipping when the progress listener rejects', async () => {
   const onProgress = async (completedCount) => {
- if (completedCount === 3) throw new Error('Cancelled');
-};
+    if (completedCount === 3) throw new Error('Cancelled');
+  };
 
-  await expect(build({ onProgress })).rejects.toThrow(
-    'Cancelled',
-  );
+  await expect(build({ onProgress })).rejects.toThrow('Cancelled');
 });

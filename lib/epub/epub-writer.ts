@@ -69,7 +69,10 @@ export async function buildEpub(
  * jszip schedules its steps with `setImmediate`, which React Native runs before any touch or frame.
  * So the stream is paused at each new file until `onProgress` settles.
  */
-async function generateZip(zip: JSZip, onProgress: (zippedFileCount: number) => Promise<void>): Promise<Uint8Array> {
+async function generateZip(
+  zip: JSZip,
+  onProgress: (zippedFileCount: number) => Promise<void>,
+): Promise<Uint8Array> {
   const paths = Object.keys(zip.files);
   const stream = zip.generateInternalStream({
     type: 'uint8array',

@@ -60,14 +60,17 @@ it.each([
   expect(convert.mock.calls[0][2]).toMatchObject({ format: 'jpeg', quality: jpegQuality });
 });
 
-it('limits the long side of an image to 1600 px', async () => {
+it.each([
+  ['standard', 1600],
+  ['small', 1320],
+])('limits the long side of a %s page to %d px', async (quality, maxSide) => {
   const { startPdf, readOutput } = await createPdfFixture({
     pageTexts: ['One'],
     jpeg: createBlankJpeg(200, 2000),
   });
 
-  expect(Buffer.from(await readOutput(await startPdf())).toString('latin1')).toContain(
-    '/Width 160 /Height 1600',
+  expect(Buffer.from(await readOutput(await startPdf({ quality }))).toString('latin1')).toContain(
+    `/Width ${maxSide / 10} /Height ${maxSide}`,
   );
 });
 

@@ -3,14 +3,18 @@ import { getBook } from '@/lib/features/books/book-queries';
 import { getPage, listTextBlocks } from '@/lib/features/books/page-queries';
 import type { CoreServices } from '@/lib/features/core-services';
 import { PdfWriter, type PdfPage } from '@/lib/pdf/pdf-writer';
+import type { ConversionOptions } from '@/lib/platform/image-converter';
 import { getEffectiveText } from '@/lib/text/effective-text';
 import { alignTextToBlocks } from '@/lib/text/word-alignment';
 
 import { collectReadyPages } from './page-readiness';
 import type { JobContext, PdfOptions, PdfQuality, WrittenFile } from './types';
 
-const JPEG_QUALITIES: Record<PdfQuality, number> = { standard: 0.85, small: 0.6 };
-const MAX_IMAGE_SIDE = 1600;
+/** A page of text takes about 210 KB at quality 0.6 and 1600 px, so `small` also has fewer pixels. */
+const IMAGE_OPTIONS: Record<PdfQuality, ConversionOptions> = {
+  standard: { format: 'jpeg', quality: 0.85, maxSide: 1600 },
+  small: { format: 'jpeg', quality: 0.6, maxSide: 1320 },
+};
 
 async function loadPdfPage(
   { database, fileStore, imageConverter }: CoreServices,
@@ -27,11 +31,7 @@ async function loadPdfPage(
     throw new AppError('pagesNotReady', `pageId=${pageId} has no processed image`);
 
   const jpegPath = `${scratchDirectory}/page.jpg`;
-  await imageConverter.convert(page.processedImagePath, jpegPath, {
-    format: 'jpeg',
-    maxSide: MAX_IMAGE_SIDE,
-    quality: JPEG_QUALITIES[quality],
-  });
+  await imageConverter.convert(page.processedImagePath, jpegPath, IMAGE_OPTIONS[quality]);
   return {
     jpeg: await fileStore.read(jpegPath),
     lines: hasTextLayer ? alignTextToBlocks(getEffectiveText(page), blocks) : [],
