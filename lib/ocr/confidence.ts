@@ -12,6 +12,9 @@ const IRREGULAR_WORD = /[a-zß-ÿά-ώа-џ][0-9A-ZÀ-ÞΆ-ΫЀ-Я]/;
 /** The probability that a page loses if all of its words are irregular. */
 const IRREGULARITY_PENALTY = 0.3;
 
+/** Sideways text forms no lines, but far more fragments than a drawing does. */
+const MIN_SIDEWAYS_FRAGMENT_COUNT = 80;
+
 /** Maps a mean character probability to a confidence from 0 to 1, linearly on each side of the threshold. */
 function calibrateConfidence(probability: number): number {
   const [limit, confidenceAtLimit] = probability >= TRUSTED_PROBABILITY ? [1, 1] : [GARBLED_PROBABILITY, 0];
@@ -36,7 +39,10 @@ function computeIrregularShare(lines: ReadLine[]): number {
  * One unreadable line is excused, since an ornament or the edge of a picture can look like print.
  */
 export function computePageConfidence(lines: ReadLine[], textLines: ReadLine[]): number {
-  const unreadLines = lines.filter((line) => isPrintedLine(line) && !textLines.includes(line));
+  const rejectedLines = lines.filter((line) => !textLines.includes(line));
+  const fragments = rejectedLines.filter(({ isInPicture }) => !isInPicture);
+  const isSideways = fragments.length >= MIN_SIDEWAYS_FRAGMENT_COUNT && !textLines.some(isPrintedLine);
+  const unreadLines = isSideways ? fragments : rejectedLines.filter(isPrintedLine);
   const scoredLines = unreadLines.length > 1 ? [...textLines, ...unreadLines] : textLines;
   if (scoredLines.length === 0) return 1;
   return calibrateConfidence(

@@ -18,8 +18,9 @@ const MAX_DOUBTFUL_LINE_COUNT = 16;
 const MIN_WORD_LENGTH = 3;
 /** In x-heights of the body text. */
 const MIN_GLYPH_HEIGHT = 0.7;
-/** In ascents: the reach of a paragraph's next line, and of the clutter around a picture's fragment. */
-const NEIGHBOUR_DISTANCE = 2.6;
+const MAX_GLYPH_HEIGHT = 24;
+/** In ascents. It reaches the next line of double-spaced text. */
+const NEIGHBOUR_DISTANCE = 3.5;
 const MAX_NEIGHBOUR_SIZE_RATIO = 1.5;
 
 const LETTER_OR_DIGIT = new RegExp(`[0-9${LETTERS}]`, 'g');
@@ -34,6 +35,7 @@ export function isPrintedLine({ letterCount, alignment, isInPicture }: TextLine)
 
 /** Tells whether `line` is worth the cost of recognition. */
 export function isTextCandidate(line: TextLine, bodyXHeight: number): boolean {
+  if (bodyXHeight > 0 && line.xHeight > MAX_GLYPH_HEIGHT * bodyXHeight) return false;
   const isWordSized = line.letterCount >= MIN_WORD_LENGTH;
   if (line.isInPicture) return isWordSized && line.alignment >= PRINT_LIMITS.alignment;
   return isWordSized || line.ascent >= MIN_GLYPH_HEIGHT * bodyXHeight;
@@ -46,8 +48,8 @@ export function selectDoubtfulLines(lines: ReadLine[]): ReadLine[] {
     .slice(0, MAX_DOUBTFUL_LINE_COUNT);
 }
 
-function isNear(line: TextLine, other: TextLine): boolean {
-  const reach = NEIGHBOUR_DISTANCE * Math.min(line.ascent, other.ascent);
+function isNear(line: TextLine, other: TextLine, ascent: number): boolean {
+  const reach = NEIGHBOUR_DISTANCE * ascent;
   if (line.left > other.right + reach || line.right < other.left - reach) return false;
   return other.baseline.knots.some((y) => Math.abs(y - line.baseline.knots[0]) <= reach);
 }
@@ -57,7 +59,7 @@ function isBesidePrint(line: TextLine, printedLines: TextLine[]): boolean {
     (printed) =>
       printed.isInverted === line.isInverted &&
       line.ascent <= MAX_NEIGHBOUR_SIZE_RATIO * printed.ascent &&
-      isNear(line, printed),
+      isNear(line, printed, printed.ascent),
   );
 }
 
@@ -75,7 +77,10 @@ function isStandaloneText(line: ReadLine, lines: ReadLine[]): boolean {
   if (confidence < (isNumber ? MIN_CONFIDENCES.number : MIN_CONFIDENCES.isolated)) return false;
   if (letterCount > MIN_WORD_LENGTH) return true;
   const isCluttered = lines.some(
-    (other) => other !== line && other.confidence < MIN_CONFIDENCES.besidePrint && isNear(line, other),
+    (other) =>
+      other !== line &&
+      other.confidence < MIN_CONFIDENCES.besidePrint &&
+      isNear(line, other, Math.min(line.ascent, other.ascent)),
   );
   return !isCluttered && (isNumber || !startsWithLowerCase(text));
 }

@@ -5,7 +5,7 @@ import type { Bounds, Span } from './layout/types';
 import type { LineCrop } from './line-crop';
 
 /** The narrowest strip, in heights of the line image. */
-const MIN_STRIP_WIDTH = 0.5;
+const MIN_STRIP_WIDTH = 0.25;
 
 /** Cuts the crop into strips whose baseline lies in one pixel row, `baselineY`. */
 function planStrips({ left, right, baseline, above, below, initial }: LineCrop) {

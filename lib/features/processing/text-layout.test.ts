@@ -120,6 +120,12 @@ describe('lines', () => {
     expect(lines).toEqual([...BODY, '7']);
   });
 
+  it('keeps a last line of one short word', async () => {
+    const { lines } = await recognizePage((page) => page.printLines([...BODY, 'soon.'], { x: 70, y: 100 }));
+
+    expect(lines).toEqual([...BODY, 'soon.']);
+  });
+
   it('joins a drop cap to its word', async () => {
     const { text } = await recognizePage((page) => {
       page.printLines(['T'], { x: 70, y: 148, fontSize: 102 });

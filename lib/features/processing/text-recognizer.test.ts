@@ -74,7 +74,16 @@ describe('confidence', () => {
     expect((await fixture.recognize(image)).confidence).toBeLessThan(MIN_TRUSTED_CONFIDENCE);
   });
 
+  it('is under the threshold for a sideways page', async () => {
+    const page = createPrintedPage();
+    page.context.transform(0, 1, -1, 0, 1000, 0);
+    page.printLines(Array(6).fill(SAMPLE_LINES.en).flat(), { x: 100, y: 100 });
+
+    expect((await fixture.recognize(page.encodePng())).confidence).toBeLessThan(MIN_TRUSTED_CONFIDENCE);
+  });
+
   it.each([
+    ['ko', 'en'],
     ['ru', 'en'],
     ['en', 'ru'],
     ['es', 'bg'],

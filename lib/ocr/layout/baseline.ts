@@ -1,3 +1,4 @@
+import { clamp } from '../../vision/geometry/statistics';
 import { computeTrimmedMean, computeMedian } from '../statistics';
 import { getCenterX } from './glyph-index';
 import type { Baseline, Glyph, LineShape } from './types';
@@ -11,12 +12,19 @@ const BASELINE_TOLERANCE = 0.16;
 const SLOPE_DAMPING = 8;
 const FIT_ITERATION_COUNT = 3;
 
-/** Returns the baseline's y coordinate at `x`. Beyond its ends the baseline is level. */
+/** The baseline keeps its slope for this many knot intervals beyond each end, under the final punctuation. */
+const MAX_EXTRAPOLATION = 0.3;
+
+/** Returns the baseline's y coordinate at `x`. */
 export function getBaselineY({ left, right, knots }: Baseline, x: number): number {
-  if (x <= left) return knots[0];
-  if (x >= right) return knots[knots.length - 1];
-  const position = ((x - left) / (right - left)) * (knots.length - 1);
-  const index = Math.floor(position);
+  if (left === right) return knots[0];
+  const intervalCount = knots.length - 1;
+  const position = clamp(
+    ((x - left) / (right - left)) * intervalCount,
+    -MAX_EXTRAPOLATION,
+    intervalCount + MAX_EXTRAPOLATION,
+  );
+  const index = clamp(position | 0, 0, intervalCount - 1);
   return knots[index] + (position - index) * (knots[index + 1] - knots[index]);
 }
 

@@ -8,8 +8,8 @@ export const MIN_LETTER_HEIGHT = 4;
 const MAX_LETTER_ASPECT = 1.6;
 const SLICE_ASPECT = 0.6;
 
-/** In pixels. A rule is longer than a dash and thinner than a blurred word. */
-const MIN_RULE_WIDTH = 40;
+/** In pixels. A rule is longer than a dash with a letter joined to it, and thinner than a blurred word. */
+const MIN_RULE_WIDTH = 70;
 const MAX_RULE_THICKNESS = 5;
 /** Joined letters have two or more runs for each pixel of width; a rule has few, even if it is curved. */
 const MAX_RULE_RUN_DENSITY = 0.7;

@@ -12,6 +12,8 @@ const MAX_GLYPH_HEIGHT = 1.9;
 const MIN_LETTER_HEIGHT_RATIO = 0.5;
 const MAX_GLYPH_GAP = 0.9;
 const MAX_GROWTH = 25;
+const MAX_ADJOINING_GAP = 0.6;
+const MAX_ADJOINING_OFFSET = 0.3;
 /** How far punctuation extends a line beyond its last letter. It keeps rules and specks out. */
 const MAX_MARK_OVERHANG = 2.6;
 /** In square ascents. A full stop is larger. */
@@ -33,7 +35,8 @@ function findBandGlyphs(queryGlyphs: GlyphQuery, { baseline, ascent }: LineShape
     top,
     bottom,
   }).filter((glyph) => {
-    if (glyph.height > MAX_GLYPH_HEIGHT * ascent) return false;
+    if (glyph.height > MAX_GLYPH_HEIGHT * ascent || glyph.area < MIN_MARK_AREA * ascent * ascent)
+      return false;
     const rise = (getBaselineY(baseline, getCenterX(glyph)) - getCenterY(glyph)) / ascent;
     return rise >= -BAND_BELOW && rise <= BAND_ABOVE;
   });
@@ -44,9 +47,7 @@ function extendEdge(edge: number, direction: 1 | -1, glyphs: Glyph[], ascent: nu
   const getNearSide = (glyph: Glyph) => (direction === 1 ? glyph.left : -glyph.right);
   let position = direction * edge;
   let letterPosition = position;
-  const candidates = glyphs.filter(
-    (glyph) => getNearSide(glyph) + glyph.width > position && glyph.area >= MIN_MARK_AREA * ascent * ascent,
-  );
+  const candidates = glyphs.filter((glyph) => getNearSide(glyph) + glyph.width > position);
   for (const glyph of candidates.sort((a, b) => getNearSide(a) - getNearSide(b))) {
     if (getNearSide(glyph) - position > MAX_GLYPH_GAP * ascent) break;
     const farSide = getNearSide(glyph) + glyph.width;
@@ -68,6 +69,32 @@ function growLine(chain: Glyph[], queryFreeGlyphs: GlyphQuery): GlyphLine {
   return { ...(addedLetters.length > 0 ? fitLineShape(letters) : shape), left, right, letters, glyphs };
 }
 
+/** A chain breaks at a long dash or at faint letters, and can leave two halves that end side by side. */
+function areAdjoining(line: GlyphLine, other: GlyphLine): boolean {
+  const ascent = other.ascent;
+  const gap = Math.max(line.left - other.right, other.left - line.right);
+  if (gap > MAX_ADJOINING_GAP * ascent || gap < -ascent) return false;
+  const x = line.left < other.left ? line.right : line.left;
+  const offset = Math.abs(getBaselineY(line.baseline, x) - getBaselineY(other.baseline, x));
+  const sizeRatio = line.ascent / ascent;
+  return (
+    offset <= MAX_ADJOINING_OFFSET * ascent &&
+    sizeRatio >= MIN_LETTER_HEIGHT_RATIO &&
+    sizeRatio <= MAX_GLYPH_HEIGHT
+  );
+}
+
+function mergeLines(first: GlyphLine, second: GlyphLine): GlyphLine {
+  const letters = first.letters.concat(second.letters);
+  return {
+    ...fitLineShape(letters),
+    left: Math.min(first.left, second.left),
+    right: Math.max(first.right, second.right),
+    letters,
+    glyphs: first.glyphs.concat(second.glyphs),
+  };
+}
+
 /** Groups `glyphs` into lines. Long chains come first, and claim the marks and short chains in their band. */
 export function assembleLines(glyphs: Glyph[]): GlyphLine[] {
   const chains = chainLetters(glyphs.filter(({ height }) => height >= MIN_LETTER_HEIGHT));
@@ -83,7 +110,9 @@ export function assembleLines(glyphs: Glyph[]): GlyphLine[] {
     freeLetters.forEach(claim);
     const line = growLine(freeLetters, (region) => queryGlyphs(region).filter(isFree));
     line.glyphs.slice(freeLetters.length).forEach(claim);
-    lines.push(line);
+    const index = lines.findIndex((other) => areAdjoining(line, other));
+    if (index < 0) lines.push(line);
+    else lines[index] = mergeLines(lines[index], line);
   }
   return lines;
 }
