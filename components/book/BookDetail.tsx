@@ -12,12 +12,10 @@ import { findNextProblemIndex, hasProblem } from '@/lib/features/books/page-stat
 import { BookOverlays, type BookOverlayName } from './BookOverlays';
 import { BookOverview } from './BookOverview';
 import { EmptyBook } from './EmptyBook';
-import { PageGrid } from './PageGrid';
+import { PageGrid, scrollToPage } from './PageGrid';
 import { PageOverlays, type PageOverlayName } from './PageOverlays';
 import { ProblemBar } from './ProblemBar';
 import { ReorderScreen } from './ReorderScreen';
-
-const VIEWPORT_CENTER = 0.5;
 
 export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSummary[] }) {
   const { t } = useTranslation();
@@ -31,7 +29,7 @@ export function BookDetail({ book, pages }: { book: BookSummary; pages: PageSumm
 
   function revealPage(index: number) {
     setMarkedPageId(pages[index].id);
-    void gridRef.current?.scrollToIndex({ index, viewPosition: VIEWPORT_CENTER });
+    if (gridRef.current) scrollToPage(gridRef.current, index);
   }
 
   function revealNextProblem() {

@@ -137,6 +137,7 @@ const useStyles = createStylesHook((colors) => ({
   caption: { alignItems: 'center', height: MIN_TOUCH_TARGET, paddingTop: 7 },
   menuButton: {
     position: 'absolute',
+    top: 0,
     right: 0,
     alignItems: 'flex-end',
     justifyContent: 'flex-start',

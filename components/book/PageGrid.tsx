@@ -14,6 +14,14 @@ interface PageGridProps extends Pick<PageCellProps, 'bookId' | 'onOpenOverlay'> 
   ref: Ref<FlashListRef<PageSummary>>;
 }
 
+/** Centres the page at `index`. `scrollToIndex` would also load the thumbnails of two screens on the way. */
+export function scrollToPage(grid: FlashListRef<PageSummary>, index: number): void {
+  const cell = grid.getLayout(index);
+  if (!cell) return;
+  const offset = grid.getFirstItemOffset() + cell.y - (grid.getWindowSize().height - cell.height) / 2;
+  grid.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+}
+
 export function PageGrid({ pages, markedPageId, header, ref, ...cellProps }: PageGridProps) {
   const { width } = useWindowDimensions();
   const layout = useMemo(() => createGridLayout(width), [width]);

@@ -14,9 +14,6 @@ import { DeleteBookDialog } from './DeleteBookDialog';
 import { RenameBookSheet } from './RenameBookSheet';
 import { SortBar } from './SortBar';
 
-/** FlashList would otherwise follow the top row when a new book or a new sort order displaces it. */
-const NO_POSITION_TRACKING = { disabled: true };
-
 export function BookList({ books, sort }: { books: BookSummary[]; sort: Settings['librarySort'] }) {
   const { t } = useTranslation();
   const { subject: selectedBook, open, getProps } = useOverlay<'menu' | 'rename' | 'delete', BookSummary>();
@@ -41,7 +38,8 @@ export function BookList({ books, sort }: { books: BookSummary[]; sort: Settings
             <SortBar bookCount={books.length} sort={sort} />
           </View>
         }
-        maintainVisibleContentPosition={NO_POSITION_TRACKING}
+        // FlashList would otherwise follow the top row when a new book or sort order displaces it.
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

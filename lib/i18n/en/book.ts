@@ -45,7 +45,7 @@ export const bookStrings = {
   pageDeleted: 'Page deleted',
   reorder: 'Reorder',
   reorderTitle: 'Reorder pages',
-  reorderHint: 'Hold a page and drag it, or tap it to type its new number.',
+  reorderHint: 'Hold and drag a page, or tap it to move it.',
   missingPages_one: 'Page {{first}} may be missing',
   missingPages_other: 'Pages {{first}}–{{last}} may be missing',
   scanMissing_one: 'Scan it',
