@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import type { Queries } from '@/lib/database/database';
 import { books, type Page } from '@/lib/database/schema';
 import { insertBook } from '@/lib/features/books/book-changes';
 import type { Services } from '@/lib/features/services';
@@ -16,6 +17,7 @@ const LONG_TITLE =
 
 const FAILED: Partial<Page> = { state: 'failed', errorMessage: errorStrings.recognitionFailed };
 const UNCERTAIN: Partial<Page> = { ocrConfidence: 0.3 };
+const CORRECTED: Partial<Page> = { correctedText: 'My own words.' };
 const QUEUED: Partial<Page> = { state: 'captured' };
 
 async function createDemoPages(demoIndexes: number[], columnsByIndex: Record<number, Partial<Page>> = {}) {
@@ -85,6 +87,9 @@ async function addShelf(services: Services) {
   for (const book of shelf) await addShelfBook(services, book);
 }
 
+const insertEmptyBook = (queries: Queries, bookId: string, title: string) =>
+  insertBook(queries, bookId, { title, language: 'en', source: 'scan' });
+
 /** Seeds one book, as `/books/book`. */
 const seedBook = (createPages: () => Promise<SyntheticPage[]>): Scenarios[string] => ({
   seed: async (services) =>
@@ -98,25 +103,21 @@ export const libraryScenarios: Scenarios = {
   },
   'library-books': { seed: addShelf },
   'library-200-books': {
-    async seed(services) {
-      const pages = [{ text: '', image: await drawCover('Collected Works', '#1F3A5F') }];
-      for (let number = 200; number >= 1; number--) {
-        await addSyntheticBook(services, { bookId: `book-${number}`, title: `Volume ${number}`, pages });
-      }
-    },
+    seed: ({ database }) =>
+      database.write(async (queries) => {
+        for (let number = 1; number <= 200; number++)
+          await insertEmptyBook(queries, `book-${number}`, `Volume ${number}`);
+      }),
   },
   'book-empty': {
     seed: ({ database }) =>
-      database.write((queries) =>
-        insertBook(queries, 'book', { title: 'The Harbour Light', language: 'en', source: 'scan' }),
-      ),
+      database.write((queries) => insertEmptyBook(queries, 'book', 'The Harbour Light')),
   },
   'book-12-pages': seedBook(() => createMarkedPages(12)),
   'book-500-pages': seedBook(() => createMarkedPages(500, { 299: UNCERTAIN })),
-  'book-failed-pages': seedBook(() => createMarkedPages(4, { 1: FAILED, 2: FAILED })),
-  'book-corrected-page': seedBook(() => createMarkedPages(2, { 0: { correctedText: 'My own words.' } })),
-  'book-missing-pages': seedBook(() => createDemoPages([0, 1, 4, 5])),
-  'book-duplicate-page': seedBook(() => createDemoPages([0, 1, 2, 2, 3])),
+  'book-failed-pages': seedBook(() => createMarkedPages(4, { 0: CORRECTED, 1: FAILED, 2: FAILED })),
+  /** A spread is missing, and the page after the gap is there twice. */
+  'book-broken-sequence': seedBook(() => createDemoPages([0, 1, 4, 4, 5])),
   /** Combine it with `stalled-ocr`. */
   'book-problems': seedBook(() =>
     createDemoPages([0, 1, 4, 5, 2, 3], { 1: UNCERTAIN, 4: FAILED, 5: QUEUED }),
