@@ -6,6 +6,8 @@ const MIN_TEXT_LENGTH = 80;
 const MIN_LENGTH_RATIO = 0.8;
 /** Short enough that most samples have no OCR error, and long enough to be rare on another page. */
 const SAMPLE_LENGTH = 14;
+/** How many characters OCR differences may shift a sample in the other copy. */
+const MAX_SAMPLE_SHIFT = 250;
 /** The first, small sample rejects nearly all pairs cheaply. */
 const SAMPLING_STAGES = [
   { sampleCount: 6, minMatchCount: 1 },
@@ -17,7 +19,8 @@ function countMatchingSamples(text: string, otherText: string, sampleCount: numb
   let matchCount = 0;
   for (let index = 0; index < sampleCount; index++) {
     const start = Math.floor((index + 0.5) * stride);
-    if (otherText.includes(text.slice(start, start + SAMPLE_LENGTH))) matchCount++;
+    const nearbyText = otherText.slice(Math.max(0, start - MAX_SAMPLE_SHIFT), start + MAX_SAMPLE_SHIFT);
+    if (nearbyText.includes(text.slice(start, start + SAMPLE_LENGTH))) matchCount++;
   }
   return matchCount;
 }
