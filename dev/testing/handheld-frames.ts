@@ -25,6 +25,7 @@ export interface CameraView {
   /** Clockwise. The frame turns with the photo by the nearest multiple of 90°. */
   rotationDegrees?: number;
   zoom?: number;
+  /** From 0 to 1. */
   exposure?: number;
   blurPixels?: number;
 }
@@ -94,8 +95,9 @@ export function createDemoCamera(skia: SkiaApi, name: string) {
           canvas.scale(scale, scale);
           canvas.translate(-photo.width() / 2, -photo.height() / 2);
           canvas.drawPaint(paint);
+          if (exposure < 1) canvas.drawColor(Float32Array.of(0, 0, 0, 1 - exposure));
         });
-        for (let index = 0; index < pixels.length; index++) if (index % 4 < 3) pixels[index] *= exposure;
+
         return { ...size, pixels, timestampMs };
       });
     },

@@ -16,7 +16,7 @@ const KINK_COST = 3.5;
 /** The cost of a strip, times its squared slope: a page's edges are roughly square to its sides. */
 const SLOPE_COST = 0.2;
 /** A partial curve that scores this much less than the best one is not continued. */
-const BEAM_WIDTH = 25;
+const BEAM_WIDTH = 20;
 
 const SLOPE_COSTS = Array.from({ length: SLOPE_COUNT }, (_, index) => SLOPE_COST * (index - MAX_SLOPE) ** 2);
 
@@ -73,32 +73,33 @@ function crossStrip(
   const { corridor, stripCount, innerRow, direction, minDepth, depthCount } = half;
   const { totals, depthTotals, depthSlopes } = frontier;
   const next = createFrontier(depthCount);
+  const { totals: nextTotals, depthTotals: nextDepthTotals, previousSlopes } = next;
+  const minTotal = frontier.bestTotal - BEAM_WIDTH;
   for (let depth = minDepth; depth < depthCount; depth++) {
-    if (depthTotals[depth] <= frontier.bestTotal - BEAM_WIDTH) continue;
+    if (depthTotals[depth] <= minTotal) continue;
     const stripWidth = getCorridorWidth(corridor, innerRow + depth * direction) / stripCount;
     const stripScore = areaScores[depth] - LENGTH_COST * stripWidth;
-    const firstState = depth * SLOPE_COUNT;
-    for (let slope = 0; slope < SLOPE_COUNT; slope++) {
-      const nextDepth = depth + slope - MAX_SLOPE;
-      if (nextDepth < minDepth || nextDepth >= depthCount) continue;
-      let previousSlope = depthSlopes[depth];
-      let total = depthTotals[depth] - KINK_COST;
-      for (
-        let candidate = slope > 0 ? slope - 1 : 0;
-        candidate <= slope + 1 && candidate < SLOPE_COUNT;
-        candidate++
-      ) {
-        const candidateTotal = totals[firstState + candidate] - (candidate === slope ? 0 : BEND_COST);
-        if (candidateTotal > total) {
-          total = candidateTotal;
-          previousSlope = candidate;
-        }
+    const kinkTotal = depthTotals[depth] - KINK_COST;
+    const kinkSlope = depthSlopes[depth];
+    const firstSlope = Math.max(0, minDepth - depth + MAX_SLOPE);
+    const slopeEnd = Math.min(SLOPE_COUNT, depthCount - depth + MAX_SLOPE);
+    for (let slope = firstSlope, state = depth * SLOPE_COUNT + slope; slope < slopeEnd; slope++, state++) {
+      // The curve arrives straight, with a bend from either neighbouring slope, or with a kink from the best.
+      const fromLower = slope > 0 ? totals[state - 1] - BEND_COST : kinkTotal;
+      const fromHigher = slope < SLOPE_COUNT - 1 ? totals[state + 1] - BEND_COST : kinkTotal;
+      const straight = totals[state];
+      let total = straight > kinkTotal ? straight : kinkTotal;
+      let previousSlope = straight > kinkTotal ? slope : kinkSlope;
+      if (fromLower > total || fromHigher > total) {
+        total = fromLower > fromHigher ? fromLower : fromHigher;
+        previousSlope = fromLower > fromHigher ? slope - 1 : slope + 1;
       }
-      total += stripScore + segmentScores[firstState + slope] - SLOPE_COSTS[slope];
-      next.totals[nextDepth * SLOPE_COUNT + slope] = total;
-      next.previousSlopes[nextDepth * SLOPE_COUNT + slope] = previousSlope;
-      if (total > next.depthTotals[nextDepth]) {
-        next.depthTotals[nextDepth] = total;
+      total += stripScore + segmentScores[state] - SLOPE_COSTS[slope];
+      const nextDepth = depth + slope - MAX_SLOPE;
+      nextTotals[nextDepth * SLOPE_COUNT + slope] = total;
+      previousSlopes[nextDepth * SLOPE_COUNT + slope] = previousSlope;
+      if (total > nextDepthTotals[nextDepth]) {
+        nextDepthTotals[nextDepth] = total;
         next.depthSlopes[nextDepth] = slope;
         if (total > next.bestTotal) next.bestTotal = total;
       }

@@ -27,6 +27,7 @@ const CORNER_FRACTION = 0.15;
 const RANKING_ROW_STEP = 5;
 const RANKING_STRIP_COUNT = 10;
 const TRACED_CORRIDOR_COUNT = 5;
+const MIN_TRACED_SCORE_RATIO = 0.7;
 
 /** Returns the frame's four borders as faint edges that face inward. */
 function getBorderLines({ width, height }: Size): Line[] {
@@ -118,7 +119,10 @@ export function findOutlines(edges: EdgeMap, regions: RegionMap): PageEdges[] {
         ({ corridor, score, middleRow }) => score > 0 && getCorridorWidth(corridor, middleRow) > minWidth,
       )
       .sort((a, b) => b.score - a.score)
-      .slice(0, TRACED_CORRIDOR_COUNT)
+      .filter(
+        ({ score }, index, [best]) =>
+          index < TRACED_CORRIDOR_COUNT && score >= MIN_TRACED_SCORE_RATIO * best.score,
+      )
       .map(({ corridor, middleRow }) => traceCurves(corridor, middleRow, points, areaScores))
       .sort((a, b) => b.score - a.score)[0];
   }

@@ -12,11 +12,10 @@ const MAX_KEYFRAME_AGE_MS = 2000;
 const MAX_KEYFRAME_SHIFT = 0.08;
 const MIN_CORRELATION = 0.8;
 /** Above this signature distance from the keyframe, the pages have changed. */
-const MAX_CONTENT_CHANGE = 0.4;
+const MAX_CONTENT_CHANGE = 0.45;
 /** A new detection this near to the tracked outline is averaged with it, so that the outline does not jump. */
 const MAX_BLENDED_DISTANCE = 0.02;
 const NEW_DETECTION_WEIGHT = 0.4;
-const SIGNATURE_LEVEL = 1;
 
 /** The frame in which the book was last searched for. Later frames align with it, so errors never add up. */
 interface Keyframe {
@@ -46,7 +45,7 @@ function followBook(
   const { motion, correlation } = alignFrame(keyframe.template, pyramid, previousMotion);
   if (correlation < MIN_CORRELATION) return null;
   const pages = keyframe.pages.map((page) => mapOutline(page, (point) => applyHomography(motion, point)));
-  const signature = computeSignature(pyramid[SIGNATURE_LEVEL], pages);
+  const signature = computeSignature(pyramid[0], pages);
   return compareSignatures(keyframe.signature, signature) <= MAX_CONTENT_CHANGE
     ? { keyframe, motion, pages, signature }
     : null;
@@ -84,7 +83,7 @@ export function trackBook(
     followed ? blendPage(followed.pages[index], page) : page,
   );
   if (pages.length === 0) return null;
-  const signature = computeSignature(pyramid[SIGNATURE_LEVEL], pages);
+  const signature = computeSignature(pyramid[0], pages);
   const keyframe = {
     pages,
     template: createTemplate(pyramid, getOuterCorners(pages)),

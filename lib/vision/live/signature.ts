@@ -1,4 +1,5 @@
 import { getRuling } from '../detection/outline';
+import { computeMean } from '../geometry/statistics';
 import type { PageEdges } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { sampleGreen } from './pyramid';
@@ -10,23 +11,50 @@ const INSET = 0.1;
 const PAGE_LENGTH = COLUMN_COUNT * ROW_COUNT;
 /** A sample is compared with those this many columns to either side, which cancels shading and exposure. */
 const CONTRAST_RADIUS = 3;
-/** Larger contrasts are compressed, so that a shadow's edge or a finger cannot outweigh the text. */
-const HALF_CONTRAST = 0.03;
+/** Larger contrasts are compressed, so that a picture or a finger cannot outweigh the text. */
+const HALF_CONTRAST = 0.018;
+/** Differences in green under this are rounding and sensor noise. */
+const NOISE_LEVEL = 0.6;
 /** The mean square under which a signature is a blank page's noise. */
 const NOISE_ENERGY = 0.01;
 /** Two detections of one page may be offset by this many columns. */
 const MAX_SHIFT_COLUMNS = 1;
+/** One printed half that is this near shows the same pages, whatever a hand covers of the rest. */
+const MAX_MATCHING_HALF_DISTANCE = 0.3;
+const MIN_PRINTED_ENERGY = 0.02;
+/** The most that such pages differ: enough to show movement, and too little for a page turn. */
+const PARTLY_COVERED_DISTANCE = 0.4;
+/** The left, right, top and bottom half, as pairs of quadrants. */
+const HALVES = [
+  [0, 1],
+  [2, 3],
+  [0, 2],
+  [1, 3],
+];
+
+/** Mean squares over a part of two signatures: of both together, and of their difference. */
+interface Comparison {
+  energy: number;
+  difference: number;
+}
+
+/** Returns how far `value` lies above or below both its neighbours. A shadow's edge gives 0, as does NaN. */
+function measureRidge(left: number, value: number, right: number): number {
+  const higher = (left > right ? left : right) + NOISE_LEVEL;
+  const lower = (left > right ? right : left) - NOISE_LEVEL;
+  return value > higher ? (value - higher) / value : value < lower ? (value - lower) / lower : 0;
+}
 
 function describeColumn(columns: number[][], column: number): number[] {
   const left = columns[Math.max(0, column - CONTRAST_RADIUS)];
   const right = columns[Math.min(COLUMN_COUNT - 1, column + CONTRAST_RADIUS)];
-  const contrasts = columns[column].map((value, row) => (2 * value) / (left[row] + right[row] + 1) - 1 || 0);
-  // The gutter's shadow and the text's margins run down every page alike.
+  const contrasts = columns[column].map((value, row) => measureRidge(left[row], value, right[row]));
+  // The text's margins and the gap between columns run down every page alike.
   const median = [...contrasts].sort((a, b) => a - b)[ROW_COUNT / 2];
   return contrasts.map((contrast) => (contrast - median) / (Math.abs(contrast - median) + HALF_CONTRAST));
 }
 
-/** Describes the pattern of words, line ends and pictures on `pages`, whose edges are normalized. */
+/** Describes the pattern of words, spaces and pictures on `pages`, whose edges are normalized. */
 export function computeSignature(level: RgbaImage, pages: PageEdges[]): Float32Array {
   const signature = new Float32Array(pages.length * PAGE_LENGTH);
   const getFraction = (index: number, count: number) => INSET + ((1 - 2 * INSET) * index) / (count - 1);
@@ -45,29 +73,46 @@ export function computeSignature(level: RgbaImage, pages: PageEdges[]): Float32A
   return signature;
 }
 
+/** Quadrants are numbered top left, bottom left, top right, bottom right. */
+function compareQuadrant(first: Float32Array, second: Float32Array, quadrant: number): Comparison {
+  const start = quadrant < 2 ? 0 : first.length / 2;
+  const end = start + first.length / 2;
+  const firstRow = (quadrant % 2) * (ROW_COUNT / 2);
+  const sumProducts = (a: Float32Array, b: Float32Array, shiftColumns: number) => {
+    const shift = shiftColumns * ROW_COUNT;
+    let sum = 0;
+    for (
+      let columnStart = Math.max(start, start - shift);
+      columnStart < Math.min(end, end - shift);
+      columnStart += ROW_COUNT
+    ) {
+      for (let index = columnStart + firstRow, last = index + ROW_COUNT / 2; index < last; index++)
+        sum += a[index] * b[index + shift];
+    }
+    return sum / (first.length / 4);
+  };
+  const energy = sumProducts(first, first, 0) + sumProducts(second, second, 0);
+  const products = [-MAX_SHIFT_COLUMNS, 0, MAX_SHIFT_COLUMNS].map((shift) =>
+    sumProducts(first, second, shift),
+  );
+  return { energy, difference: energy - 2 * Math.max(0, ...products) };
+}
+
+function measureDistance(quadrants: Comparison[]): number {
+  return (
+    computeMean(quadrants.map(({ difference }) => difference)) /
+    (computeMean(quadrants.map(({ energy }) => energy)) + NOISE_ENERGY)
+  );
+}
+
 /** Returns from 0 (the same printed pages) to 1 (unrelated pages). Over 0.5 means that a page was turned. */
 export function compareSignatures(first: Float32Array, second: Float32Array): number {
   if (first.length !== second.length) return 1;
-  let energy = NOISE_ENERGY * first.length;
-  let difference = 0;
-  for (let start = 0; start < first.length; start += PAGE_LENGTH) {
-    let pageEnergy = 0;
-    for (let index = start; index < start + PAGE_LENGTH; index++)
-      pageEnergy += first[index] * first[index] + second[index] * second[index];
-    let bestProduct = 0;
-    for (
-      let shift = -MAX_SHIFT_COLUMNS * ROW_COUNT;
-      shift <= MAX_SHIFT_COLUMNS * ROW_COUNT;
-      shift += ROW_COUNT
-    ) {
-      let product = 0;
-      const end = start + PAGE_LENGTH - Math.max(0, shift);
-      for (let index = start + Math.max(0, -shift); index < end; index++)
-        product += first[index] * second[index + shift];
-      bestProduct = Math.max(bestProduct, product);
-    }
-    energy += pageEnergy;
-    difference += pageEnergy - 2 * bestProduct;
-  }
-  return difference / energy;
+  const quadrants = [0, 1, 2, 3].map((quadrant) => compareQuadrant(first, second, quadrant));
+  const hasMatchingHalf = HALVES.map((half) => half.map((quadrant) => quadrants[quadrant])).some(
+    (half) =>
+      half.every(({ energy }) => energy >= MIN_PRINTED_ENERGY) &&
+      measureDistance(half) <= MAX_MATCHING_HALF_DISTANCE,
+  );
+  return Math.min(measureDistance(quadrants), hasMatchingHalf ? PARTLY_COVERED_DISTANCE : 1);
 }
