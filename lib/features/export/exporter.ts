@@ -9,7 +9,7 @@ import { discardFiles, discardFilesOnError } from '@/lib/features/storage/file-c
 import { EXPORTS_DIRECTORY, getExportDirectory } from '@/lib/features/storage/paths';
 
 import { deleteJob, findJob, isJobActive, listJobs, listJobsOfKind, updateJob } from './job-rows';
-import { failJob, runJob } from './job-runner';
+import { discardLeftoverFiles, failJob, runJob } from './job-runner';
 import type { ExportJobRecord, ExportRequest, StepProgress } from './types';
 
 /** A file outlives its share sheet, because on Android the receiving app reads it later. */
@@ -51,6 +51,8 @@ async function recoverJobs(services: CoreServices): Promise<void> {
         job,
         new AppError('exportInterrupted', `jobId=${job.id} had state=${job.state}`),
       );
+    } else {
+      await discardLeftoverFiles(fileStore, job);
     }
   }
   const jobIds = (await fileStore.list(EXPORTS_DIRECTORY)).map(({ name }) => name);

@@ -4,6 +4,7 @@ import { discardFiles } from '@/lib/features/storage/file-cleanup';
 import { getStorageLevel, requireFreeSpace } from '@/lib/features/storage/free-space';
 import { getExportDirectory } from '@/lib/features/storage/paths';
 import { describeError } from '@/lib/i18n/describe-error';
+import type { FileStore } from '@/lib/platform/file-store';
 
 import { writeBookEpub, writeExternalPdfEpub } from './epub-job';
 import { createSafeFileName } from './file-name';
@@ -12,6 +13,22 @@ import { writeBookPdf } from './pdf-job';
 import type { ExportJobRecord, ExportRequest, JobContext, StepProgress, WrittenFile } from './types';
 
 const getScratchDirectory = (jobId: string) => `${getExportDirectory(jobId)}/scratch`;
+
+/** Deletes what a done or failed job no longer needs. */
+export async function discardLeftoverFiles(
+  fileStore: FileStore,
+  job: Pick<ExportJobRecord, 'id' | 'state' | 'sourcePath' | 'errorCode'>,
+): Promise<void> {
+  const scratchDirectory = getScratchDirectory(job.id);
+  if (job.state === 'done') {
+    await discardFiles(fileStore, job.sourcePath ? [scratchDirectory, job.sourcePath] : [scratchDirectory]);
+    return;
+  }
+  const directory = getExportDirectory(job.id);
+  const paths = (await fileStore.list(directory)).map(({ name }) => `${directory}/${name}`);
+  const keepsSource = job.sourcePath !== null && canRetry(job);
+  await discardFiles(fileStore, keepsSource ? paths.filter((path) => path !== job.sourcePath) : [directory]);
+}
 
 function writeFile(
   services: CoreServices,
@@ -47,7 +64,7 @@ async function completeJob(
   const outputPath = `${getExportDirectory(id)}/${createSafeFileName(title, request.kind)}`;
   const options = { request, result: { ...summary, byteCount: await fileStore.getSize(partialPath) } };
   await fileStore.move(partialPath, outputPath);
-  await discardFiles(fileStore, sourcePath ? [scratchDirectory, sourcePath] : [scratchDirectory]);
+  await discardLeftoverFiles(fileStore, { id, sourcePath, state: 'done' });
   await database.write((queries) => updateJob(queries, id, { state: 'done', outputPath, options }));
 }
 
@@ -58,12 +75,7 @@ export async function failJob(
   error: AppError,
 ): Promise<void> {
   const options = { request, errorCode: error.code };
-  const directory = getExportDirectory(id);
-  const paths = (await fileStore.list(directory)).map(({ name }) => `${directory}/${name}`);
-  await discardFiles(
-    fileStore,
-    canRetry(options) && sourcePath ? paths.filter((path) => path !== sourcePath) : [directory],
-  );
+  await discardLeftoverFiles(fileStore, { id, sourcePath, state: 'failed', errorCode: error.code });
   await database.write((queries) =>
     updateJob(queries, id, { state: 'failed', error: describeError(error), options }),
   );
