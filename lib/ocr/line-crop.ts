@@ -20,10 +20,13 @@ const EXTENTS: Record<ScriptShape, { above: number; below: number }> = {
   square: { above: 1.26, below: 0.3 },
 };
 
-/** The networks read blank margins as dashes, so `sidePadding`, in ascents, is small. */
+/**
+ * The networks read blank margins as dashes, so `sidePadding`, in ascents, is small.
+ * It still gives the thinnest glyph the 3 input columns of one time step.
+ */
 const FRAMINGS = {
   normal: { extentScale: 1, sidePadding: 0.15 },
-  tight: { extentScale: 0.88, sidePadding: 0.05 },
+  tight: { extentScale: 0.88, sidePadding: 0.08 },
 };
 
 export type Framing = keyof typeof FRAMINGS;

@@ -12,6 +12,7 @@ const MIN_UNALIGNED_PRINT_LETTER_COUNT = 26;
 /** The mean character probability that each kind of line needs to count as text. */
 const MIN_CONFIDENCES = { print: 0.5, besidePrint: 0.7, number: 0.55, isolated: 0.92, inPicture: 0.95 };
 
+/** A line under this confidence is read a second time. */
 const MIN_UNDOUBTED_CONFIDENCE = 0.95;
 const MAX_DOUBTFUL_LINE_COUNT = 16;
 
@@ -19,6 +20,9 @@ const MIN_WORD_LENGTH = 3;
 /** In x-heights of the body text. */
 const MIN_GLYPH_HEIGHT = 0.7;
 const MAX_GLYPH_HEIGHT = 24;
+/** In ascents. Anything narrower is a vertical rule, and anything wider a row of halftone dots. */
+const MIN_LINE_WIDTH = 0.09;
+const MAX_LINE_WIDTH = 170;
 /** In ascents. It reaches the next line of double-spaced text. */
 const NEIGHBOUR_DISTANCE = 3.5;
 const MAX_NEIGHBOUR_SIZE_RATIO = 1.5;
@@ -35,6 +39,8 @@ export function isPrintedLine({ letterCount, alignment, isInPicture }: TextLine)
 
 /** Tells whether `line` is worth the cost of recognition. */
 export function isTextCandidate(line: TextLine, bodyXHeight: number): boolean {
+  const width = (line.right - line.left) / line.ascent;
+  if (width < MIN_LINE_WIDTH || width > MAX_LINE_WIDTH) return false;
   if (bodyXHeight > 0 && line.xHeight > MAX_GLYPH_HEIGHT * bodyXHeight) return false;
   const isWordSized = line.letterCount >= MIN_WORD_LENGTH;
   if (line.isInPicture) return isWordSized && line.alignment >= PRINT_LIMITS.alignment;

@@ -212,6 +212,24 @@ describe('pages without text', () => {
     expect(result).toMatchObject({ blocks: [], confidence: 1 });
   });
 
+  it('reads nothing in a vertical rule', async () => {
+    const { blocks } = await recognizePage(({ context }) => {
+      context.fillStyle = 'black';
+      context.fillRect(450, 100, 2, 500);
+    });
+
+    expect(blocks).toEqual([]);
+  });
+
+  it('reads nothing in a halftone screen', async () => {
+    const result = await recognizePage(({ context }) => {
+      context.fillStyle = 'black';
+      for (let y = 100; y < 300; y += 7) for (let x = 20; x < 880; x += 7) context.fillRect(x, y, 4, 4);
+    });
+
+    expect(result).toMatchObject({ blocks: [], confidence: 1 });
+  });
+
   it('ignores text that shows through from the other side', async () => {
     const result = await recognizePage((page) => page.printLines(BODY, { x: 70, y: 100, color: '#dddddd' }));
 
