@@ -78,12 +78,12 @@ export function createTextMarks(lineCount: number): Mark[] {
 }
 
 /** Returns the flat page with `marks` on it. The caller disposes it. */
-export function printPage(skia: SkiaApi, marks: Mark[], paperColor = '#e0d6c0'): SkImage {
+export function printPage(skia: SkiaApi, marks: Mark[], paperColor = '#e0d6c0', size = PRINT_SIZE): SkImage {
   return withResources((track) => {
     const paint = track(skia.Paint());
-    return renderImage(skia, PRINT_SIZE, (canvas) => {
+    return renderImage(skia, size, (canvas) => {
       canvas.clear(skia.Color(paperColor));
-      canvas.scale(PRINT_SIZE.width, PRINT_SIZE.height);
+      canvas.scale(size.width, size.height);
       for (const { x, y, width, height, color = '#282828' } of marks) {
         paint.setColor(skia.Color(color));
         canvas.drawRect(skia.XYWHRect(x, y, width, height), paint);

@@ -1,6 +1,12 @@
 import { AppError } from '../errors';
 import { cropFlatPage, dewarpPage } from './dewarp/dewarp-page';
-import { drawFlatPage, readFlatPage, WHOLE_PAGE, type PageViewport } from './dewarp/mesh-rendering';
+import {
+  drawFlatPage,
+  readFlatPage,
+  reducePhoto,
+  WHOLE_PAGE,
+  type PageViewport,
+} from './dewarp/mesh-rendering';
 import { buildPageMesh, FULL_MESH_RESOLUTION } from './dewarp/page-mesh';
 import { choosePageSize, getSizeForAspect, MAX_PAGE_SIDE, measureQuad } from './dewarp/page-size';
 import type { PageMesh } from './dewarp/types';
@@ -10,16 +16,21 @@ import { computeQuadArea, isConvexQuad, MAX_MARGIN_CROP } from './geometry/quad'
 import { clamp } from './geometry/statistics';
 import type { MarginCrop, PageGeometry, Point, Quad, Size } from './geometry/types';
 import { getImageSize, renderImage, type RgbaImage } from './images/rendering';
+import { withResources } from './images/resources';
 import type { SkiaApi, SkImage } from './images/skia';
 
 /** The smallest page, as a fraction of its photo. */
 const MIN_PAGE_AREA = 0.002;
+/** The page's length in pixels in the reduced photo that tracing and analysis read. */
+const REDUCED_PAGE_SIDE = 640;
 
 export interface FlattenedPage {
   mesh: PageMesh;
   /** The size in pixels of the untrimmed page. */
   size: Size;
   textLines: Point[][];
+  /** A small untrimmed image of the flat page in the photo's colours. */
+  colorPreview: RgbaImage;
 }
 
 export interface ExtractionOptions {
@@ -28,11 +39,9 @@ export interface ExtractionOptions {
   enhance: boolean;
 }
 
-export interface ExtractedPage {
+export interface ExtractedPage extends Pick<FlattenedPage, 'colorPreview'> {
   /** The caller disposes it. */
   image: SkImage;
-  /** A small untrimmed image of the flat page in the photo's colours. */
-  colorPreview: RgbaImage;
   marginCrop: MarginCrop;
 }
 
@@ -49,11 +58,26 @@ export function flattenPage(skia: SkiaApi, photo: SkImage, geometry: PageGeometr
   const { corners, isFlat } = geometry;
   validateCorners(corners);
   const quadSize = measureQuad(corners, getImageSize(photo));
-  const page = isFlat ? cropFlatPage(skia, photo, corners) : dewarpPage(skia, photo, geometry);
-  const size = isFlat
-    ? getSizeForAspect(page.aspect, Math.min(MAX_PAGE_SIDE, Math.max(quadSize.width, quadSize.height)))
-    : choosePageSize(quadSize, page.aspect);
-  return { mesh: buildPageMesh(page, FULL_MESH_RESOLUTION), size, textLines: page.textLines };
+  return withResources((track) => {
+    const reducedPhoto = track(reducePhoto(skia, photo, corners, REDUCED_PAGE_SIDE));
+    const page = isFlat
+      ? cropFlatPage(skia, reducedPhoto, corners)
+      : dewarpPage(skia, reducedPhoto, geometry);
+    const size = isFlat
+      ? getSizeForAspect(
+          quadSize.height / quadSize.width,
+          Math.min(MAX_PAGE_SIDE, Math.max(quadSize.width, quadSize.height)),
+        )
+      : choosePageSize(quadSize, page.aspect);
+    const mesh = buildPageMesh(page, FULL_MESH_RESOLUTION);
+    const previewViewport = { size: getAnalysisSize(size.height / size.width), region: WHOLE_PAGE };
+    return {
+      mesh,
+      size,
+      textLines: page.textLines,
+      colorPreview: readFlatPage(skia, reducedPhoto, mesh, previewViewport),
+    };
+  });
 }
 
 /** The region is aligned to whole pixels, so that a flat scan is copied without resampling. */
@@ -91,9 +115,7 @@ export function extractPage(
   geometry: PageGeometry,
   options: ExtractionOptions,
 ): ExtractedPage {
-  const { mesh, size, textLines } = flattenPage(skia, photo, geometry);
-  const analysisViewport = { size: getAnalysisSize(size.height / size.width), region: WHOLE_PAGE };
-  const colorPreview = readFlatPage(skia, photo, mesh, analysisViewport);
+  const { mesh, size, textLines, colorPreview } = flattenPage(skia, photo, geometry);
   const analysis = geometry.isFlat
     ? analyzeFlatPage(colorPreview, textLines)
     : analyzePhotographedPage(colorPreview, textLines);

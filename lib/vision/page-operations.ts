@@ -1,5 +1,5 @@
 import { fitFlatPage } from './dewarp/flat-page';
-import { WHOLE_PAGE } from './dewarp/mesh-rendering';
+import { reducePhoto, WHOLE_PAGE } from './dewarp/mesh-rendering';
 import { buildPageMesh, FULL_MESH_RESOLUTION } from './dewarp/page-mesh';
 import { choosePageSize, measureQuad } from './dewarp/page-size';
 import type { PageOutline } from './dewarp/types';
@@ -59,7 +59,8 @@ export function createPageOperations({ skia, images }: EngineContext) {
       withResources((track) => {
         const { mesh, size } = flattenPage(skia, images.get(photo), geometry);
         const viewport = { size: fitSize(size, maxSide), region: WHOLE_PAGE };
-        return encodePreview(track(renderColorPage(skia, images.get(photo), mesh, viewport)), maxSide);
+        const reducedPhoto = track(reducePhoto(skia, images.get(photo), geometry.corners, maxSide));
+        return encodePreview(track(renderColorPage(skia, reducedPhoto, mesh, viewport)), maxSide);
       }),
 
     /** Flattens the middle `heightFraction` of a page by its outline alone. The caller releases the result. */

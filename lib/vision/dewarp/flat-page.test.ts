@@ -74,6 +74,27 @@ describe('fitFlatPage', () => {
     expect(Math.max(...heights) - Math.min(...heights)).toBeLessThan(0.003);
   });
 
+  it('keeps a line that the detected top edge runs through', () => {
+    const project = (point) => projectPagePoint(CURLED_SCENE, point);
+    const lines = traceLines(project);
+    const geometry = getSceneGeometry(CURLED_SCENE);
+    geometry.edges.top = lines[0];
+
+    const page = fitFlatPage(geometry, PHOTO_SIZE, { text: { lines, margins: [] } });
+
+    expect(page.mapToPage(lines[0][5]).y).toBeGreaterThan(0.02);
+  });
+
+  it('does not take a twisted page that fills the frame for a steep camera', () => {
+    const lines = traceLines(({ x, y }) => ({ x, y: y + 0.12 * (x - 1) ** 2 * (1 - y) ** 2 }));
+
+    const { pose } = fitFlatPage({ corners: FULL_FRAME_QUAD, edges: null }, PHOTO_SIZE, {
+      text: { lines, margins: [] },
+    });
+
+    expect(Math.abs(pose.pitch)).toBeLessThan(0.1);
+  });
+
   it('ignores a stretch of edge that follows a finger', () => {
     const geometry = getSceneGeometry(CURLED_SCENE);
     geometry.edges.bottom[14] = projectPagePoint(CURLED_SCENE, { x: 0.7, y: 0.95 });

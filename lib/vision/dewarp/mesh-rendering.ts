@@ -1,8 +1,9 @@
-import type { Box, Size } from '../geometry/types';
-import { getImageSize, renderPixels, type RgbaImage } from '../images/rendering';
+import type { Box, Quad, Size } from '../geometry/types';
+import { fitSize, getImageSize, renderImage, renderPixels, type RgbaImage } from '../images/rendering';
 import { withResources } from '../images/resources';
 import {
   BlendMode,
+  ClipOp,
   FilterMode,
   MipmapMode,
   TileMode,
@@ -13,7 +14,11 @@ import {
   type SkPaint,
 } from '../images/skia';
 import { getGridPoints, getTriangleIndices } from './page-mesh';
+import { measureQuad } from './page-size';
 import type { PageMesh } from './types';
+
+/** How far a curved page may bulge beyond its corners, as a fraction of its length. */
+const SURROUNDINGS_FRACTION = 0.12;
 
 export const WHOLE_PAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -21,8 +26,35 @@ export const WHOLE_PAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
 export interface PageViewport {
   size: Size;
   region: Box;
-  /** Whether each pixel is a point sample, which keeps the ink's full contrast, instead of an area's mean. */
-  isPointSampled?: boolean;
+}
+
+/**
+ * Returns `photo` scaled down until the page at `corners` is at most `maxPageSide` pixels long. Skia uses no
+ * mipmaps on a mesh, so small renderings of the page would alias without it. Only the page and its surroundings
+ * are drawn. The caller disposes the result.
+ */
+export function reducePhoto(skia: SkiaApi, photo: SkImage, corners: Quad, maxPageSide: number): SkImage {
+  const photoSize = getImageSize(photo);
+  const quadSize = measureQuad(corners, photoSize);
+  const scale = maxPageSide / Math.max(quadSize.width, quadSize.height);
+  const size = fitSize(photoSize, scale * Math.max(photoSize.width, photoSize.height));
+  const padding = SURROUNDINGS_FRACTION * maxPageSide;
+  const cornerX = corners.map(({ x }) => x * size.width);
+  const cornerY = corners.map(({ y }) => y * size.height);
+  const left = Math.min(...cornerX) - padding;
+  const top = Math.min(...cornerY) - padding;
+  const bounds = skia.XYWHRect(
+    left,
+    top,
+    Math.max(...cornerX) + padding - left,
+    Math.max(...cornerY) + padding - top,
+  );
+  return renderImage(skia, size, (canvas) => {
+    canvas.clear(skia.Color('transparent'));
+    canvas.clipRect(bounds, ClipOp.Intersect, false);
+    canvas.scale(size.width / photoSize.width, size.height / photoSize.height);
+    canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+  });
 }
 
 /** Scales `canvas` so that drawing in flat page coordinates (0 to 1) fills `viewport`. */
@@ -65,9 +97,9 @@ export function drawFlatPage(
 ): void {
   withResources((track) => {
     const paint = track(skia.Paint());
-    const mipmapMode = viewport.isPointSampled ? MipmapMode.None : MipmapMode.Nearest;
+
     paint.setShader(
-      track(photo.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, mipmapMode)),
+      track(photo.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, MipmapMode.None)),
     );
     applyViewport(canvas, viewport);
     drawMesh(skia, canvas, mesh, getImageSize(photo), paint);

@@ -8,7 +8,7 @@ import type { PageMapping, PageOutline, TextEvidence } from './types';
 /** A phone's main camera, in long sides of the photo: about 25 mm in 35 mm terms. */
 const TYPICAL_FOCAL_LENGTH = 0.72;
 const LOG_FOCAL_LENGTH_DEVIATION = 0.15;
-const PITCH_DEVIATION = 0.5;
+
 const COLD_ITERATION_COUNT = 6;
 const WARM_ITERATION_COUNT = 2;
 /** The largest change of one pose parameter in one iteration. */
@@ -83,7 +83,7 @@ function evaluatePose(problem: FitProblem, pose: CameraPose, weights: Float64Arr
     const end = camera.castRay(constraint.end);
     residuals[count + index] = Math.atan2(end.a - start.a, end.b - start.b) / constraint.deviation;
   });
-  residuals[weights.length - 2] = pose.pitch / PITCH_DEVIATION;
+  residuals[weights.length - 2] = pose.pitch / problem.pitchDeviation;
   residuals[weights.length - 1] =
     Math.log(pose.focalLength / TYPICAL_FOCAL_LENGTH) / LOG_FOCAL_LENGTH_DEVIATION;
   return { camera, gradient, residuals };

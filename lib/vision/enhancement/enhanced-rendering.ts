@@ -94,10 +94,10 @@ function createLevelsShader(
 function createToneShader(skia: SkiaApi, page: AnalyzedPage, track: TrackResource) {
   const { photo, mesh, analysis } = page;
 
+  // From the full-size photo, each pixel is a point sample with the ink's full contrast.
   const inkSamples = readFlatPage(skia, photo, mesh, {
     size: analysis.gridSize,
     region: WHOLE_PAGE,
-    isPointSampled: true,
   });
   const effect = skia.RuntimeEffect.Make(TONE_SHADER_SOURCE);
   if (!effect) throw new Error('Cannot compile TONE_SHADER_SOURCE');

@@ -129,6 +129,22 @@ export function subtractMask(mask: Mask, excluded: Mask): Mask {
   return result;
 }
 
+/** Returns the cells of `mask` that lie in a full square of `side` cells (an opening). `width` is a multiple of 4. */
+export function findSolidAreas(mask: Mask, size: Size, side: number): Mask {
+  const gaps = invertMask(mask);
+  let columnTops: Mask = mask.slice(0, Math.max(0, mask.length - (side - 1) * size.width));
+  for (let row = 1; row < side; row++) columnTops = subtractMask(columnTops, gaps.subarray(row * size.width));
+  const wideRuns = findRuns(columnTops, size).filter((run) => run.width >= side);
+  return drawBoxes(
+    wideRuns.map((run) => ({ ...run, height: side })),
+    size,
+  );
+}
+
+export function invertMask(mask: Mask): Mask {
+  return subtractMask(new Uint8Array(mask.length).fill(1), mask);
+}
+
 /** Returns the distance of the region's innermost cell from the grid's border, as a fraction of the grid. */
 export function measureBorderDepth({ cells }: Region, { width, height }: Size): number {
   let maxDepth = 0;

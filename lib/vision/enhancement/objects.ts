@@ -9,6 +9,8 @@ import {
   measureBorderDepth,
   fillRegion,
   findRegions,
+  findSolidAreas,
+  invertMask,
   subtractMask,
   uniteMasks,
   type Mask,
@@ -20,10 +22,13 @@ import type { PaperEstimate } from './paper-mask';
 const BORDER_BAND_WIDTH = 4;
 /** A region that enters from the border is a finger or the desk if it is this small and has this little detail. */
 const MAX_INTRUDER_AREA_FRACTION = 0.12;
+const MAX_INTRUDER_DEPTH = 0.25;
 const MAX_INTRUDER_DETAIL_FRACTION = 0.2;
 /** Detail does not matter in a region that stays within this fraction of the page from its border. */
 const MAX_SHALLOW_DEPTH = 0.12;
 const MAX_FINGERTIP_AREA_FRACTION = 0.025;
+/** A region with more cells than this that pass for paper may be dense print. */
+const MAX_INTRUDER_PAPER_FRACTION = 0.3;
 /** A cell has detail when its darkest pixel is below this fraction of its background, less the noise. */
 const DETAIL_BRIGHTNESS_RATIO = 0.65;
 const DETAIL_NOISE_LEVEL = 10;
@@ -34,6 +39,7 @@ const ERASURE_PADDING = 1;
 /** Smaller or thinner regions are bold print. */
 const MIN_OBJECT_CELL_COUNT = 40;
 const MIN_OBJECT_SIDE = 4;
+const MIN_SOLID_SIDE = 6;
 /** A picture extends over each neighbouring row and column that is this densely marked. */
 const MIN_PICTURE_LINE_DENSITY = 0.8;
 
@@ -95,10 +101,12 @@ function measureDetail({ cells }: Region, grid: CellGrid, paper: Mask): number {
 function isIntruder(region: Region, grid: CellGrid, paper: Mask): boolean {
   const { box, cells } = region;
   const areaFraction = cells.length / paper.length;
-  if (areaFraction > MAX_INTRUDER_AREA_FRACTION) return false;
+  const depth = measureBorderDepth(region, grid);
+  if (areaFraction > MAX_INTRUDER_AREA_FRACTION || depth > MAX_INTRUDER_DEPTH) return false;
+  if (countCellsInMask(region, paper) > MAX_INTRUDER_PAPER_FRACTION * cells.length) return false;
   // A wide band at the top or bottom may be a printed header.
   const isSmallOrAtSide = areaFraction <= MAX_FINGERTIP_AREA_FRACTION || box.height > box.width;
-  if (isSmallOrAtSide && measureBorderDepth(region, grid) <= MAX_SHALLOW_DEPTH) return true;
+  if (isSmallOrAtSide && depth <= MAX_SHALLOW_DEPTH) return true;
   return measureDetail(region, grid, paper) <= MAX_INTRUDER_DETAIL_FRACTION;
 }
 
@@ -124,9 +132,12 @@ export function findObjects(
     if (countCellsInMask(region, band) === 0) fillRegion(intruders, region, 0);
   }
 
+  // A picture with highlights all over passes for paper, but has no blank cell.
+  const texturedPictures = findSolidAreas(subtractMask(marks, invertMask(printArea)), grid, MIN_SOLID_SIDE);
+  const objects = uniteMasks(subtractMask(marks, paper), texturedPictures);
   // Without the band, a finger and a picture are separate regions even when a sliver of desk joins them.
   const pictureBoxes: Box[] = [];
-  for (const region of findRegions(subtractMask(subtractMask(marks, paper), band), grid)) {
+  for (const region of findRegions(subtractMask(objects, band), grid)) {
     const { box, cells } = region;
     if (cells.length < MIN_OBJECT_CELL_COUNT || Math.min(box.width, box.height) < MIN_OBJECT_SIDE) continue;
     if (countCellsInMask(region, bandEdge) > 0 && isIntruder(region, grid, paper))

@@ -4,7 +4,7 @@ import type { Box, MarginCrop, Point, Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { CELL_SIZE, convertToLuminance, createCellGrid, type CellGrid } from './cell-grid';
 
-import { findDarkCells, removeBorderMarks } from './ink';
+import { findCreases, findDarkCells, removeBorderMarks } from './ink';
 
 import { computeMarginTrim } from './margin-trim';
 import {
@@ -13,6 +13,7 @@ import {
   drawBorderBand,
   drawBoxes,
   findRuns,
+  invertMask,
   subtractMask,
   uniteMasks,
   type Mask,
@@ -106,7 +107,7 @@ function segmentPage(image: RgbaImage, grid: CellGrid, textLines: Point[][]) {
     printArea,
     pictureBoxes,
     pictures,
-    intruders,
+    intruders: uniteMasks(intruders, subtractMask(findCreases(image, grid), pictures)),
     darkCells: findDarkCells(grid.darkest, brightness),
     paperLuminance: convertToLuminance(image, brightness, visiblePaper),
   };
@@ -150,7 +151,7 @@ export function analyzePhotographedPage(image: RgbaImage, textLines: Point[][]):
     dilateMask(subtractMask(ink, printArea), grid, 1),
     uniteMasks(printArea, pictures),
   );
-  const blankMargins = subtractMask(new Uint8Array(content.length).fill(1), content);
+  const blankMargins = invertMask(content);
   return {
     gridSize: { width: grid.width, height: grid.height },
     paperLuminance,

@@ -9,6 +9,7 @@ import {
   fillBox,
   fillRegion,
   findRegions,
+  invertMask,
   subtractMask,
   type Mask,
   type Region,
@@ -29,13 +30,15 @@ const MIN_TEXT_CELL_COUNT = 60;
 const MIN_TEXT_FRACTION = 0.25;
 /** A traced line with less of its length on paper is a pattern in a picture. */
 const MIN_LINE_PAPER_FRACTION = 0.6;
-/** A cell whose background is within this fraction of the surrounding paper's is paper, whatever its edges. */
-const PAPER_BRIGHTNESS_TOLERANCE = 0.12;
+/** A cell whose background is in this range, relative to the surrounding paper, is paper whatever its edges. */
+const HALO_BRIGHTNESS_RANGE = { min: 0.97, max: 1.2 };
 /** A line's letters reach this many cells beyond its polyline. */
 const LINE_END_REACH = 3;
 const LINE_HALF_HEIGHT = 1;
 /** The share of lines that may reach beyond the print area at each side. */
 const OVERHANGING_LINE_FRACTION = 0.1;
+/** Fewer lines do not show how wide the print area is. */
+const MIN_PRINT_AREA_LINE_COUNT = 10;
 /** Running headers and page numbers keep at least this fraction of the page from its border. */
 const MIN_PRINT_MARGIN = 0.04;
 
@@ -76,7 +79,7 @@ function removeEdges(
 function findSmoothCells(grid: CellGrid): Mask {
   const { width, height, background } = grid;
 
-  const smooth = subtractMask(new Uint8Array(background.length).fill(1), grid.outside);
+  const smooth = invertMask(grid.outside);
   for (let row = 0; row < height; row++)
     removeEdges(smooth, background, row * width, (row + 1) * width - 1, 1);
   for (let column = 0; column < width; column++)
@@ -100,7 +103,7 @@ function drawPrintArea(lines: Point[][], size: Size): Mask {
   const y = Math.round(MIN_PRINT_MARGIN * size.height);
   let left = Math.round(MIN_PRINT_MARGIN * size.width);
   let right = size.width - left;
-  if (lines.length > 0) {
+  if (lines.length >= MIN_PRINT_AREA_LINE_COUNT) {
     left =
       computeQuantile(
         lines.map((line) => line[0].x),
@@ -155,11 +158,11 @@ export function findPaper(grid: CellGrid, textLines: Point[][]): PaperEstimate |
   );
   const paper = findPaperRegions(grid, drawTextMask(lines, grid));
   if (!paper.includes(1)) return null;
-  // A camera's sharpening leaves halos around print, and their edges cut patches off the paper.
+  // A camera's sharpening leaves bright halos around print, and their edges cut patches off the paper.
   const paperBrightness = interpolatePaper(grid, paper);
   for (let cell = paper.indexOf(0); cell >= 0; cell = paper.indexOf(0, cell + 1)) {
-    const difference = Math.abs(grid.background[cell] - paperBrightness[cell]);
-    if (difference <= PAPER_BRIGHTNESS_TOLERANCE * paperBrightness[cell]) paper[cell] = 1;
+    const ratio = grid.background[cell] / paperBrightness[cell];
+    if (ratio >= HALO_BRIGHTNESS_RANGE.min && ratio <= HALO_BRIGHTNESS_RANGE.max) paper[cell] = 1;
   }
   const linesOnPaper = lines.filter(
     (line) =>

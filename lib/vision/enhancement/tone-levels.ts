@@ -1,3 +1,4 @@
+import { clamp, computeQuantile } from '../geometry/statistics';
 import type { Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { LUMINANCE_WEIGHTS } from './cell-grid';
@@ -12,12 +13,41 @@ const MIN_BLOCK_SAMPLE_COUNT = 20;
 // Levels as fractions of the paper's luminance.
 /** Keeps the ramp from amplifying noise where the print is very faint. */
 const MAX_BLACK_POINT = 0.68;
+const MIN_RAMP_WIDTH = 0.2;
 const BLANK_PAGE_BLACK_POINT = 0.3;
 const MAX_WHITE_POINT = 0.9;
 const PICTURE_BLACK_POINT = 0.03;
 export const PICTURE_WHITE_POINT = 0.96;
 /** Marks with less than this share of the ink's contrast turn white: grain, show-through, leftover shading. */
 const WHITE_CONTRAST_FRACTION = 0.2;
+/** In a noisy photo, white also lies this many interquartile half-ranges below the paper, down to the minimum. */
+const NOISE_MARGIN = 4;
+const MIN_WHITE_POINT = 0.76;
+const NOISE_SAMPLE_STRIDE = 23;
+
+function readLuminance(pixels: Uint8Array, index: number): number {
+  const { red, green, blue } = LUMINANCE_WEIGHTS;
+  return red * pixels[index * 4] + green * pixels[index * 4 + 1] + blue * pixels[index * 4 + 2];
+}
+
+/** Returns the highest white point that still turns the paper's noise white. */
+function measureMaxWhitePoint(
+  { pixels }: RgbaImage,
+  { print, pictures, paperLuminance }: PageAnalysis,
+): number {
+  const levels: number[] = [];
+  for (let cell = 0; cell < print.length; cell += NOISE_SAMPLE_STRIDE) {
+    const level = readLuminance(pixels, cell) / paperLuminance[cell];
+    if (!print[cell] && !pictures[cell] && level > MIN_WHITE_POINT) levels.push(level);
+  }
+  if (levels.length === 0) return MAX_WHITE_POINT;
+  const median = computeQuantile(levels, 0.5);
+  return clamp(
+    median - NOISE_MARGIN * (median - computeQuantile(levels, 0.25)),
+    MIN_WHITE_POINT,
+    MAX_WHITE_POINT,
+  );
+}
 
 /** Returns the second darkest sample of the block's print as a fraction of the paper, or null for too little print. */
 function measureInkLevel(
@@ -27,7 +57,6 @@ function measureInkLevel(
   top: number,
 ): number | null {
   const { gridSize, print, paperLuminance } = analysis;
-  const { red, green, blue } = LUMINANCE_WEIGHTS;
   const columnCount = Math.min(BLOCK_WIDTH, gridSize.width - left);
   const bottom = Math.min(gridSize.height, top + BLOCK_HEIGHT);
   let sampleCount = 0;
@@ -35,12 +64,9 @@ function measureInkLevel(
   let secondDarkest = MAX_BLACK_POINT;
   for (let row = top; row < bottom; row++) {
     for (let cell = row * gridSize.width + left, end = cell + columnCount; cell < end; cell++) {
-      const offset = cell * 4;
       if (!print[cell]) continue;
       sampleCount++;
-      const level =
-        (red * pixels[offset] + green * pixels[offset + 1] + blue * pixels[offset + 2]) /
-        paperLuminance[cell];
+      const level = readLuminance(pixels, cell) / paperLuminance[cell];
       if (level < secondDarkest) {
         secondDarkest = Math.max(level, darkest);
         darkest = Math.min(level, darkest);
@@ -97,16 +123,21 @@ export function computeToneLevels(analysis: PageAnalysis, inkSamples: RgbaImage)
     height: Math.ceil(gridSize.height / BLOCK_HEIGHT),
   };
   const inkLevels = measureInkLevels(inkSamples, analysis, blocks);
+  const maxWhitePoint = measureMaxWhitePoint(inkSamples, analysis);
+  const whitePoints = inkLevels.map((inkLevel) =>
+    Math.min(maxWhitePoint, 1 - WHITE_CONTRAST_FRACTION * (1 - inkLevel)),
+  );
+  const blackPoints = inkLevels.map((inkLevel, block) =>
+    Math.min(inkLevel, whitePoints[block] - MIN_RAMP_WIDTH),
+  );
   const pixels = new Uint8ClampedArray(pictures.length * 4).fill(255);
   for (let row = 0, cell = 0; row < gridSize.height; row++) {
     const rowStart = Math.floor(row / BLOCK_HEIGHT) * blocks.width;
     for (let column = 0; column < gridSize.width; column++, cell++) {
-      const blackPoint = inkLevels[rowStart + ((column / BLOCK_WIDTH) | 0)];
-      const whitePoint = 1 - WHITE_CONTRAST_FRACTION * (1 - blackPoint);
-      pixels[cell * 4] = paperLuminance[cell] * (pictures[cell] ? PICTURE_BLACK_POINT : blackPoint);
+      const block = rowStart + ((column / BLOCK_WIDTH) | 0);
+      pixels[cell * 4] = paperLuminance[cell] * (pictures[cell] ? PICTURE_BLACK_POINT : blackPoints[block]);
       pixels[cell * 4 + 1] =
-        paperLuminance[cell] *
-        (pictures[cell] ? PICTURE_WHITE_POINT : whitePoint < MAX_WHITE_POINT ? whitePoint : MAX_WHITE_POINT);
+        paperLuminance[cell] * (pictures[cell] ? PICTURE_WHITE_POINT : whitePoints[block]);
     }
   }
   return { ...gridSize, pixels: new Uint8Array(pixels.buffer) };
