@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { createStylesHook } from '@/context/theme';
+import { createStylesHook, ThemeProvider } from '@/context/theme';
 import { RADII, SPACING } from '@/lib/theme';
 
 import { Icon } from './Icon';
@@ -36,7 +36,12 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const toast = <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
+  // A light toast would be lost among the light cards.
+  const toast = (
+    <ThemeProvider scheme="dark">
+      <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />
+    </ThemeProvider>
+  );
   // iOS presents modals above the root view.
   if (Platform.OS === 'ios') {
     return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
@@ -55,7 +60,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.overlay,
+    backgroundColor: colors.card,
     boxShadow: '0 6px 20px rgba(2, 6, 23, 0.2)',
   },
   message: { flexShrink: 1 },
