@@ -10,7 +10,7 @@ const BLUR_SIGMA_CELLS = 0.9;
 /** Added to each channel before its logarithm, so that noise in dark areas does not count as contrast. */
 export const DARK_OFFSET = 24;
 /** Shading changes lightness but hardly colour, so a change of colour is the better sign of an edge. */
-const CHROMA_WEIGHT = 2;
+export const CHROMA_WEIGHT = 2;
 
 export const LOGARITHMS = Float32Array.from({ length: 256 }, (_, value) => Math.log(value + DARK_OFFSET));
 

@@ -1,26 +1,16 @@
 import type { PageEdges, Point } from '../geometry/types';
 import { computeDotProduct, getDirection, offsetPoint, subtractPoints } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
-import { LOGARITHMS } from './cell-image';
+import { INWARD_REACH_PIXELS, measureStrengths, OFFSET_COUNT } from './edge-profile';
 import { clipRuling, createRulingInterpolator, intersectCurve, type Ruling } from './outline';
 import { smoothSeries } from './smoothing';
 
 const STATION_COUNT = 25;
-/** The edge is sought from this far inside the coarse outline, which may follow the cover, to this far outside. */
-const INWARD_REACH_PIXELS = 18;
-const OUTWARD_REACH_PIXELS = 8;
-const OFFSET_COUNT = INWARD_REACH_PIXELS + OUTWARD_REACH_PIXELS + 1;
-/** Each profile is averaged over these distances along the edge, in pixels. */
-const TANGENT_OFFSETS = [-2, 0, 2];
-const HALF_STRENGTH_CONTRAST = 0.15;
-const DARK_INTERIOR_WEIGHT = 0.6;
 /** The cost, against a strength of at most 1, of moving one pixel between adjacent stations. */
 const SHIFT_COST = 0.08;
 /** The cost of each pixel from the coarse outline. */
 const DISTANCE_COST = 0.008;
-/** An edge loses its strength as its inside gets this much darker than the paper before it, as a cover is. */
-const MAX_INNER_DARKENING = 0.7;
-const MIN_PAPER_WEIGHT = 0.4;
+/** Keeps a curve with no edge at all near the coarse outline. */
 const MIN_WEIGHT = 0.001;
 /** The robust fit goes from stiff and tolerant to supple and strict, so that it bridges a finger. */
 const FIT_PASSES = [
@@ -31,6 +21,8 @@ const FIT_PASSES = [
 ];
 /** A page bends most beside the spine, so the fit is this much less stiff there. */
 const SPINE_STIFFNESS_RATIO = 0.03;
+/** The coarse outline is smoothed this much before the search. */
+const GUIDE_STIFFNESS = 4;
 
 export interface PageBounds {
   left: Ruling;
@@ -44,47 +36,6 @@ export interface PageBounds {
 interface Station {
   base: Point;
   outward: Point;
-}
-
-/** Returns the strength, from 0 to 1, of an edge at each offset along `outward` from `center`. */
-function measureStrengths(
-  { width, height, pixels }: RgbaImage,
-  center: Point,
-  outward: Point,
-  tangent: Point,
-  isPaper: boolean,
-): Float32Array {
-  const sampleCount = OFFSET_COUNT + 2;
-  const profile = new Float32Array(sampleCount * 3);
-  for (const tangentOffset of TANGENT_OFFSETS) {
-    let { x, y } = offsetPoint(
-      offsetPoint(center, tangent, tangentOffset),
-      outward,
-      -INWARD_REACH_PIXELS - 1,
-    );
-    for (let index = 0; index < sampleCount * 3; index += 3, x += outward.x, y += outward.y) {
-      const pixelX = x < 0 ? 0 : x >= width ? width - 1 : x | 0;
-      const pixelY = y < 0 ? 0 : y >= height ? height - 1 : y | 0;
-      const pixelIndex = (pixelY * width + pixelX) * 4;
-      profile[index] += LOGARITHMS[pixels[pixelIndex]];
-      profile[index + 1] += LOGARITHMS[pixels[pixelIndex + 1]];
-      profile[index + 2] += LOGARITHMS[pixels[pixelIndex + 2]];
-    }
-  }
-  let paper = 0;
-  return new Float32Array(OFFSET_COUNT).map((_, offset) => {
-    const inner = profile[offset * 3 + 1] / TANGENT_OFFSETS.length;
-    paper = Math.max(paper, inner);
-    const paperWeight = isPaper ? Math.max(MIN_PAPER_WEIGHT, 1 - (paper - inner) / MAX_INNER_DARKENING) : 1;
-    const red = profile[offset * 3] - profile[offset * 3 + 6];
-    const green = profile[offset * 3 + 1] - profile[offset * 3 + 7];
-    const blue = profile[offset * 3 + 2] - profile[offset * 3 + 8];
-    const contrast =
-      Math.sqrt(green * green + 4 * ((red - green) ** 2 + (blue - green) ** 2)) / TANGENT_OFFSETS.length;
-    return (
-      (paperWeight * (green > 0 ? 1 : DARK_INTERIOR_WEIGHT) * contrast) / (contrast + HALF_STRENGTH_CONTRAST)
-    );
-  });
 }
 
 /** Returns one offset a station: the strongest path that shifts little, by dynamic programming. */
@@ -151,12 +102,12 @@ function refineCurve(
   const guideHeights = smoothSeries(
     coarseHeights,
     coarseHeights.map(() => 1),
-    stiffnessRatios.map((ratio) => 4 * ratio),
+    stiffnessRatios.map((ratio) => GUIDE_STIFFNESS * ratio),
   );
   const guide = getPoints(guideHeights);
   const strengths = guide.map((point, index) => {
     const tangent = getDirection(guide[index - 1] ?? point, guide[index + 1] ?? point);
-    return measureStrengths(frame, point, stations[index].outward, tangent, isPaper);
+    return measureStrengths(frame, { center: point, outward: stations[index].outward, tangent }, isPaper);
   });
   const path = findStrongestPath(strengths);
   const heights = path.map((offset, index) => guideHeights[index] + offset - INWARD_REACH_PIXELS);
@@ -180,7 +131,7 @@ export function refineCurves(
         : spineSide === 'right'
           ? 1 - fraction
           : Math.min(fraction, 1 - fraction);
-    return Math.min(1, SPINE_STIFFNESS_RATIO + 4 * spineDistance ** 2);
+    return Math.min(1, SPINE_STIFFNESS_RATIO + (2 * spineDistance) ** 2);
   });
   return {
     top: refineCurve(frame, outline.top, rulings, 'top', stiffnessRatios, isPaper),

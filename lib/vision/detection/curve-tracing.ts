@@ -162,7 +162,7 @@ export function traceCurves(
   areaScores: AreaScores,
 ): TracedOutline {
   const { rowCount } = corridor;
-  const stripCount = Math.round(getCorridorWidth(corridor, middleRow) / STRIP_WIDTH_CELLS);
+  const stripCount = Math.max(1, Math.round(getCorridorWidth(corridor, middleRow) / STRIP_WIDTH_CELLS));
   const [left, right] = [corridor.left, corridor.right].map((side) => {
     const scores = new Float32Array(rowCount);
     addSideScores(scores, corridor, side, 1);

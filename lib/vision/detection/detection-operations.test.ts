@@ -108,6 +108,13 @@ describe('the demo book', () => {
     );
   });
 
+  it("ends a page at the frame's border, not at a line of text, where the frame cuts it", () => {
+    const detection = detectBook(spreadCamera.renderFrame({ shift: { x: 0, y: -0.2 } }));
+
+    const topEdge = detection?.pages.flatMap((page) => page.edges.top) ?? [{ x: 0, y: 1 }];
+    expect(Math.max(...topEdge.map(({ y }) => Math.abs(y)))).toBeLessThan(TOLERANCE);
+  });
+
   it('leaves the facing page out of a single page', () => {
     const view = { shift: { x: -0.33, y: 0 }, zoom: 1.15 };
     const [, topRight, bottomRight] = spread1.corners;

@@ -5,15 +5,23 @@ import { isBook } from './book-verification';
 import { CELL_SIZE, type CellImage } from './cell-image';
 import { findEdges } from './edge-map';
 import { createLayout, scoreAxis } from './layout';
-import { getOuterCorners, mapOutline } from './outline';
+import { getOuterCorners, mapOutline, type Ruling } from './outline';
 import { measureOutline } from './outline-measures';
-import { findOutlines } from './outline-search';
+import { createOutlineSearch } from './outline-search';
 import { isolatePage, splitSpread } from './page-splitting';
 import { computeRegionMap } from './region-map';
 import { surveyText } from './text-survey';
 
 function convertToPixels(outline: PageEdges): PageEdges {
   return mapOutline(outline, ({ x, y }) => ({ x: x * CELL_SIZE, y: y * CELL_SIZE }));
+}
+
+function convertToCells(ruling: Ruling): Ruling {
+  const [top, bottom] = [ruling.top, ruling.bottom].map(({ x, y }) => ({
+    x: x / CELL_SIZE,
+    y: y / CELL_SIZE,
+  }));
+  return { top, bottom };
 }
 
 function isConvex(outline: PageEdges): boolean {
@@ -24,7 +32,8 @@ function isConvex(outline: PageEdges): boolean {
 export function findPages(frame: RgbaImage, cells: CellImage, mode: CaptureMode): PageEdges[] {
   const regions = computeRegionMap(cells);
   const edges = findEdges(cells, regions);
-  const outlines = findOutlines(edges, regions).filter(isConvex);
+  const search = createOutlineSearch(edges, regions);
+  const outlines = search.findOutlines().filter(isConvex);
   if (outlines.length === 0) return [];
 
   // The second outline is the first one turned by 90°, so one survey serves both.
@@ -38,6 +47,9 @@ export function findPages(frame: RgbaImage, cells: CellImage, mode: CaptureMode)
   );
   const best = layouts.reduce((a, b) => (scoreAxis(b, mode) > scoreAxis(a, mode) ? b : a));
   if (!isBook(best, mode)) return [];
-  const pages = mode === 'spread' ? splitSpread(frame, best) : [isolatePage(frame, best)];
+  const tracePage = (left: Ruling, right: Ruling) =>
+    convertToPixels(search.tracePage(convertToCells(left), convertToCells(right)));
+  const pages =
+    mode === 'spread' ? splitSpread(frame, best, tracePage) : [isolatePage(frame, best, tracePage)];
   return pages.every(isConvex) ? pages : [];
 }

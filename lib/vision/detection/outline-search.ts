@@ -1,10 +1,12 @@
 import { FULL_FRAME_QUAD } from '../geometry/quad';
+import { computeMean } from '../geometry/statistics';
 import type { PageEdges, Point, Size } from '../geometry/types';
 import { computeDotProduct, getDirection, offsetPoint } from '../geometry/vector';
-import { createCorridor, getCorridorWidth, type Corridor } from './corridor';
+import { createCorridor, getCorridorRow, getCorridorWidth, type Corridor } from './corridor';
 import { traceCurves, type TracedOutline } from './curve-tracing';
 import type { EdgeMap, EdgePoint } from './edge-map';
 import { findLines, findSupportingPoints, getLineOffset, type Line } from './line-candidates';
+import type { Ruling } from './outline';
 import {
   addAreaScores,
   addSideScores,
@@ -87,29 +89,28 @@ function createCorridors(lines: Line[], size: Size): Corridor[] {
   );
 }
 
+function createLine(edges: EdgeMap, start: Point, end: Point): Line {
+  const line = { origin: start, direction: getDirection(start, end) };
+  return { ...line, points: findSupportingPoints(edges, line) };
+}
+
 /** Returns the straight line that follows most of `curve`. */
 function fitSide(curve: Point[], edges: EdgeMap, lines: Line[]): Line {
-  const origin = curve[Math.floor(curve.length * CORNER_FRACTION)];
-  const chord = {
-    origin,
-    direction: getDirection(origin, curve[Math.floor(curve.length * (1 - CORNER_FRACTION))]),
-  };
-  const candidates = [...lines, { ...chord, points: findSupportingPoints(edges, chord) }];
+  const [start, end] = [CORNER_FRACTION, 1 - CORNER_FRACTION].map(
+    (fraction) => curve[Math.floor(curve.length * fraction)],
+  );
+  const candidates = [...lines, createLine(edges, start, end)];
   const nearPointCounts = candidates.map(
     (line) => curve.filter((point) => Math.abs(getLineOffset(line, point)) < MAX_SIDE_DEVIATION_CELLS).length,
   );
   return candidates[nearPointCounts.indexOf(Math.max(...nearPointCounts))];
 }
 
-/**
- * Returns the best outline around the frame's centre that has two straight sides and two curved edges, and
- * then the same shape turned by 90°, with its other two edges straight. Returns none if nothing is enclosed.
- */
-export function findOutlines(edges: EdgeMap, regions: RegionMap): PageEdges[] {
+/** Searches one frame for outlines with two straight sides and two curved edges. Coordinates are in cells. */
+export function createOutlineSearch(edges: EdgeMap, regions: RegionMap) {
   const areaScores = computeAreaScores(regions);
   const borderLines = getBorderLines(edges);
-  const lines = [...findLines(edges), ...borderLines];
-  const points: EdgePoint[] = edges.points.concat(...borderLines.map((line) => line.points));
+  const points = edges.points.concat(...borderLines.map((line) => line.points));
   const minWidth = MIN_WIDTH_FRACTION * Math.min(edges.width, edges.height);
 
   function traceBestCorridor(corridors: Corridor[]): TracedOutline | undefined {
@@ -127,9 +128,32 @@ export function findOutlines(edges: EdgeMap, regions: RegionMap): PageEdges[] {
       .sort((a, b) => b.score - a.score)[0];
   }
 
-  const outline = traceBestCorridor(createCorridors(lines, edges));
-  if (!outline) return [];
-  const [topSide, bottomSide] = [outline.top, outline.bottom].map((curve) => fitSide(curve, edges, lines));
-  const turnedOutline = traceBestCorridor([createCorridor(topSide, bottomSide, edges)]);
-  return turnedOutline ? [outline, turnedOutline] : [outline];
+  return {
+    /**
+     * Returns the best outline around the frame's centre, and then the same shape turned by 90°, with its
+     * other two edges straight. Returns none if nothing is enclosed.
+     */
+    findOutlines(): PageEdges[] {
+      const lines = [...findLines(edges), ...borderLines];
+      const outline = traceBestCorridor(createCorridors(lines, edges));
+      if (!outline) return [];
+      const [topSide, bottomSide] = [outline.top, outline.bottom].map((curve) =>
+        fitSide(curve, edges, lines),
+      );
+      const turnedOutline = traceBestCorridor([createCorridor(topSide, bottomSide, edges)]);
+      return turnedOutline ? [outline, turnedOutline] : [outline];
+    },
+
+    /** Traces one page by itself, since a lifted page is taller in the frame than its facing page. */
+    tracePage(left: Ruling, right: Ruling): PageEdges {
+      const [leftLine, rightLine] = [left, right].map(({ top, bottom }) => createLine(edges, top, bottom));
+      const corridor = createCorridor(leftLine, rightLine, edges);
+      const middleRow = Math.round(
+        computeMean(
+          [left.top, left.bottom, right.top, right.bottom].map((corner) => getCorridorRow(corridor, corner)),
+        ),
+      );
+      return traceCurves(corridor, middleRow, points, areaScores);
+    },
+  };
 }

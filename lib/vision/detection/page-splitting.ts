@@ -16,23 +16,30 @@ const MIN_WHOLE_FACING_PAGE_SCORE = 0.55;
 const MIN_FACING_FRACTION = 0.04;
 const MAX_FACING_FRACTION = 0.45;
 
+/** Traces the coarse top and bottom edges between two rulings, in frame pixels. */
+type TracePage = (left: Ruling, right: Ruling) => PageEdges;
+
 /** Returns the page of `outline` that has `spine` as its `spineSide`. */
 function refineBoundPage(
   frame: RgbaImage,
   outline: PageEdges,
   spine: Ruling,
   spineSide: 'left' | 'right',
+  tracePage: TracePage,
 ): PageEdges {
   const coarseSide = spineSide === 'left' ? getRightSide(outline) : getLeftSide(outline);
   const side = refineSide(frame, coarseSide, spine);
   const [left, right] = spineSide === 'left' ? [spine, side] : [side, spine];
-  return refineCurves(frame, outline, { left, right, spineSide, isPaper: true });
+  return refineCurves(frame, tracePage(left, right), { left, right, spineSide, isPaper: true });
 }
 
 /** Returns the left and the right page of a spread. */
-export function splitSpread(frame: RgbaImage, { outline, spine }: Layout): PageEdges[] {
+export function splitSpread(frame: RgbaImage, { outline, spine }: Layout, tracePage: TracePage): PageEdges[] {
   const middle = spine.score >= MIN_SPINE_SCORE ? findCrease(frame, spine.ruling) : getRuling(outline, 0.5);
-  return [refineBoundPage(frame, outline, middle, 'right'), refineBoundPage(frame, outline, middle, 'left')];
+  return [
+    refineBoundPage(frame, outline, middle, 'right', tracePage),
+    refineBoundPage(frame, outline, middle, 'left', tracePage),
+  ];
 }
 
 /** Returns the gutter between the page under the frame's centre and its facing page, if that is in view. */
@@ -51,13 +58,19 @@ function findFacingGutter(frame: RgbaImage, layout: Layout): Ruling | null {
 }
 
 /** Returns the page under the frame's centre, without its facing page. */
-export function isolatePage(frame: RgbaImage, layout: Layout): PageEdges {
+export function isolatePage(frame: RgbaImage, layout: Layout, tracePage: TracePage): PageEdges {
   const { outline } = layout;
   const [left, right] = [getLeftSide(outline), getRightSide(outline)];
   const gutter = findFacingGutter(frame, layout);
   if (gutter) {
     const isCenterOnRight = getSignedDistance(gutter, { x: frame.width / 2, y: frame.height / 2 }) > 0;
-    return refineBoundPage(frame, outline, findCrease(frame, gutter), isCenterOnRight ? 'left' : 'right');
+    return refineBoundPage(
+      frame,
+      outline,
+      findCrease(frame, gutter),
+      isCenterOnRight ? 'left' : 'right',
+      tracePage,
+    );
   }
   // A cover's design must not be taken for a page stack.
   if (!hasTextLines(layout))
