@@ -74,13 +74,17 @@ export function fitSize({ width, height }: Size, maxSide: number): Size {
 /** Draws all of `image` stretched to `size`. Mipmaps prevent aliasing below half of the original size. */
 export function drawScaledImage(skia: SkiaApi, canvas: SkCanvas, image: SkImage, size: Size): void {
   const needsMipmaps = size.width * 2 < image.width();
-  canvas.drawImageRectOptions(
+  canvas.save();
+  canvas.scale(size.width / image.width(), size.height / image.height());
+  // drawImageRect would ignore the mipmap mode.
+  canvas.drawImageOptions(
     image,
-    skia.XYWHRect(0, 0, image.width(), image.height()),
-    skia.XYWHRect(0, 0, size.width, size.height),
+    0,
+    0,
     size.width === image.width() ? FilterMode.Nearest : FilterMode.Linear,
     needsMipmaps ? MipmapMode.Nearest : MipmapMode.None,
   );
+  canvas.restore();
 }
 
 /** Returns the pixels of `image`, scaled down so that the longer side is at most `maxSide`. */
