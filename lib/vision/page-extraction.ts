@@ -22,7 +22,7 @@ import type { SkiaApi, SkImage } from './images/skia';
 /** The smallest page, as a fraction of its photo. */
 const MIN_PAGE_AREA = 0.002;
 /** The page's length in pixels in the reduced photo that tracing and analysis read. */
-const REDUCED_PAGE_SIDE = 640;
+const REDUCED_PAGE_SIDE = 860;
 
 export interface FlattenedPage {
   mesh: PageMesh;

@@ -16,7 +16,7 @@ const MAX_LINE_ROUGHNESS = 0.07;
 /** The same limit in pixels. The outlines of a title's large letters are not lines. */
 const MAX_LINE_ROUGHNESS_PX = 1.3;
 /** How much darker a line must be than the gaps on both of its sides, as a fraction of their brightness. */
-const MIN_LINE_CONTRAST = 0.05;
+const MIN_LINE_CONTRAST = 0.04;
 const MAX_SKIPPED_STRIP_COUNT = 1;
 const MIN_LINE_STRIP_COUNT = 9;
 /** Pictures have short dark streaks too, so a shorter line than this needs a parallel neighbour. */

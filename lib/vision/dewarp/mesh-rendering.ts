@@ -19,6 +19,8 @@ import type { PageMesh } from './types';
 
 /** How far a curved page may bulge beyond its corners, as a fraction of its length. */
 const SURROUNDINGS_FRACTION = 0.12;
+/** Up to this fraction beyond the photo, repeating its border pixels is not visible. */
+const OVERHANG_TOLERANCE = 0.002;
 
 export const WHOLE_PAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -87,6 +89,20 @@ export function drawMesh(
   vertices.dispose();
 }
 
+/** Returns `photo` as a shader that is transparent outside it. The caller disposes the shader. */
+export function createPhotoShader(photo: SkImage, { sourcePoints }: PageMesh) {
+  // Decal doubles the cost of a pixel, so it is used only when the mesh leaves the photo.
+  const leavesPhoto = sourcePoints.some(
+    ({ x, y }) =>
+      x < -OVERHANG_TOLERANCE ||
+      y < -OVERHANG_TOLERANCE ||
+      x > 1 + OVERHANG_TOLERANCE ||
+      y > 1 + OVERHANG_TOLERANCE,
+  );
+  const tileMode = leavesPhoto ? TileMode.Decal : TileMode.Clamp;
+  return photo.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.None);
+}
+
 /** Draws `viewport` of the flat page in the photo's colours. What lies outside the photo is left undrawn. */
 export function drawFlatPage(
   skia: SkiaApi,
@@ -98,9 +114,7 @@ export function drawFlatPage(
   withResources((track) => {
     const paint = track(skia.Paint());
 
-    paint.setShader(
-      track(photo.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, MipmapMode.None)),
-    );
+    paint.setShader(track(createPhotoShader(photo, mesh)));
     applyViewport(canvas, viewport);
     drawMesh(skia, canvas, mesh, getImageSize(photo), paint);
   });

@@ -1,5 +1,6 @@
 import {
   applyViewport,
+  createPhotoShader,
   drawMesh,
   readFlatPage,
   WHOLE_PAGE,
@@ -19,6 +20,7 @@ import {
   type SkImage,
 } from '../images/skia';
 import { LUMINANCE_WEIGHTS } from './cell-grid';
+import { findRuns } from './masks';
 import type { PageAnalysis } from './page-analysis';
 import { computeToneLevels } from './tone-levels';
 
@@ -26,17 +28,18 @@ import { computeToneLevels } from './tone-levels';
 const LEVELS_IMAGE_SIDE = 200;
 /** The levels are also drawn this much larger underneath, so that filtering finds no gap at the page's border. */
 const LEVELS_OVERSCAN = 1.05;
+/** A ramp from 0 that spans the whole range. */
+const NEUTRAL_LEVELS_COLOR = '#00ff00';
 
-/** Converts to gray on a linear ramp between the local black and white levels. Outside the photo it is white. */
+/** Converts to gray on a linear ramp between the local black and white levels. Transparency counts as white. */
 const TONE_SHADER_SOURCE = `
 uniform shader photo;
 uniform shader levels;
 
 half4 main(float2 position) {
-  half4 color = photo.eval(position);
-  half2 range = levels.eval(position).rg;
-  half luminance = dot(color.rgb, half3(${Object.values(LUMINANCE_WEIGHTS).join(', ')})) + 1.0 - color.a;
-  return half4(half3(saturate((luminance - range.x) / (range.y - range.x + 0.001))), 1.0);
+  half4 ramp = levels.eval(position);
+  half luminance = dot(photo.eval(position), half4(${Object.values(LUMINANCE_WEIGHTS).join(', ')}, -1.0)) + 1.0;
+  return half4(half3(saturate((luminance - ramp.r) / ramp.g)), 1.0);
 }`;
 
 interface AnalyzedPage {
@@ -45,8 +48,14 @@ interface AnalyzedPage {
   analysis: PageAnalysis;
 }
 
-function createLinearShader(image: SkImage, tileMode: TileMode, localMatrix?: ReturnType<SkiaApi['Matrix']>) {
-  return image.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.None, localMatrix);
+function createLinearShader(image: SkImage, localMatrix?: ReturnType<SkiaApi['Matrix']>) {
+  return image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+    localMatrix,
+  );
 }
 
 /**
@@ -71,10 +80,10 @@ function createLevelsShader(
   );
   const { x, y, width, height } = vertices.bounds();
   const paint = track(skia.Paint());
-  paint.setShader(track(createLinearShader(track(createImageFromPixels(skia, levels)), TileMode.Clamp)));
+  paint.setShader(track(createLinearShader(track(createImageFromPixels(skia, levels)))));
   const side = LEVELS_IMAGE_SIDE;
   const image = renderImage(skia, { width: side, height: side }, (canvas) => {
-    canvas.clear(skia.Color('black'));
+    canvas.clear(skia.Color(NEUTRAL_LEVELS_COLOR));
     for (const scale of [LEVELS_OVERSCAN, 1]) {
       canvas.save();
       canvas.translate(side / 2, side / 2);
@@ -88,7 +97,7 @@ function createLevelsShader(
   toPhoto.scale(photo.width(), photo.height());
   toPhoto.translate(x, y);
   toPhoto.scale(width / side, height / side);
-  return track(createLinearShader(track(image), TileMode.Clamp, toPhoto));
+  return track(createLinearShader(track(image), toPhoto));
 }
 
 function createToneShader(skia: SkiaApi, page: AnalyzedPage, track: TrackResource) {
@@ -102,7 +111,7 @@ function createToneShader(skia: SkiaApi, page: AnalyzedPage, track: TrackResourc
   const effect = skia.RuntimeEffect.Make(TONE_SHADER_SOURCE);
   if (!effect) throw new Error('Cannot compile TONE_SHADER_SOURCE');
   track(effect);
-  const photoShader = track(createLinearShader(photo, TileMode.Decal));
+  const photoShader = track(createPhotoShader(photo, mesh));
   const levelsShader = createLevelsShader(skia, page, computeToneLevels(analysis, inkSamples), track);
   return track(effect.makeShaderWithChildren([], [photoShader, levelsShader]));
 }
@@ -122,7 +131,7 @@ export function renderEnhancedPage(skia: SkiaApi, page: AnalyzedPage, viewport: 
       applyViewport(canvas, viewport);
       drawMesh(skia, canvas, page.mesh, getImageSize(page.photo), paint);
       canvas.scale(1 / gridSize.width, 1 / gridSize.height);
-      for (const { x, y, width, height } of erasures)
+      for (const { x, y, width, height } of findRuns(erasures, gridSize))
         canvas.drawRect(skia.XYWHRect(x, y, width, height), eraser);
     });
   });

@@ -1,6 +1,6 @@
 import { NO_MARGIN_CROP } from '../geometry/quad';
 
-import type { Box, MarginCrop, Point, Size } from '../geometry/types';
+import type { MarginCrop, Point, Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { CELL_SIZE, convertToLuminance, createCellGrid, type CellGrid } from './cell-grid';
 
@@ -12,7 +12,6 @@ import {
   dilateMask,
   drawBorderBand,
   drawBoxes,
-  findRuns,
   invertMask,
   subtractMask,
   uniteMasks,
@@ -47,15 +46,15 @@ const CLEAN_PAPER_INK_RATIO = 0.97;
 /** A single cell of a photo below this fraction of the paper's brightness is print, not a speck. */
 const CERTAIN_INK_RATIO = 0.72;
 
-/** What enhancement and the trim need to know about a flat page. Boxes and masks are in cells. */
+/** What enhancement and the trim need to know about a flat page.  */
 export interface PageAnalysis {
   gridSize: Size;
   /** The luminance that blank paper has in each cell, from 0 to 255. */
   paperLuminance: Float32Array;
   /** The cells that keep their tones. */
   pictures: Mask;
-  /** The areas to paint white. */
-  erasures: Box[];
+  /** The cells to paint white. */
+  erasures: Mask;
   /** The cells with print, outside the pictures. */
   print: Mask;
   marginCrop: MarginCrop;
@@ -132,7 +131,7 @@ function analyzeAsPicture({ width, height, background }: CellGrid, whiteLevel: n
     gridSize: { width, height },
     paperLuminance: new Float32Array(background.length).fill(whiteLevel),
     pictures: new Uint8Array(background.length).fill(1),
-    erasures: [],
+    erasures: new Uint8Array(background.length),
     print: new Uint8Array(background.length),
     marginCrop: NO_MARGIN_CROP,
   };
@@ -156,7 +155,7 @@ export function analyzePhotographedPage(image: RgbaImage, textLines: Point[][]):
     gridSize: { width: grid.width, height: grid.height },
     paperLuminance,
     pictures,
-    erasures: findRuns(uniteMasks(intruders, blankMargins), grid),
+    erasures: uniteMasks(intruders, blankMargins),
     print,
     marginCrop: computeMarginTrim(
       print,

@@ -8,11 +8,14 @@ import type { PageAnalysis } from './page-analysis';
 /** The cells that share one ink level. Glare and blur follow the page's curve, so they vary most across it. */
 const BLOCK_WIDTH = 5;
 const BLOCK_HEIGHT = 12;
-const MIN_BLOCK_SAMPLE_COUNT = 20;
+/** A block needs this much print. Print too faint for the analysis image still has dark samples. */
+const MIN_PRINT_CELL_COUNT = 20;
+const MIN_DARK_SAMPLE_COUNT = 6;
 
 // Levels as fractions of the paper's luminance.
 /** Keeps the ramp from amplifying noise where the print is very faint. */
 const MAX_BLACK_POINT = 0.68;
+const MAX_DARK_SAMPLE_LEVEL = 0.83;
 const MIN_RAMP_WIDTH = 0.2;
 const BLANK_PAGE_BLACK_POINT = 0.3;
 const MAX_WHITE_POINT = 0.9;
@@ -20,9 +23,12 @@ const PICTURE_BLACK_POINT = 0.03;
 export const PICTURE_WHITE_POINT = 0.96;
 /** Marks with less than this share of the ink's contrast turn white: grain, show-through, leftover shading. */
 const WHITE_CONTRAST_FRACTION = 0.2;
-/** In a noisy photo, white also lies this many interquartile half-ranges below the paper, down to the minimum. */
+/** Noise raises that share up to this, but no further: faint text matters more than clean paper. */
+const MAX_WHITE_CONTRAST_FRACTION = 0.35;
+/** White lies this many times the spread of the paper's samples below the paper. */
 const NOISE_MARGIN = 4;
-const MIN_WHITE_POINT = 0.76;
+/** The quantiles that measure the spread. The darker samples may be print. */
+const NOISE_QUANTILES = [0.6, 0.9];
 const NOISE_SAMPLE_STRIDE = 23;
 
 function readLuminance(pixels: Uint8Array, index: number): number {
@@ -33,47 +39,52 @@ function readLuminance(pixels: Uint8Array, index: number): number {
 /** Returns the highest white point that still turns the paper's noise white. */
 function measureMaxWhitePoint(
   { pixels }: RgbaImage,
-  { print, pictures, paperLuminance }: PageAnalysis,
+  { erasures, pictures, paperLuminance }: PageAnalysis,
 ): number {
   const levels: number[] = [];
-  for (let cell = 0; cell < print.length; cell += NOISE_SAMPLE_STRIDE) {
-    const level = readLuminance(pixels, cell) / paperLuminance[cell];
-    if (!print[cell] && !pictures[cell] && level > MIN_WHITE_POINT) levels.push(level);
+  for (let cell = 0; cell < pictures.length; cell += NOISE_SAMPLE_STRIDE) {
+    if (!erasures[cell] && !pictures[cell])
+      levels.push(readLuminance(pixels, cell) / (paperLuminance[cell] || 1));
   }
   if (levels.length === 0) return MAX_WHITE_POINT;
-  const median = computeQuantile(levels, 0.5);
-  return clamp(
-    median - NOISE_MARGIN * (median - computeQuantile(levels, 0.25)),
-    MIN_WHITE_POINT,
-    MAX_WHITE_POINT,
+  const [typicalLevel, brightLevel] = NOISE_QUANTILES.map((fraction) => computeQuantile(levels, fraction));
+  return Math.min(MAX_WHITE_POINT, typicalLevel - NOISE_MARGIN * (brightLevel - typicalLevel));
+}
+
+function chooseWhitePoint(inkLevel: number, maxWhitePoint: number): number {
+  const inkContrast = 1 - inkLevel;
+  return (
+    1 -
+    clamp(1 - maxWhitePoint, WHITE_CONTRAST_FRACTION * inkContrast, MAX_WHITE_CONTRAST_FRACTION * inkContrast)
   );
 }
 
-/** Returns the second darkest sample of the block's print as a fraction of the paper, or null for too little print. */
+/** Returns the second darkest sample of a block as a fraction of the paper, or null for too little print. */
 function measureInkLevel(
   { pixels }: RgbaImage,
   analysis: PageAnalysis,
   left: number,
   top: number,
 ): number | null {
-  const { gridSize, print, paperLuminance } = analysis;
+  const { gridSize, print, pictures, erasures, paperLuminance } = analysis;
   const columnCount = Math.min(BLOCK_WIDTH, gridSize.width - left);
   const bottom = Math.min(gridSize.height, top + BLOCK_HEIGHT);
-  let sampleCount = 0;
+  let printCount = 0;
+  let darkCount = 0;
   let darkest = MAX_BLACK_POINT;
   let secondDarkest = MAX_BLACK_POINT;
   for (let row = top; row < bottom; row++) {
     for (let cell = row * gridSize.width + left, end = cell + columnCount; cell < end; cell++) {
-      if (!print[cell]) continue;
-      sampleCount++;
+      if (pictures[cell] || erasures[cell]) continue;
+      printCount += print[cell];
       const level = readLuminance(pixels, cell) / paperLuminance[cell];
-      if (level < secondDarkest) {
-        secondDarkest = Math.max(level, darkest);
-        darkest = Math.min(level, darkest);
-      }
+      if (level >= MAX_DARK_SAMPLE_LEVEL) continue;
+      darkCount++;
+      secondDarkest = Math.min(secondDarkest, Math.max(level, darkest));
+      darkest = Math.min(level, darkest);
     }
   }
-  return sampleCount >= MIN_BLOCK_SAMPLE_COUNT ? secondDarkest : null;
+  return printCount >= MIN_PRINT_CELL_COUNT || darkCount >= MIN_DARK_SAMPLE_COUNT ? secondDarkest : null;
 }
 
 /** Replaces each value by the mean of the 3×3 values around it. */
@@ -113,7 +124,7 @@ function measureInkLevels(inkSamples: RgbaImage, analysis: PageAnalysis, blocks:
 }
 
 /**
- * Returns an image with a pixel a cell: red is the luminance that becomes black, green the one that becomes white.
+ * Returns an image with a pixel a cell: red is the luminance that becomes black, green the distance from it to white.
  * `inkSamples` has one point sample of the photo a cell.
  */
 export function computeToneLevels(analysis: PageAnalysis, inkSamples: RgbaImage): RgbaImage {
@@ -135,9 +146,10 @@ export function computeToneLevels(analysis: PageAnalysis, inkSamples: RgbaImage)
     const rowStart = Math.floor(row / BLOCK_HEIGHT) * blocks.width;
     for (let column = 0; column < gridSize.width; column++, cell++) {
       const block = rowStart + ((column / BLOCK_WIDTH) | 0);
-      pixels[cell * 4] = paperLuminance[cell] * (pictures[cell] ? PICTURE_BLACK_POINT : blackPoints[block]);
-      pixels[cell * 4 + 1] =
-        paperLuminance[cell] * (pictures[cell] ? PICTURE_WHITE_POINT : whitePoints[block]);
+      const blackPoint = pictures[cell] ? PICTURE_BLACK_POINT : blackPoints[block];
+      const whitePoint = pictures[cell] ? PICTURE_WHITE_POINT : whitePoints[block];
+      pixels[cell * 4] = paperLuminance[cell] * blackPoint;
+      pixels[cell * 4 + 1] = Math.max(1, paperLuminance[cell] * (whitePoint - blackPoint));
     }
   }
   return { ...gridSize, pixels: new Uint8Array(pixels.buffer) };
