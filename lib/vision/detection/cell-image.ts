@@ -1,6 +1,7 @@
 import type { Size } from '../geometry/types';
 import { renderBlurredImage } from '../images/blur';
-import { drawScaledImage, readScaledPixels, renderImage } from '../images/rendering';
+import { drawReducedImage } from '../images/reduction';
+import { readScaledPixels, renderImage } from '../images/rendering';
 import { withResources } from '../images/resources';
 import { BlendMode, FilterMode, MipmapMode, type SkCanvas, type SkiaApi, type SkImage } from '../images/skia';
 
@@ -56,7 +57,7 @@ export function readCellImage(skia: SkiaApi, frame: SkImage): CellImage {
   // A cell's brightest pixel is the paper between the strokes.
   const maxima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Lighten));
   const minima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Darken));
-  const means = readCells((canvas) => drawScaledImage(skia, canvas, frame, size));
+  const means = readCells((canvas) => drawReducedImage(canvas, frame, size));
 
   const [lightness, redness, blueness, roughness, ink] = Array.from(
     { length: 5 },

@@ -1,12 +1,14 @@
-import { drawScaledImage, getImageSize, renderImage, renderPixels } from '../images/rendering';
 import type { CaptureMode, PageEdges, Size } from '../geometry/types';
+import { drawReducedImage } from '../images/reduction';
+import { getImageSize, readScaledPixels, renderImage } from '../images/rendering';
+import { withResources } from '../images/resources';
 import type { SkiaApi, SkImage } from '../images/skia';
 import { orientPages } from './book-detection';
 import { CELL_SIZE, readCellImage } from './cell-image';
 import { findPages } from './find-pages';
 import { normalizeOutline } from './outline';
 
-/** Every length in pixels in this package refers to a frame whose longer side is this long. */
+/** Every length in pixels in this directory refers to a frame whose longer side is this long. */
 const FRAME_SIDE = 640;
 const MIN_FRAME_SIDE = 64;
 
@@ -17,18 +19,13 @@ function getFrameSize({ width, height }: Size): Size {
   return { width: scaleSide(width), height: scaleSide(height) };
 }
 
-/** Returns the edges of the pages in `image`, normalized, the left page first. Empty if there is no book. */
+/** Returns the normalized edges of the pages in `image`, the left page first, or none if there is no book. */
 export function searchImage(skia: SkiaApi, image: SkImage, mode: CaptureMode): PageEdges[] {
   const size = getFrameSize(getImageSize(image));
-  const frameImage = renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
-  try {
-    const frame = renderPixels(skia, size, (canvas) => canvas.drawImage(frameImage, 0, 0));
-    const pages = findPages(frame, readCellImage(skia, frameImage), mode);
-    return orientPages(
-      pages.map((page) => normalizeOutline(page, size)),
-      0,
-    );
-  } finally {
-    frameImage.dispose();
-  }
+  return withResources((track) => {
+    const frame = track(renderImage(skia, size, (canvas) => drawReducedImage(canvas, image, size)));
+    const pages = findPages(readScaledPixels(skia, frame, FRAME_SIDE), readCellImage(skia, frame), mode);
+    const normalizedPages = pages.map((page) => normalizeOutline(page, size));
+    return orientPages(normalizedPages, 0);
+  });
 }
