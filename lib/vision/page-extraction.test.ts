@@ -177,6 +177,12 @@ describe('enhancement', () => {
     expect(getDarkestLevel(page, { x: 0, y: 0.8, width: 1, height: 0.2 })).toBe(255);
   });
 
+  it('keeps a page of faint text legible', () => {
+    const page = scanMarks(FULL_TEXT.map((mark) => ({ ...mark, color: '#a09888' })));
+
+    expect(getDarkestLevel(page, { x: 0.4, y: 0.4, width: 0.2, height: 0.1 })).toBeLessThan(80);
+  });
+
   it('erases the crease right beside the text', () => {
     const wideText = FULL_TEXT.map((mark) => ({ ...mark, x: mark.x - 0.05 }));
 

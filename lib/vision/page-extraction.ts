@@ -1,5 +1,6 @@
 import { AppError } from '../errors';
 import { cropFlatPage, dewarpPage } from './dewarp/dewarp-page';
+import { fitFlatPage } from './dewarp/flat-page';
 import {
   drawFlatPage,
   readFlatPage,
@@ -9,13 +10,19 @@ import {
 } from './dewarp/mesh-rendering';
 import { buildPageMesh, FULL_MESH_RESOLUTION } from './dewarp/page-mesh';
 import { choosePageSize, getSizeForAspect, MAX_PAGE_SIDE, measureQuad } from './dewarp/page-size';
-import type { PageMesh } from './dewarp/types';
+import type { PageMesh, PageOutline } from './dewarp/types';
 import { renderEnhancedPage } from './enhancement/enhanced-rendering';
 import { analyzeFlatPage, analyzePhotographedPage, getAnalysisSize } from './enhancement/page-analysis';
 import { computeQuadArea, isConvexQuad, MAX_MARGIN_CROP } from './geometry/quad';
 import { clamp } from './geometry/statistics';
 import type { MarginCrop, PageGeometry, Point, Quad, Size } from './geometry/types';
-import { getImageSize, renderImage, type RgbaImage } from './images/rendering';
+import {
+  createImageFromPixels,
+  fitSize,
+  getImageSize,
+  renderImage,
+  type RgbaImage,
+} from './images/rendering';
 import { withResources } from './images/resources';
 import type { SkiaApi, SkImage } from './images/skia';
 
@@ -23,6 +30,8 @@ import type { SkiaApi, SkImage } from './images/skia';
 const MIN_PAGE_AREA = 0.002;
 /** The page's length in pixels in the reduced photo that tracing and analysis read. */
 const REDUCED_PAGE_SIDE = 860;
+/** The page's length in pixels at the scale of `renderPageBand`: enough to recognize its text. */
+const BAND_PAGE_SIDE = 1600;
 
 export interface FlattenedPage {
   mesh: PageMesh;
@@ -96,12 +105,7 @@ function getTrimmedViewport({ width, height }: Size, marginCrop: MarginCrop): Pa
 }
 
 /** Draws `viewport` of the flat page in the photo's colours, on white. The caller disposes the result. */
-export function renderColorPage(
-  skia: SkiaApi,
-  photo: SkImage,
-  mesh: PageMesh,
-  viewport: PageViewport,
-): SkImage {
+function renderColorPage(skia: SkiaApi, photo: SkImage, mesh: PageMesh, viewport: PageViewport): SkImage {
   return renderImage(skia, viewport.size, (canvas) => {
     canvas.clear(skia.Color('white'));
     drawFlatPage(skia, canvas, photo, mesh, viewport);
@@ -125,4 +129,48 @@ export function extractPage(
     ? renderEnhancedPage(skia, { photo, mesh, analysis }, viewport)
     : renderColorPage(skia, photo, mesh, viewport);
   return { image, colorPreview, marginCrop };
+}
+
+/** Returns the untrimmed page in colour, at most `maxSide` pixels long. The caller disposes it. */
+export function renderPagePreview(
+  skia: SkiaApi,
+  photo: SkImage,
+  geometry: PageGeometry,
+  maxSide: number,
+): SkImage {
+  const { mesh, size } = flattenPage(skia, photo, geometry);
+  return withResources((track) => {
+    const reducedPhoto = track(reducePhoto(skia, photo, geometry.corners, maxSide));
+    return renderColorPage(skia, reducedPhoto, mesh, { size: fitSize(size, maxSide), region: WHOLE_PAGE });
+  });
+}
+
+/** Flattens the middle `heightFraction` of a page by its outline alone. The caller disposes the result. */
+export function renderPageBand(
+  skia: SkiaApi,
+  photo: SkImage,
+  outline: PageOutline,
+  heightFraction: number,
+): SkImage {
+  validateCorners(outline.corners);
+  const photoSize = getImageSize(photo);
+  const page = fitFlatPage(outline, photoSize);
+  const { width, height } = fitSize(
+    choosePageSize(measureQuad(outline.corners, photoSize), page.aspect),
+    BAND_PAGE_SIDE,
+  );
+  return renderColorPage(skia, photo, buildPageMesh(page, FULL_MESH_RESOLUTION), {
+    size: { width, height: Math.ceil(height * heightFraction) },
+    region: { x: 0, y: (1 - heightFraction) / 2, width: 1, height: heightFraction },
+  });
+}
+
+/** Returns `image` on white, since JPEG has no transparency. The caller disposes the result. */
+export function compositeOnWhite(skia: SkiaApi, image: RgbaImage): SkImage {
+  return withResources((track) =>
+    renderImage(skia, image, (canvas) => {
+      canvas.clear(skia.Color('white'));
+      canvas.drawImage(track(createImageFromPixels(skia, image)), 0, 0);
+    }),
+  );
 }

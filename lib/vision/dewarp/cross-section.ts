@@ -18,10 +18,10 @@ export interface DepthGradient {
   knots: Float64Array;
 }
 
-/** Parallel arrays of observations `slope = lever × g(a)`, each with its inverse variance in `weights`. */
+/** Parallel arrays of observations `slope = coefficient × g(a)`, each with its inverse variance in `weights`. */
 export interface SlopeSamples {
   a: Float64Array;
-  levers: Float64Array;
+  coefficients: Float64Array;
   slopes: Float64Array;
   weights: Float64Array;
 }
@@ -35,7 +35,7 @@ function interpolateTable(table: Float64Array, position: number): number {
 
 function getKnotPosition({ minA, maxA }: DepthGradient, a: number): number {
   const fraction = (a - minA) / (maxA - minA);
-  return (fraction < 0 ? 0 : fraction < 1 ? fraction : 1) * (KNOT_COUNT - 1.000001);
+  return (fraction < 0 ? 0 : fraction < 1 ? fraction : 1) * (KNOT_COUNT - 1);
 }
 
 export function evaluateDepthGradient(gradient: DepthGradient, a: number): number {
@@ -58,7 +58,7 @@ function solveTridiagonal(diagonal: Float64Array, upper: Float64Array, values: F
 
 /** Fits the depth gradient to `samples` by weighted least squares with a smoothness penalty. */
 export function fitDepthGradient(samples: SlopeSamples, minA: number, maxA: number): DepthGradient {
-  const { a, levers, slopes, weights } = samples;
+  const { a, coefficients, slopes, weights } = samples;
   const knots = new Float64Array(KNOT_COUNT);
   const gradient = { minA, maxA, knots };
   const smoothnessWeight = 1 / GRADIENT_STEP_DEVIATION ** 2;
@@ -68,9 +68,9 @@ export function fitDepthGradient(samples: SlopeSamples, minA: number, maxA: numb
   diagonal[KNOT_COUNT - 1] -= smoothnessWeight;
   for (let index = 0; index < a.length; index++) {
     const position = getKnotPosition(gradient, a[index]);
-    const knotIndex = position | 0;
-    const right = (position - knotIndex) * levers[index];
-    const left = levers[index] - right;
+    const knotIndex = position < KNOT_COUNT - 1 ? position | 0 : KNOT_COUNT - 2;
+    const right = (position - knotIndex) * coefficients[index];
+    const left = coefficients[index] - right;
     const weight = weights[index];
     diagonal[knotIndex] += weight * left * left;
     diagonal[knotIndex + 1] += weight * right * right;

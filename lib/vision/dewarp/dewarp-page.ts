@@ -7,6 +7,7 @@ import { estimateLinePitch, readProfiles } from './line-profiles';
 import { getLinePolyline, traceLines } from './line-tracing';
 import { readFlatPage, WHOLE_PAGE } from './mesh-rendering';
 import { buildPageMesh } from './page-mesh';
+import { measureSlopes } from './residual-field';
 import { findTextMargins } from './text-margins';
 import type { FlatPage, PageOutline, Segment, TextEvidence } from './types';
 
@@ -17,7 +18,7 @@ const MAX_TRACING_PASS_COUNT = 3;
 /** With less text than about three full lines, the outline alone determines the surface. */
 const MIN_TEXT_SEGMENT_COUNT = 40;
 /** Tracing loses steep parts of lines, so it is repeated while the steepest segments exceed this slope. */
-const MAX_SETTLED_SLOPE = 0.1;
+const MAX_CONVERGED_SLOPE = 0.1;
 const STEEPEST_SEGMENT_QUANTILE = 0.95;
 
 export interface DewarpedPage extends FlatPage {
@@ -40,9 +41,7 @@ function measureText(skia: SkiaApi, photo: SkImage, page: FlatPage): TextEvidenc
       mapToPhoto(top),
       mapToPhoto(bottom),
     ]),
-    slopes: polylines.flatMap((points) =>
-      points.slice(1).map(({ x, y }, index) => Math.abs((y - points[index].y) / (x - points[index].x))),
-    ),
+    slopes: measureSlopes(polylines).map(({ slope }) => Math.abs(slope)),
   };
 }
 
@@ -56,7 +55,7 @@ export function dewarpPage(skia: SkiaApi, photo: SkImage, outline: PageOutline):
     if (text.slopes.length < MIN_TEXT_SEGMENT_COUNT) break;
     lines = text.lines;
     page = fitFlatPage(outline, photoSize, { text });
-    if (computeQuantile(text.slopes, STEEPEST_SEGMENT_QUANTILE) <= MAX_SETTLED_SLOPE) break;
+    if (computeQuantile(text.slopes, STEEPEST_SEGMENT_QUANTILE) <= MAX_CONVERGED_SLOPE) break;
   }
   return { ...page, textLines: lines.map((line) => line.map(page.mapToPage)) };
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../geometry/statistics';
 import type { RgbaImage } from '../images/rendering';
 
 /** The distance between two profiles in pixels: about half a letter. */
@@ -7,6 +8,8 @@ const MIN_LINE_PITCH = 6;
 const MAX_LINE_PITCH = 40;
 const DEFAULT_LINE_PITCH = 14;
 const PITCH_PROFILE_COUNT = 6;
+/** The rows that are averaged on each side of a vertical gradient. */
+const GRADIENT_RADIUS = 3;
 /** Limits one gradient's share in the pitch estimate, as a fraction of the brightness, so pictures cannot win. */
 const MAX_PITCH_CONTRAST = 0.08;
 /** A correlation peak at a shorter distance is preferred when it reaches this share of the highest one. */
@@ -38,12 +41,11 @@ export function readProfiles({ width, height, pixels }: RgbaImage): Int32Array[]
 }
 
 function computeClippedGradient(profile: Int32Array): Float64Array {
-  const gradient = new Float64Array(profile.length - 6);
+  const gradient = new Float64Array(profile.length - 2 * GRADIENT_RADIUS);
   for (let y = 0; y < gradient.length; y++) {
-    const upper = profile[y + 3] - profile[y];
-    const lower = profile[y + 6] - profile[y + 3];
-    const contrast = (lower - upper) / (lower + upper + 1);
-    gradient[y] = Math.max(-MAX_PITCH_CONTRAST, Math.min(MAX_PITCH_CONTRAST, contrast));
+    const upper = profile[y + GRADIENT_RADIUS] - profile[y];
+    const lower = profile[y + 2 * GRADIENT_RADIUS] - profile[y + GRADIENT_RADIUS];
+    gradient[y] = clamp((lower - upper) / (lower + upper + 1), -MAX_PITCH_CONTRAST, MAX_PITCH_CONTRAST);
   }
   return gradient;
 }
@@ -57,7 +59,8 @@ export function estimateLinePitch(profiles: Int32Array[]): number {
     );
     for (let lag = MIN_LINE_PITCH - 1; lag < correlations.length; lag++) {
       let sum = 0;
-      for (let y = gradient.length - 1; y >= lag; y -= 3) sum += gradient[y] * gradient[y - lag];
+      for (let y = gradient.length - 1; y >= lag; y -= GRADIENT_RADIUS)
+        sum += gradient[y] * gradient[y - lag];
       correlations[lag] += sum;
     }
   }

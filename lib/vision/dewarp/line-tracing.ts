@@ -26,6 +26,8 @@ const MIN_SHARED_STRIP_COUNT = 7;
 const SLOPE_UPDATE_RATE = 0.25;
 /** The number of strips that are averaged into one point of a line's polyline. */
 const STRIPS_PER_POINT = 5;
+/** The strips at each end of a line that are partly blank, and left out of its polyline. */
+const PARTIAL_STRIP_COUNT = 2;
 
 /** A text line's centre, in pixels, in each strip from `firstStrip` on. */
 export interface TracedLine {
@@ -144,11 +146,11 @@ export function traceLines(profiles: Int32Array[], linePitch: number): TracedLin
   );
 }
 
-/** Returns the smoothed course of `line` in pixels. Its end strips are partly blank, and are left out. */
+/** Returns the smoothed course of `line` in pixels.  */
 export function getLinePolyline({ firstStrip, centers }: TracedLine): Point[] {
   const radius = STRIPS_PER_POINT >> 1;
-  const first = 2;
-  const last = centers.length - 3;
+  const first = PARTIAL_STRIP_COUNT;
+  const last = centers.length - 1 - PARTIAL_STRIP_COUNT;
   const segmentCount = Math.max(1, Math.round((last - first) / STRIPS_PER_POINT));
   const points: Point[] = [];
   for (let segment = 0; segment <= segmentCount; segment++) {

@@ -1,5 +1,13 @@
+import { getBoundingBox } from '../geometry/box';
 import type { Box, Quad, Size } from '../geometry/types';
-import { fitSize, getImageSize, renderImage, renderPixels, type RgbaImage } from '../images/rendering';
+import {
+  drawScaledImage,
+  fitSize,
+  getImageSize,
+  renderImage,
+  renderPixels,
+  type RgbaImage,
+} from '../images/rendering';
 import { withResources } from '../images/resources';
 import {
   BlendMode,
@@ -41,21 +49,14 @@ export function reducePhoto(skia: SkiaApi, photo: SkImage, corners: Quad, maxPag
   const scale = maxPageSide / Math.max(quadSize.width, quadSize.height);
   const size = fitSize(photoSize, scale * Math.max(photoSize.width, photoSize.height));
   const padding = SURROUNDINGS_FRACTION * maxPageSide;
-  const cornerX = corners.map(({ x }) => x * size.width);
-  const cornerY = corners.map(({ y }) => y * size.height);
-  const left = Math.min(...cornerX) - padding;
-  const top = Math.min(...cornerY) - padding;
-  const bounds = skia.XYWHRect(
-    left,
-    top,
-    Math.max(...cornerX) + padding - left,
-    Math.max(...cornerY) + padding - top,
+  const { x, y, width, height } = getBoundingBox(
+    corners.map((corner) => ({ x: corner.x * size.width, y: corner.y * size.height })),
   );
+  const bounds = skia.XYWHRect(x - padding, y - padding, width + 2 * padding, height + 2 * padding);
   return renderImage(skia, size, (canvas) => {
     canvas.clear(skia.Color('transparent'));
     canvas.clipRect(bounds, ClipOp.Intersect, false);
-    canvas.scale(size.width / photoSize.width, size.height / photoSize.height);
-    canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+    drawScaledImage(skia, canvas, photo, size);
   });
 }
 

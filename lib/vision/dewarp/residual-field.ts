@@ -4,6 +4,8 @@ import type { PageMapping } from './types';
 
 const COLUMN_COUNT = 25;
 const ROW_COUNT = 17;
+/** Just below 1, so that the next node exists. */
+const MAX_FIELD_COORDINATE = 0.999999;
 /** The share of a node's value that smoothing passes to the next node. */
 const HORIZONTAL_DECAY = 0.25;
 const VERTICAL_DECAY = 0.45;
@@ -16,10 +18,28 @@ interface SlopeSample extends Point {
   slope: number;
 }
 
+/** Returns the middle and the slope of each left-to-right segment of `polylines`. */
+export function measureSlopes(polylines: Point[][]): SlopeSample[] {
+  const samples: SlopeSample[] = [];
+  for (const points of polylines) {
+    for (let index = 1; index < points.length; index++) {
+      const start = points[index - 1];
+      const end = points[index];
+      if (end.x <= start.x) continue;
+      samples.push({
+        x: (start.x + end.x) / 2,
+        y: (start.y + end.y) / 2,
+        slope: (end.y - start.y) / (end.x - start.x),
+      });
+    }
+  }
+  return samples;
+}
+
 /** Interpolates `field`, whose nodes span the unit square, bilinearly. It is constant outside. */
 function sampleField(field: Float64Array, x: number, y: number): number {
-  const columnPosition = clamp(x, 0, 0.999999) * (COLUMN_COUNT - 1);
-  const rowPosition = clamp(y, 0, 0.999999) * (ROW_COUNT - 1);
+  const columnPosition = clamp(x, 0, MAX_FIELD_COORDINATE) * (COLUMN_COUNT - 1);
+  const rowPosition = clamp(y, 0, MAX_FIELD_COORDINATE) * (ROW_COUNT - 1);
   const index = (rowPosition | 0) * COLUMN_COUNT + (columnPosition | 0);
   const columnFraction = columnPosition % 1;
   const upper = field[index] + (field[index + 1] - field[index]) * columnFraction;
@@ -29,7 +49,7 @@ function sampleField(field: Float64Array, x: number, y: number): number {
 }
 
 /** Spreads `count` values, `stride` apart, both ways with exponential `decay`. */
-function smoothSeries(
+function smoothExponentially(
   field: Float64Array,
   start: number,
   stride: number,
@@ -47,9 +67,9 @@ function smoothSeries(
 
 function smoothField(field: Float64Array): void {
   for (let row = 0; row < ROW_COUNT; row++)
-    smoothSeries(field, row * COLUMN_COUNT, 1, COLUMN_COUNT, HORIZONTAL_DECAY);
+    smoothExponentially(field, row * COLUMN_COUNT, 1, COLUMN_COUNT, HORIZONTAL_DECAY);
   for (let column = 0; column < COLUMN_COUNT; column++)
-    smoothSeries(field, column, COLUMN_COUNT, ROW_COUNT, VERTICAL_DECAY);
+    smoothExponentially(field, column, COLUMN_COUNT, ROW_COUNT, VERTICAL_DECAY);
 }
 
 /** Integrates each row of `slopes` to vertical offsets that are zero in the middle column. */
@@ -99,21 +119,7 @@ function fitOffsets(samples: SlopeSample[]): Float64Array {
  * (in photo coordinates) straight. The page coordinates of `page` run from 0 to 1.
  */
 export function correctResidual(page: PageMapping, lines: Point[][]): PageMapping {
-  const samples: SlopeSample[] = [];
-  for (const line of lines) {
-    const points = line.map(page.mapToPage);
-    for (let index = 1; index < points.length; index++) {
-      const start = points[index - 1];
-      const end = points[index];
-      if (end.x <= start.x) continue;
-      samples.push({
-        x: (start.x + end.x) / 2,
-        y: (start.y + end.y) / 2,
-        slope: (end.y - start.y) / (end.x - start.x),
-      });
-    }
-  }
-  const offsets = fitOffsets(samples);
+  const offsets = fitOffsets(measureSlopes(lines.map((line) => line.map(page.mapToPage))));
   return {
     mapToPhoto: ({ x, y }) => page.mapToPhoto({ x, y: y + sampleField(offsets, x, y) }),
     mapToPage(photoPoint) {

@@ -9,6 +9,8 @@ import type { PageMapping, PageOutline, TextEvidence } from './types';
 const TYPICAL_FOCAL_LENGTH = 0.72;
 const LOG_FOCAL_LENGTH_DEVIATION = 0.15;
 
+/** One prior for the pitch and one for the focal length. */
+const PRIOR_COUNT = 2;
 const COLD_ITERATION_COUNT = 6;
 const WARM_ITERATION_COUNT = 2;
 /** The largest change of one pose parameter in one iteration. */
@@ -52,7 +54,7 @@ function evaluatePose(problem: FitProblem, pose: CameraPose, weights: Float64Arr
   const camera = createCamera(pose, problem.photoSize);
   const count = horizontal.length;
   const a = new Float64Array(count);
-  const levers = new Float64Array(count);
+  const coefficients = new Float64Array(count);
   const slopes = new Float64Array(count);
   for (let index = 0; index < count; index++) {
     const constraint = horizontal[index];
@@ -64,33 +66,33 @@ function evaluatePose(problem: FitProblem, pose: CameraPose, weights: Float64Arr
     const length = Math.sqrt(deltaA * deltaA + deltaB * deltaB) + Number.EPSILON;
     const scale = start.foreshortening / (length * constraint.deviation);
     a[index] = (start.a + end.a) / 2;
-    levers[index] = ((start.b + end.b) / 2) * deltaA * scale;
+    coefficients[index] = ((start.b + end.b) / 2) * deltaA * scale;
     slopes[index] = deltaB * scale;
   }
   const cornerA = problem.corners.map((corner) => camera.castRay(corner).a);
   const gradient = fitDepthGradient(
-    { a, levers, slopes, weights },
+    { a, coefficients, slopes, weights },
     Math.min(...cornerA),
     Math.max(...cornerA),
   );
 
   const residuals = new Float64Array(weights.length);
   for (let index = 0; index < count; index++) {
-    residuals[index] = slopes[index] - levers[index] * evaluateDepthGradient(gradient, a[index]);
+    residuals[index] = slopes[index] - coefficients[index] * evaluateDepthGradient(gradient, a[index]);
   }
   vertical.forEach((constraint, index) => {
     const start = camera.castRay(constraint.start);
     const end = camera.castRay(constraint.end);
     residuals[count + index] = Math.atan2(end.a - start.a, end.b - start.b) / constraint.deviation;
   });
-  residuals[weights.length - 2] = pose.pitch / problem.pitchDeviation;
-  residuals[weights.length - 1] =
-    Math.log(pose.focalLength / TYPICAL_FOCAL_LENGTH) / LOG_FOCAL_LENGTH_DEVIATION;
+  const priorIndex = count + vertical.length;
+  residuals[priorIndex] = pose.pitch / problem.pitchDeviation;
+  residuals[priorIndex + 1] = Math.log(pose.focalLength / TYPICAL_FOCAL_LENGTH) / LOG_FOCAL_LENGTH_DEVIATION;
   return { camera, gradient, residuals };
 }
 
 function createUnitWeights({ horizontal, vertical }: FitProblem): Float64Array {
-  return new Float64Array(horizontal.length + vertical.length + 2).fill(1);
+  return new Float64Array(horizontal.length + vertical.length + PRIOR_COUNT).fill(1);
 }
 
 /** Returns Cauchy weights. A `tolerance` above 1 accepts larger residuals, for early iterations. */
@@ -120,7 +122,7 @@ function computeWeightedDot(first: Float64Array, second: Float64Array, weights: 
 }
 
 /** Takes one Gauss-Newton step with numerical derivatives.  */
-function improvePose(problem: FitProblem, pose: CameraPose, weights: Float64Array): CameraPose {
+function applyGaussNewtonStep(problem: FitProblem, pose: CameraPose, weights: Float64Array): CameraPose {
   const axes = [0, 1, 2];
   const { residuals } = evaluatePose(problem, pose, weights);
   const derivatives = axes.map((axis) => {
@@ -161,7 +163,7 @@ function fitPose(problem: FitProblem, initialPose: CameraPose, iterationCount: n
   for (let remainingCount = iterationCount - 1; remainingCount >= 0; remainingCount--) {
     const { residuals } = evaluatePose(problem, pose, weights);
     weights = computeRobustWeights(problem, residuals, 2 ** remainingCount);
-    pose = improvePose(problem, pose, weights);
+    pose = applyGaussNewtonStep(problem, pose, weights);
   }
   return pose;
 }

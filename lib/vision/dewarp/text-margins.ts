@@ -1,3 +1,4 @@
+import { computeMean } from '../geometry/statistics';
 import type { Point } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { STRIP_WIDTH } from './line-profiles';
@@ -10,8 +11,10 @@ const END_SEARCH_RADIUS = 3 * STRIP_WIDTH;
 const END_CONTRAST_FRACTION = 0.4;
 const MAX_MARGIN_SLOPE = 0.15;
 const MARGIN_SLOPE_STEP = 0.003;
-/** The width in pixels of the band that holds the line ends of one margin. */
-const MARGIN_BAND_WIDTH = 2;
+/** The largest distance in pixels of a line's end from its margin. */
+const MAX_MARGIN_DISTANCE = 1.2;
+/** Half the height of a line's lowercase letters, as a fraction of the line pitch. */
+const LINE_CORE_RADIUS = 0.2;
 const MIN_ALIGNED_END_COUNT = 7;
 /** Ragged text has a few aligned ends by chance. A margin needs this share of the lines beside it. */
 const MIN_ALIGNED_FRACTION = 0.45;
@@ -22,7 +25,7 @@ type Direction = 1 | -1;
 /** Returns where ink begins when moving in `direction` through `end`, or null when no blank paper precedes it. */
 function refineLineEnd(image: RgbaImage, end: Point, direction: Direction, linePitch: number): Point | null {
   const { width, height, pixels } = image;
-  const radius = Math.max(1, Math.round(linePitch / 5));
+  const radius = Math.max(1, Math.round(linePitch * LINE_CORE_RADIUS));
   const startX = Math.round(end.x) - direction * END_SEARCH_RADIUS;
   const top = Math.round(end.y) - radius;
   const isInside = Math.min(end.x, width - 1 - end.x) >= END_SEARCH_RADIUS;
@@ -58,17 +61,15 @@ function findAlignedEnds(ends: Point[], { width, height }: RgbaImage): Point[] {
       if (nextCount > best.count) best = { count: nextCount, slope, intercept: bin + 1 - padding };
     }
   }
-  return ends.filter(({ x, y }) => Math.abs(x - best.slope * y - best.intercept) <= 0.6 * MARGIN_BAND_WIDTH);
+  return ends.filter(({ x, y }) => Math.abs(x - best.slope * y - best.intercept) <= MAX_MARGIN_DISTANCE);
 }
 
 /** Fits x as a linear function of y by least squares, and returns it from `top` to `bottom`. */
 function fitVerticalSegment(points: Point[], top: number, bottom: number): Segment {
-  const computeMean = (getValue: (point: Point) => number) =>
-    points.reduce((sum, point) => sum + getValue(point), 0) / points.length;
-  const meanX = computeMean(({ x }) => x);
-  const meanY = computeMean(({ y }) => y);
-  const slope =
-    computeMean(({ x, y }) => (x - meanX) * (y - meanY)) / computeMean(({ y }) => (y - meanY) ** 2);
+  const meanX = computeMean(points.map(({ x }) => x));
+  const meanY = computeMean(points.map(({ y }) => y));
+  const covariance = computeMean(points.map(({ x, y }) => (x - meanX) * (y - meanY)));
+  const slope = covariance / computeMean(points.map(({ y }) => (y - meanY) ** 2));
   const getPoint = (y: number) => ({ x: meanX + slope * (y - meanY), y });
   return [getPoint(top), getPoint(bottom)];
 }

@@ -1,11 +1,14 @@
+import { clamp } from '../geometry/statistics';
 import type { Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import type { Mask } from './masks';
 
-/** The side of a cell in pixels of the analysis image: about 1% of the page's width. */
+/** The side of a cell in pixels: about 1% of the page's width. The pixel loops are unrolled for this value. */
 export const CELL_SIZE = 4;
-/** Dark marks up to twice this many cells wide are print. Wider ones are shading, pictures or objects. */
-const CLOSING_RADIUS = 2;
+/** From the green byte of a row's first pixel to the alpha byte of its third. */
+const CENTER_ALPHA_OFFSET = 10;
+/** The closing reaches two cells out and two back. */
+const CLOSING_PADDING = 4;
 /** The paper's colour is averaged over every so many cells. */
 const COLOR_SAMPLE_STRIDE = 7;
 
@@ -22,14 +25,14 @@ export interface CellGrid extends Size {
   outside: Uint8Array;
 }
 
-/** Applies `select`, which is Math.max or Math.min, to each value and its `CLOSING_RADIUS` neighbours at `stride`. */
+/** Applies `select`, which is Math.max or Math.min, to each value and its two neighbours on each side, `stride` apart. */
 function filterValues(
   values: Uint8Array,
   stride: number,
   select: (...values: number[]) => number,
 ): Uint8Array {
   const result = values.slice();
-  const far = CLOSING_RADIUS * stride;
+  const far = 2 * stride;
   for (let index = far, end = values.length - far; index < end; index++) {
     result[index] = select(
       values[index - far],
@@ -42,13 +45,16 @@ function filterValues(
   return result;
 }
 
-/** A morphological closing. The border is replicated first, so that shading there keeps its depth. */
+/**
+ * A 5×5 morphological closing: narrower dark marks are print, wider ones shading, pictures or objects.
+ * The border is replicated first, so that shading there keeps its depth.
+ */
 function removePrint(brightest: Uint8Array, { width, height }: Size): Uint8Array {
-  const padding = 2 * CLOSING_RADIUS;
+  const padding = CLOSING_PADDING;
   const paddedWidth = width + 2 * padding;
   let padded: Uint8Array = new Uint8Array(paddedWidth * (height + 2 * padding));
   for (let row = -padding; row < height + padding; row++) {
-    const source = Math.max(0, Math.min(height - 1, row)) * width;
+    const source = clamp(row, 0, height - 1) * width;
     const target = (row + padding) * paddedWidth;
     padded.fill(brightest[source], target, target + padding);
     padded.set(brightest.subarray(source, source + width), target + padding);
@@ -94,7 +100,7 @@ export function createCellGrid(image: RgbaImage): CellGrid {
       const h = pixels[fourth + 12];
       brightest[cell] = max(a, b, c, d, e, f, g, h);
       darkest[cell] = min(a, b, c, d, e, f, g, h);
-      if (pixels[third + 10] < 255) outside[cell] = 1;
+      if (pixels[third + CENTER_ALPHA_OFFSET] < 255) outside[cell] = 1;
     }
   }
   return {
@@ -107,21 +113,26 @@ export function createCellGrid(image: RgbaImage): CellGrid {
   };
 }
 
+export function readLuminance(pixels: Uint8Array, pixelIndex: number): number {
+  const { red, green, blue } = LUMINANCE_WEIGHTS;
+  const offset = pixelIndex * 4;
+  return red * pixels[offset] + green * pixels[offset + 1] + blue * pixels[offset + 2];
+}
+
 /** Converts `brightness` from the green channel to luminance, by the mean colour of the `paper` cells of `image`. */
 export function convertToLuminance(
   { width, pixels }: RgbaImage,
   brightness: Float32Array,
   paper: Mask,
 ): Float32Array {
-  const { red, green, blue } = LUMINANCE_WEIGHTS;
   const columnCount = width / CELL_SIZE;
   let luminanceSum = 1;
   let greenSum = 1;
   for (let cell = 0; cell < paper.length; cell += COLOR_SAMPLE_STRIDE) {
     if (!paper[cell]) continue;
-    const offset = (Math.floor(cell / columnCount) * width + (cell % columnCount)) * CELL_SIZE * 4;
-    luminanceSum += red * pixels[offset] + green * pixels[offset + 1] + blue * pixels[offset + 2];
-    greenSum += pixels[offset + 1];
+    const pixelIndex = (Math.floor(cell / columnCount) * width + (cell % columnCount)) * CELL_SIZE;
+    luminanceSum += readLuminance(pixels, pixelIndex);
+    greenSum += pixels[pixelIndex * 4 + 1];
   }
   const ratio = luminanceSum / greenSum;
   const luminance = new Float32Array(brightness.length);

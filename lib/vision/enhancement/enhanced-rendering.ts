@@ -20,8 +20,8 @@ import {
   type SkImage,
 } from '../images/skia';
 import { LUMINANCE_WEIGHTS } from './cell-grid';
-import { findRuns } from './masks';
-import type { PageAnalysis } from './page-analysis';
+import { findMaskRuns } from './masks';
+import type { PageAnalysis } from './types';
 import { computeToneLevels } from './tone-levels';
 
 /** The side in pixels of the image of tone levels, which covers the page's bounding box in the photo. */
@@ -116,7 +116,7 @@ function createToneShader(skia: SkiaApi, page: AnalyzedPage, track: TrackResourc
   return track(effect.makeShaderWithChildren([], [photoShader, levelsShader]));
 }
 
-/** Returns `viewport` of the flat page in gray, with white paper and no intruders. The caller disposes it. */
+/** Returns `viewport` of the flat page in gray, with white paper and no occlusions. The caller disposes it. */
 export function renderEnhancedPage(skia: SkiaApi, page: AnalyzedPage, viewport: PageViewport): SkImage {
   const { gridSize, erasures } = page.analysis;
   return withResources((track) => {
@@ -131,7 +131,7 @@ export function renderEnhancedPage(skia: SkiaApi, page: AnalyzedPage, viewport: 
       applyViewport(canvas, viewport);
       drawMesh(skia, canvas, page.mesh, getImageSize(page.photo), paint);
       canvas.scale(1 / gridSize.width, 1 / gridSize.height);
-      for (const { x, y, width, height } of findRuns(erasures, gridSize))
+      for (const { x, y, width, height } of findMaskRuns(erasures, gridSize))
         canvas.drawRect(skia.XYWHRect(x, y, width, height), eraser);
     });
   });

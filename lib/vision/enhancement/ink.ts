@@ -77,16 +77,17 @@ export function findCreases(image: RgbaImage, { width, height, background }: Cel
   return drawBoxes(creases, { width, height });
 }
 
-/** Returns `darkCells` without `intruders` and without sheet edges, the crease and the facing page. */
-export function removeBorderMarks(grid: CellGrid, darkCells: Mask, intruders: Mask, printArea: Mask): Mask {
-  const ink = subtractMask(subtractMask(darkCells, intruders), grid.outside);
+/** Returns `darkCells` without `occlusions` and without sheet edges, the crease and the facing page. */
+export function removeBorderMarks(grid: CellGrid, darkCells: Mask, occlusions: Mask, printArea: Mask): Mask {
+  const ink = subtractMask(subtractMask(darkCells, occlusions), grid.outside);
   const border = uniteMasks(
     drawBorderBand(grid, 1),
-    dilateMask(uniteMasks(intruders, grid.outside), grid, 1),
+    dilateMask(uniteMasks(occlusions, grid.outside), grid, 1),
   );
   for (const region of findRegions(subtractMask(ink, printArea), grid)) {
-    const isSuspect = countCellsInMask(region, border) > 0 || isEdgeLine(region);
-    if (isSuspect && measureBorderDepth(region, grid) <= MAX_BORDER_MARK_DEPTH) fillRegion(ink, region, 0);
+    const isBorderCandidate = countCellsInMask(region, border) > 0 || isEdgeLine(region);
+    if (isBorderCandidate && measureBorderDepth(region, grid) <= MAX_BORDER_MARK_DEPTH)
+      fillRegion(ink, region, 0);
   }
   return ink;
 }

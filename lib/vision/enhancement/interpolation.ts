@@ -1,3 +1,4 @@
+import { clamp } from '../geometry/statistics';
 import type { Size } from '../geometry/types';
 import type { Mask } from './masks';
 
@@ -22,9 +23,9 @@ export function fillGaps(values: Float32Array, known: Mask, { width, height }: S
     const row = (cell / width) | 0;
     const column = cell % width;
     const nearRow = (row >> 1) * half.width;
-    const farRow = Math.min(half.height - 1, Math.max(0, (row >> 1) + (row & 1 ? 1 : -1))) * half.width;
+    const farRow = clamp((row >> 1) + (row & 1 ? 1 : -1), 0, half.height - 1) * half.width;
     const nearColumn = column >> 1;
-    const farColumn = Math.min(half.width - 1, Math.max(0, nearColumn + (column & 1 ? 1 : -1)));
+    const farColumn = clamp(nearColumn + (column & 1 ? 1 : -1), 0, half.width - 1);
     const near = 3 * means[nearRow + nearColumn] + means[nearRow + farColumn];
     const far = 3 * means[farRow + nearColumn] + means[farRow + farColumn];
     values[cell] = (3 * near + far) / 16;

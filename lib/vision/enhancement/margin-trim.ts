@@ -7,7 +7,7 @@ import { countCells, findRegions, type Mask } from './masks';
 const MIN_INK_DENSITY = 0.01;
 /** The margin that is left around the content, as a fraction of the page. */
 const TRIM_PADDING = 0.03;
-/** A mark of this many cells, or a certain one, may be a page number, and is kept however empty its row is. */
+/** A mark of this many cells, or of dark ink, may be a page number, and is kept however empty its row is. */
 const MIN_GLYPH_CELL_COUNT = 2;
 /** A page with less ink than this fraction of its cells is blank but for specks. */
 const MIN_CONTENT_FRACTION = 0.003;
@@ -23,13 +23,13 @@ function measureMargins(hasContent: boolean[]): [number, number] {
 
 /**
  * Returns the trim for a page with the `ink` cells and the `pictures`. A blank page is not trimmed.
- * `isCertain` tells whether a cell's ink is too dark to be a speck.
+ * `isDarkInk` tells whether a cell's ink is too dark to be a speck.
  */
 export function computeMarginTrim(
   ink: Mask,
   pictures: Box[],
   size: Size,
-  isCertain: (cell: number) => boolean,
+  isDarkInk: (cell: number) => boolean,
 ): MarginCrop {
   if (pictures.length === 0 && countCells(ink) < MIN_CONTENT_FRACTION * ink.length) return NO_MARGIN_CROP;
   const rowCounts = new Array<number>(size.height).fill(0);
@@ -44,7 +44,7 @@ export function computeMarginTrim(
   const rows = rowCounts.map((count) => count * CELL_INK_COVERAGE >= MIN_INK_DENSITY * size.width);
   const columns = columnCounts.map((count) => count * CELL_INK_COVERAGE >= MIN_INK_DENSITY * size.height);
   const glyphs = findRegions(ink, size).filter(
-    ({ cells }) => cells.length >= MIN_GLYPH_CELL_COUNT || isCertain(cells[0]),
+    ({ cells }) => cells.length >= MIN_GLYPH_CELL_COUNT || isDarkInk(cells[0]),
   );
   for (const box of [...pictures, ...glyphs.map((glyph) => glyph.box)]) {
     rows.fill(true, box.y, box.y + box.height);

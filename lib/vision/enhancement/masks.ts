@@ -66,7 +66,7 @@ export function growBox({ x, y, width, height }: Box, distance: number): Box {
 }
 
 /** Returns the horizontal runs of `mask` as boxes one cell high. */
-export function findRuns(mask: Mask, { width }: Size): Box[] {
+export function findMaskRuns(mask: Mask, { width }: Size): Box[] {
   const runs: Box[] = [];
   for (let start = mask.indexOf(1); start >= 0;) {
     const row = Math.floor(start / width);
@@ -87,21 +87,21 @@ export function drawBoxes(boxes: Box[], size: Size): Mask {
 /** Returns `mask` grown by `radius` cells in every direction. */
 export function dilateMask(mask: Mask, size: Size, radius: number): Mask {
   return drawBoxes(
-    findRuns(mask, size).map((run) => growBox(run, radius)),
+    findMaskRuns(mask, size).map((run) => growBox(run, radius)),
     size,
   );
 }
 
-/** Views four cells as one word, which makes a pass over a mask four times faster in Hermes. */
-function getWords(mask: Mask): Int32Array {
+/** Views four cells as one integer, which makes a pass over a mask four times faster in Hermes. */
+function getInt32View(mask: Mask): Int32Array {
   return new Int32Array(mask.buffer, mask.byteOffset, mask.length / 4);
 }
 
 export function countCells(mask: Mask): number {
-  const words = getWords(mask);
+  const groups = getInt32View(mask);
   let count = 0;
-  // The remainder by 255 is the sum of a word's bytes.
-  for (let index = 0, end = words.length; index < end; index++) count += words[index] % 255;
+  // The remainder by 255 is the sum of an integer's bytes.
+  for (let index = 0, end = groups.length; index < end; index++) count += groups[index] % 255;
   return count;
 }
 
@@ -114,18 +114,18 @@ export function drawBorderBand({ width, height }: Size, distance: number): Mask 
 
 export function uniteMasks(first: Mask, second: Mask): Mask {
   const result = first.slice();
-  const words = getWords(result);
-  const secondWords = getWords(second);
-  for (let index = 0, end = words.length; index < end; index++) words[index] |= secondWords[index];
+  const groups = getInt32View(result);
+  const secondGroups = getInt32View(second);
+  for (let index = 0, end = groups.length; index < end; index++) groups[index] |= secondGroups[index];
   return result;
 }
 
 /** Returns the cells of `mask` that are not in `excluded`. */
 export function subtractMask(mask: Mask, excluded: Mask): Mask {
   const result = mask.slice();
-  const words = getWords(result);
-  const excludedWords = getWords(excluded);
-  for (let index = 0, end = words.length; index < end; index++) words[index] &= ~excludedWords[index];
+  const groups = getInt32View(result);
+  const excludedGroups = getInt32View(excluded);
+  for (let index = 0, end = groups.length; index < end; index++) groups[index] &= ~excludedGroups[index];
   return result;
 }
 
@@ -134,7 +134,7 @@ export function findSolidAreas(mask: Mask, size: Size, side: number): Mask {
   const gaps = invertMask(mask);
   let columnTops: Mask = mask.slice(0, Math.max(0, mask.length - (side - 1) * size.width));
   for (let row = 1; row < side; row++) columnTops = subtractMask(columnTops, gaps.subarray(row * size.width));
-  const wideRuns = findRuns(columnTops, size).filter((run) => run.width >= side);
+  const wideRuns = findMaskRuns(columnTops, size).filter((run) => run.width >= side);
   return drawBoxes(
     wideRuns.map((run) => ({ ...run, height: side })),
     size,

@@ -1,6 +1,6 @@
 import { NO_MARGIN_CROP } from '../geometry/quad';
 
-import type { MarginCrop, Point, Size } from '../geometry/types';
+import type { Point, Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { CELL_SIZE, convertToLuminance, createCellGrid, type CellGrid } from './cell-grid';
 
@@ -17,14 +17,15 @@ import {
   uniteMasks,
   type Mask,
 } from './masks';
-import { findObjects } from './objects';
+import { classifyNonPaperRegions } from './non-paper-regions';
 import { findPaper, interpolatePaper } from './paper-mask';
 import { PICTURE_WHITE_POINT } from './tone-levels';
+import type { PageAnalysis } from './types';
 
 const ANALYSIS_CELL_COUNT = 11_000;
 /** With less paper than this fraction, a page is a picture as a whole. */
 const MIN_PAPER_FRACTION = 0.15;
-/** Without text to vouch for it, paper must fill this share of the page's margins, or it may be a pale sky. */
+/** On a page without text, paper must fill this share of the page's margins, or it may be a pale sky. */
 const MIN_MARGIN_PAPER_FRACTION = 0.55;
 /** The margins in which that is measured, in cells from the border. */
 const MARGIN_RANGE = { outer: 3, inner: 7 };
@@ -44,21 +45,7 @@ const MIN_CLEAN_PAPER_LEVEL = 250;
 /** On such paper, anything below this fraction of its brightness is print. A hairline is hardly darker. */
 const CLEAN_PAPER_INK_RATIO = 0.97;
 /** A single cell of a photo below this fraction of the paper's brightness is print, not a speck. */
-const CERTAIN_INK_RATIO = 0.72;
-
-/** What enhancement and the trim need to know about a flat page.  */
-export interface PageAnalysis {
-  gridSize: Size;
-  /** The luminance that blank paper has in each cell, from 0 to 255. */
-  paperLuminance: Float32Array;
-  /** The cells that keep their tones. */
-  pictures: Mask;
-  /** The cells to paint white. */
-  erasures: Mask;
-  /** The cells with print, outside the pictures. */
-  print: Mask;
-  marginCrop: MarginCrop;
-}
+const DARK_INK_RATIO = 0.72;
 
 /** Returns the size of the image to analyze for a page with `aspect` (height over width). */
 export function getAnalysisSize(aspect: number): Size {
@@ -94,8 +81,8 @@ function segmentPage(image: RgbaImage, grid: CellGrid, textLines: Point[][]) {
   const masks = findPaper(grid, textLines);
   if (!masks) return null;
   const { paper, text, printArea } = masks;
-  const { pictureBoxes, intruders } = findObjects(grid, masks);
-  // Pale parts of a picture can pass for paper, so only text counts as paper within its box.
+  const { pictureBoxes, occlusions } = classifyNonPaperRegions(grid, masks);
+  // Pale parts of a picture can be classified as paper, so only text counts as paper within its box.
   const pictures = subtractMask(drawBoxes(pictureBoxes, grid), text);
   const visiblePaper = subtractMask(paper, pictures);
   if (!isPrintOnPaper(grid, visiblePaper, textLines.length > 0)) return null;
@@ -106,7 +93,7 @@ function segmentPage(image: RgbaImage, grid: CellGrid, textLines: Point[][]) {
     printArea,
     pictureBoxes,
     pictures,
-    intruders: uniteMasks(intruders, subtractMask(findCreases(image, grid), pictures)),
+    occlusions: uniteMasks(occlusions, subtractMask(findCreases(image, grid), pictures)),
     darkCells: findDarkCells(grid.darkest, brightness),
     paperLuminance: convertToLuminance(image, brightness, visiblePaper),
   };
@@ -140,10 +127,10 @@ function analyzeAsPicture({ width, height, background }: CellGrid, whiteLevel: n
 /** Analyzes a flattened photo of a page. `textLines` are in page coordinates (0 to 1). */
 export function analyzePhotographedPage(image: RgbaImage, textLines: Point[][]): PageAnalysis {
   const grid = createCellGrid(image);
-  const segments = segmentPage(image, grid, textLines);
-  if (!segments) return analyzeAsPicture(grid, Math.max(MIN_WHITE_LEVEL, measureWhiteLevel(grid)));
-  const { text, printArea, pictureBoxes, pictures, intruders, darkCells, paperLuminance } = segments;
-  const ink = removeBorderMarks(grid, subtractMask(darkCells, pictures), intruders, printArea);
+  const segmentation = segmentPage(image, grid, textLines);
+  if (!segmentation) return analyzeAsPicture(grid, Math.max(MIN_WHITE_LEVEL, measureWhiteLevel(grid)));
+  const { text, printArea, pictureBoxes, pictures, occlusions, darkCells, paperLuminance } = segmentation;
+  const ink = removeBorderMarks(grid, subtractMask(darkCells, pictures), occlusions, printArea);
   const print = uniteMasks(ink, text);
   // Outside the print area, all but the print turns white, which takes faint sheet edges too.
   const content = uniteMasks(
@@ -155,13 +142,13 @@ export function analyzePhotographedPage(image: RgbaImage, textLines: Point[][]):
     gridSize: { width: grid.width, height: grid.height },
     paperLuminance,
     pictures,
-    erasures: uniteMasks(intruders, blankMargins),
+    erasures: uniteMasks(occlusions, blankMargins),
     print,
     marginCrop: computeMarginTrim(
       print,
       pictureBoxes,
       grid,
-      (cell) => grid.darkest[cell] < CERTAIN_INK_RATIO * grid.background[cell],
+      (cell) => grid.darkest[cell] < DARK_INK_RATIO * grid.background[cell],
     ),
   };
 }
@@ -176,9 +163,9 @@ export function analyzeFlatPage(image: RgbaImage, textLines: Point[][]): PageAna
     const ink = findDarkCells(grid.darkest, paperBrightness, CLEAN_PAPER_INK_RATIO);
     return { ...unchanged, marginCrop: computeMarginTrim(ink, [], grid, () => true) };
   }
-  const segments = textLines.length > 0 ? segmentPage(image, grid, textLines) : null;
-  if (!segments) return unchanged;
-  const { pictureBoxes, pictures, darkCells, paperLuminance } = segments;
+  const segmentation = textLines.length > 0 ? segmentPage(image, grid, textLines) : null;
+  if (!segmentation) return unchanged;
+  const { pictureBoxes, pictures, darkCells, paperLuminance } = segmentation;
   return {
     ...unchanged,
     paperLuminance,

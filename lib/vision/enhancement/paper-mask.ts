@@ -21,6 +21,7 @@ import {
  */
 const MIN_EDGE_CONTRAST = 0.05;
 const MIN_EDGE_CONCENTRATION = 0.6;
+const WIDE_CHANGE_RADIUS = 3;
 /** Not even the gutter's shadow changes faster than this across two cells. */
 const MAX_SHADING_CONTRAST = 0.3;
 /** Keeps the noise of dark areas from counting as contrast. */
@@ -70,7 +71,8 @@ function removeEdges(
       smooth[cell] = 0;
     } else if (contrast > MIN_EDGE_CONTRAST) {
       const wideChange =
-        background[Math.min(last, cell + 3 * stride)] - background[Math.max(first, cell - 3 * stride)];
+        background[Math.min(last, cell + WIDE_CHANGE_RADIUS * stride)] -
+        background[Math.max(first, cell - WIDE_CHANGE_RADIUS * stride)];
       if (wideChange / change < 1 / MIN_EDGE_CONCENTRATION) smooth[cell] = 0;
     }
   }

@@ -1,9 +1,9 @@
 import { clamp, computeQuantile } from '../geometry/statistics';
 import type { Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
-import { LUMINANCE_WEIGHTS } from './cell-grid';
+import { readLuminance } from './cell-grid';
 import { fillGaps } from './interpolation';
-import type { PageAnalysis } from './page-analysis';
+import type { PageAnalysis } from './types';
 
 /** The cells that share one ink level. Glare and blur follow the page's curve, so they vary most across it. */
 const BLOCK_WIDTH = 5;
@@ -16,7 +16,7 @@ const MIN_DARK_SAMPLE_COUNT = 6;
 /** Keeps the ramp from amplifying noise where the print is very faint. */
 const MAX_BLACK_POINT = 0.68;
 const MAX_DARK_SAMPLE_LEVEL = 0.83;
-const MIN_RAMP_WIDTH = 0.2;
+
 const BLANK_PAGE_BLACK_POINT = 0.3;
 const MAX_WHITE_POINT = 0.9;
 const PICTURE_BLACK_POINT = 0.03;
@@ -30,11 +30,6 @@ const NOISE_MARGIN = 4;
 /** The quantiles that measure the spread. The darker samples may be print. */
 const NOISE_QUANTILES = [0.6, 0.9];
 const NOISE_SAMPLE_STRIDE = 23;
-
-function readLuminance(pixels: Uint8Array, index: number): number {
-  const { red, green, blue } = LUMINANCE_WEIGHTS;
-  return red * pixels[index * 4] + green * pixels[index * 4 + 1] + blue * pixels[index * 4 + 2];
-}
 
 /** Returns the highest white point that still turns the paper's noise white. */
 function measureMaxWhitePoint(
@@ -53,9 +48,10 @@ function measureMaxWhitePoint(
 
 function chooseWhitePoint(inkLevel: number, maxWhitePoint: number): number {
   const inkContrast = 1 - inkLevel;
-  return (
-    1 -
-    clamp(1 - maxWhitePoint, WHITE_CONTRAST_FRACTION * inkContrast, MAX_WHITE_CONTRAST_FRACTION * inkContrast)
+  return clamp(
+    maxWhitePoint,
+    1 - MAX_WHITE_CONTRAST_FRACTION * inkContrast,
+    1 - WHITE_CONTRAST_FRACTION * inkContrast,
   );
 }
 
@@ -135,18 +131,13 @@ export function computeToneLevels(analysis: PageAnalysis, inkSamples: RgbaImage)
   };
   const inkLevels = measureInkLevels(inkSamples, analysis, blocks);
   const maxWhitePoint = measureMaxWhitePoint(inkSamples, analysis);
-  const whitePoints = inkLevels.map((inkLevel) =>
-    Math.min(maxWhitePoint, 1 - WHITE_CONTRAST_FRACTION * (1 - inkLevel)),
-  );
-  const blackPoints = inkLevels.map((inkLevel, block) =>
-    Math.min(inkLevel, whitePoints[block] - MIN_RAMP_WIDTH),
-  );
+  const whitePoints = inkLevels.map((inkLevel) => chooseWhitePoint(inkLevel, maxWhitePoint));
   const pixels = new Uint8ClampedArray(pictures.length * 4).fill(255);
   for (let row = 0, cell = 0; row < gridSize.height; row++) {
     const rowStart = Math.floor(row / BLOCK_HEIGHT) * blocks.width;
     for (let column = 0; column < gridSize.width; column++, cell++) {
       const block = rowStart + ((column / BLOCK_WIDTH) | 0);
-      const blackPoint = pictures[cell] ? PICTURE_BLACK_POINT : blackPoints[block];
+      const blackPoint = pictures[cell] ? PICTURE_BLACK_POINT : inkLevels[block];
       const whitePoint = pictures[cell] ? PICTURE_WHITE_POINT : whitePoints[block];
       pixels[cell * 4] = paperLuminance[cell] * blackPoint;
       pixels[cell * 4 + 1] = Math.max(1, paperLuminance[cell] * (whitePoint - blackPoint));

@@ -21,14 +21,14 @@ import type { PaperEstimate } from './paper-mask';
 /** The width in cells of the band along the border in which slivers of desk and page stack appear. */
 const BORDER_BAND_WIDTH = 4;
 /** A region that enters from the border is a finger or the desk if it is this small and has this little detail. */
-const MAX_INTRUDER_AREA_FRACTION = 0.12;
-const MAX_INTRUDER_DEPTH = 0.25;
-const MAX_INTRUDER_DETAIL_FRACTION = 0.2;
+const MAX_OCCLUSION_AREA_FRACTION = 0.12;
+const MAX_OCCLUSION_DEPTH = 0.25;
+const MAX_OCCLUSION_DETAIL_FRACTION = 0.2;
 /** Detail does not matter in a region that stays within this fraction of the page from its border. */
 const MAX_SHALLOW_DEPTH = 0.12;
 const MAX_FINGERTIP_AREA_FRACTION = 0.025;
-/** A region with more cells than this that pass for paper may be dense print. */
-const MAX_INTRUDER_PAPER_FRACTION = 0.3;
+/** A region with more cells than this that are classified as paper may be dense print. */
+const MAX_OCCLUSION_PAPER_FRACTION = 0.3;
 /** A cell has detail when its darkest pixel is below this fraction of its background, less the noise. */
 const DETAIL_BRIGHTNESS_RATIO = 0.65;
 const DETAIL_NOISE_LEVEL = 10;
@@ -43,11 +43,11 @@ const MIN_SOLID_SIDE = 6;
 /** A picture extends over each neighbouring row and column that is this densely marked. */
 const MIN_PICTURE_LINE_DENSITY = 0.8;
 
-export interface PageObjects {
+export interface NonPaperRegions {
   /** The bounding boxes of pictures, in cells. */
   pictureBoxes: Box[];
   /** The cells that show something other than the page, such as fingers and the desk. */
-  intruders: Mask;
+  occlusions: Mask;
 }
 
 /** Extends `box` to the grid's border on each side where it reaches the border band. */
@@ -59,7 +59,7 @@ function extendToBorder(box: Box, { width, height }: Size): Box {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
-/** Grows `box` until it meets blank paper or text. Bright, finely textured parts of a picture pass for paper. */
+/** Grows `box` until it meets blank paper or text. Bright, finely textured parts of a picture are classified as paper. */
 function growPictureBox(box: Box, marks: Mask, { width, height }: Size): Box {
   const isDense = (firstCell: number, stride: number, count: number) => {
     let markCount = 0;
@@ -98,23 +98,23 @@ function measureDetail({ cells }: Region, grid: CellGrid, paper: Mask): number {
 }
 
 /** Returns whether `region`, which enters from the border, is a finger, the desk or the page stack. */
-function isIntruder(region: Region, grid: CellGrid, paper: Mask): boolean {
+function isOcclusion(region: Region, grid: CellGrid, paper: Mask): boolean {
   const { box, cells } = region;
   const areaFraction = cells.length / paper.length;
   const depth = measureBorderDepth(region, grid);
-  if (areaFraction > MAX_INTRUDER_AREA_FRACTION || depth > MAX_INTRUDER_DEPTH) return false;
-  if (countCellsInMask(region, paper) > MAX_INTRUDER_PAPER_FRACTION * cells.length) return false;
+  if (areaFraction > MAX_OCCLUSION_AREA_FRACTION || depth > MAX_OCCLUSION_DEPTH) return false;
+  if (countCellsInMask(region, paper) > MAX_OCCLUSION_PAPER_FRACTION * cells.length) return false;
   // A wide band at the top or bottom may be a printed header.
   const isSmallOrAtSide = areaFraction <= MAX_FINGERTIP_AREA_FRACTION || box.height > box.width;
   if (isSmallOrAtSide && depth <= MAX_SHALLOW_DEPTH) return true;
-  return measureDetail(region, grid, paper) <= MAX_INTRUDER_DETAIL_FRACTION;
+  return measureDetail(region, grid, paper) <= MAX_OCCLUSION_DETAIL_FRACTION;
 }
 
-/** Sorts what is not paper into pictures, which are kept, and intruders, which are erased. */
-export function findObjects(
+/** Sorts what is not paper into pictures, which are kept, and occlusions, which are erased. */
+export function classifyNonPaperRegions(
   grid: CellGrid,
   { paper, text, printArea, paperBrightness }: PaperEstimate,
-): PageObjects {
+): NonPaperRegions {
   const marks = subtractMask(findDarkCells(grid.darkest, paperBrightness), text);
   const band = uniteMasks(
     drawBorderBand(grid, BORDER_BAND_WIDTH),
@@ -124,15 +124,15 @@ export function findObjects(
     drawBorderBand(grid, BORDER_BAND_WIDTH + 1),
     dilateMask(grid.outside, grid, BORDER_BAND_WIDTH + 1),
   );
-  const intruders = subtractMask(
+  const occlusions = subtractMask(
     subtractMask(findDarkCells(grid.background, paperBrightness), paper),
     printArea,
   );
-  for (const region of findRegions(intruders, grid)) {
-    if (countCellsInMask(region, band) === 0) fillRegion(intruders, region, 0);
+  for (const region of findRegions(occlusions, grid)) {
+    if (countCellsInMask(region, band) === 0) fillRegion(occlusions, region, 0);
   }
 
-  // A picture with highlights all over passes for paper, but has no blank cell.
+  // A picture with highlights all over is classified as paper, but has no blank cell.
   const texturedPictures = findSolidAreas(subtractMask(marks, invertMask(printArea)), grid, MIN_SOLID_SIDE);
   const objects = uniteMasks(subtractMask(marks, paper), texturedPictures);
   // Without the band, a finger and a picture are separate regions even when a sliver of desk joins them.
@@ -140,10 +140,10 @@ export function findObjects(
   for (const region of findRegions(subtractMask(objects, band), grid)) {
     const { box, cells } = region;
     if (cells.length < MIN_OBJECT_CELL_COUNT || Math.min(box.width, box.height) < MIN_OBJECT_SIDE) continue;
-    if (countCellsInMask(region, bandEdge) > 0 && isIntruder(region, grid, paper))
-      fillRegion(intruders, region, 1);
+    if (countCellsInMask(region, bandEdge) > 0 && isOcclusion(region, grid, paper))
+      fillRegion(occlusions, region, 1);
     else pictureBoxes.push(extendToBorder(growPictureBox(box, marks, grid), grid));
   }
   const keptCells = uniteMasks(text, drawBoxes(pictureBoxes, grid));
-  return { pictureBoxes, intruders: subtractMask(dilateMask(intruders, grid, ERASURE_PADDING), keptCells) };
+  return { pictureBoxes, occlusions: subtractMask(dilateMask(occlusions, grid, ERASURE_PADDING), keptCells) };
 }
