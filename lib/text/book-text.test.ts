@@ -42,11 +42,11 @@ describe('paragraphs', () => {
     expect(getTexts(['first line\n\nsecond line'])).toEqual(['first line', 'second line']);
   });
 
-  it('joins prose that a column break interrupts in the middle of a sentence', () => {
+  it('breaks at a blank line in the middle of a sentence', () => {
     const column =
       'The tide went out over the flats and left the\nboats lying on their sides in the mud and\nthe gulls walking about among them until';
 
-    expect(getTexts([`${column}\n\nevening.`])).toHaveLength(1);
+    expect(getTexts([`${column}\n\nevening.`])).toHaveLength(2);
   });
 
   it('continues on the next page after a full line that ends a sentence', () => {

@@ -14,7 +14,6 @@ export interface PageBody {
 const SHORT_LINE_RATIO = 0.6;
 /** A line under this share of the median line length did not wrap. */
 const FULL_LINE_RATIO = 0.85;
-const MIN_PROSE_LINE_COUNT = 3;
 const MAX_HEADING_LENGTH = 60;
 const MAX_HEADING_LINE_COUNT = 2;
 
@@ -40,14 +39,8 @@ export function isHeading(lines: PageLine[]): boolean {
 
 /** Returns whether `nextLine`, on the same page, starts a new paragraph after `group`. */
 function isParagraphBreak(group: PageLine[], nextLine: PageLine, medianLineLength: number): boolean {
+  if (nextLine.followsBlankLine) return true;
   const { text } = group[group.length - 1];
-  if (nextLine.followsBlankLine) {
-    // OCR also sees a gap at a column break or beside a picture, in the middle of a word or a sentence.
-    const isFullProseLine =
-      group.length >= MIN_PROSE_LINE_COUNT && text.length >= medianLineLength * FULL_LINE_RATIO;
-    const isUnfinished = /\S-$/.test(text) || (isFullProseLine && !endsSentence(text));
-    return !(isUnfinished && startsWithLowerCase(nextLine.text) && !DIALOGUE_START.test(nextLine.text));
-  }
   if (text.length >= medianLineLength * SHORT_LINE_RATIO) return false;
   return (
     endsSentence(text) || (group.length === 1 && isHeading(group) && !startsWithLowerCase(nextLine.text))
