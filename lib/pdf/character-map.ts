@@ -21,11 +21,15 @@ export class CharacterMap {
     return this.encodedCodes.size;
   }
 
-  /** Returns the content of a literal string, in Latin-1: a two-byte code for each code point of `text`. */
-  encode(text: string): string {
-    let encoded = '';
-    for (const character of text) encoded += this.encodedCodes.get(character) ?? this.assignCode(character);
-    return encoded;
+  /** `literal` is the content of a literal string, in Latin-1: a two-byte code for each code point of `text`. */
+  encode(text: string): { literal: string; codeCount: number } {
+    let literal = '';
+    let codeCount = 0;
+    for (const character of text) {
+      literal += this.encodedCodes.get(character) ?? this.assignCode(character);
+      codeCount++;
+    }
+    return { literal, codeCount };
   }
 
   /** Returns the CMap with which a viewer turns codes back into text. */
@@ -51,7 +55,7 @@ export class CharacterMap {
 
   private assignCode(character: string): string {
     if (this.encodedCodes.size === MAX_CODE || INVALID_CHARACTER_PATTERN.test(character)) {
-      return this.encode(REPLACEMENT_CHARACTER);
+      return this.encode(REPLACEMENT_CHARACTER).literal;
     }
     const code = this.encodedCodes.size + 1;
     const encodedCode = escapeLiteralString(String.fromCharCode(code >> 8, code & 0xff));

@@ -41,8 +41,9 @@ function formatLine(line: AlignedLine, pageSizePt: Size, characterMap: Character
   const toUnits = (x: number) => Math.round(((x - words[0].x) * pageSizePt.width) / pointsPerUnit);
 
   const formatRun = (text: string, widthUnits: number) => {
-    const scalePercent = Math.round((100 * widthUnits) / (Array.from(text).length * GLYPH_WIDTH_UNITS));
-    return `${Math.max(1, scalePercent)} Tz(${characterMap.encode(text)})Tj `;
+    const { literal, codeCount } = characterMap.encode(text);
+    const scalePercent = Math.round((100 * widthUnits) / (codeCount * GLYPH_WIDTH_UNITS));
+    return `${Math.max(1, scalePercent)} Tz(${literal})Tj `;
   };
 
   const wordOperators = words.map((word, index) => {

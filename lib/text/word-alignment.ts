@@ -1,6 +1,7 @@
 import { diffArrays } from 'diff';
 
 import type { RecognizedWord } from '@/lib/ocr/types';
+import { clamp } from '@/lib/vision/geometry/statistics';
 import type { Box } from '@/lib/vision/geometry/types';
 
 import { hasSpaceBetween, tokenizeWords, type WordToken } from './word-tokens';
@@ -65,7 +66,7 @@ export function alignTextToBlocks(text: string, printedLines: PrintedLine[]): Al
 /** Returns a box on each line that holds part of the aligned text from `startOffset` up to `endOffset`. */
 export function findTextBoxes(lines: AlignedLine[], startOffset: number, endOffset: number): Box[] {
   const getX = ({ text, offset, x, width }: AlignedWord, textOffset: number) =>
-    x + width * Math.min(1, Math.max(0, (textOffset - offset) / text.length));
+    x + width * clamp((textOffset - offset) / text.length, 0, 1);
 
   return lines.flatMap(({ box, words }) => {
     const matches = words.filter(
@@ -78,9 +79,15 @@ export function findTextBoxes(lines: AlignedLine[], startOffset: number, endOffs
 }
 
 function splitPrintedLine({ words }: PrintedLine, lineIndex: number): PrintedToken[] {
-  return words.flatMap((word) =>
-    spreadTokens(tokenizeWords(word.text), word).map(({ text, x, width }) => ({ text, x, width, lineIndex })),
-  );
+  const printedTokens: PrintedToken[] = [];
+  for (const word of words) {
+    const tokens = tokenizeWords(word.text);
+    // Only Chinese and Japanese words have several tokens.
+    for (const { text, x, width } of tokens.length === 1 ? [word] : spreadTokens(tokens, word)) {
+      printedTokens.push({ text, x, width, lineIndex });
+    }
+  }
+  return printedTokens;
 }
 
 function alignTokens(

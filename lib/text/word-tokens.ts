@@ -10,7 +10,12 @@ export interface WordToken {
 
 /** Splits `text` at whitespace. Each Chinese or Japanese character is a token of its own. */
 export function tokenizeWords(text: string): WordToken[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({ text: match[0], offset: match.index }));
+  const tokens: WordToken[] = [];
+  // `matchAll` copies the pattern on each call, which is slow in Hermes for a text of one word.
+  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+    tokens.push({ text: match[0], offset: match.index });
+  }
+  return tokens;
 }
 
 /** Returns whether whitespace separates two consecutive tokens of one text. */
