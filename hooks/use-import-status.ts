@@ -1,15 +1,7 @@
 import type { ImportBatch } from '@/lib/features/import/import-request';
-import {
-  findUnfinishedImport,
-  isAnyImportRunning,
-  readImportProgress,
-} from '@/lib/features/import/import-status';
+import { findUnfinishedImport, readImportProgress } from '@/lib/features/import/import-status';
 
 import { useDatabaseQuery } from './use-database-query';
-
-export const useIsImportRunning = () =>
-  useDatabaseQuery({ key: ['isImportRunning'], tables: ['import_jobs'], read: isAnyImportRunning }).data ??
-  false;
 
 /** `data` is null when the book is not waiting for any imported page. */
 export const useUnfinishedImport = (bookId: string) =>

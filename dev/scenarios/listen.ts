@@ -16,7 +16,7 @@ const LONG_TITLE =
 function seedTextBook(getBook: () => Omit<TextBook, 'bookId' | 'imagePath'>): Scenario {
   return {
     async seed({ database, fileStore, bookFileNamer }) {
-      const imagePath = bookFileNamer.createPath(DEMO_BOOK_ID, 'jpg');
+      const imagePath = bookFileNamer.createPath(DEMO_BOOK_ID);
       await fileStore.importFile(getDemoPhotoUri('cover'), imagePath);
       await insertTextBook(database, { ...getBook(), bookId: DEMO_BOOK_ID, imagePath });
     },

@@ -22,7 +22,7 @@ interface SyntheticBook {
 export async function addSyntheticBook(services: LibraryServices, book: SyntheticBook): Promise<void> {
   const { bookId, title } = book;
   const { database, fileStore, bookFileNamer } = services;
-  const paths = book.pages.map(() => bookFileNamer.createPath(bookId, 'jpg'));
+  const paths = book.pages.map(() => bookFileNamer.createPath(bookId));
   await Promise.all(book.pages.map(({ image }, index) => fileStore.write(paths[index], image)));
   const pageTexts = book.pages.map(({ text }) => text);
   await insertTextBook(database, { bookId, title, pageTexts, imagePath: paths[0] });

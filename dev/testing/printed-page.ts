@@ -37,5 +37,3 @@ export function createPrintedPage({ width, height }: Size = { width: 1000, heigh
     encodePng: (): Uint8Array => new Uint8Array(canvas.toBuffer('image/png')),
   };
 }
-
-export type PrintedPage = ReturnType<typeof createPrintedPage>;

@@ -1,4 +1,4 @@
-export const PAGES_PER_CHAPTER = 20;
+const PAGES_PER_CHAPTER = 20;
 
 export interface EpubParagraph {
   text: string;

@@ -43,5 +43,5 @@ export async function startCoreServices(
     database,
     bookFileNamer: createBookFileNamer(adapters.createUuid()),
   };
-  return { ...services, pageQueue: await startPageQueue(services) };
+  return { ...services, pageQueue: startPageQueue(services) };
 }

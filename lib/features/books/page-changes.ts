@@ -140,7 +140,7 @@ export async function retakePage(
   { photoUri, side }: { photoUri: string; side: PageSide },
 ): Promise<void> {
   const { bookId } = await database.read((queries) => getPage(queries, pageId));
-  const rawImagePath = bookFileNamer.createPath(bookId, 'jpg');
+  const rawImagePath = bookFileNamer.createPath(bookId);
   const releasedPaths = await discardFilesOnError(fileStore, [rawImagePath], async () => {
     await fileStore.importFile(photoUri, rawImagePath);
     return database.write(async (queries) => {

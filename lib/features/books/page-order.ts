@@ -3,6 +3,7 @@ import { and, between, eq, gt, gte, sql } from 'drizzle-orm';
 import type { Queries } from '@/lib/database/database';
 import { books, listenPositions, pages, type Page } from '@/lib/database/schema';
 import { FULL_FRAME_QUAD, NO_MARGIN_CROP } from '@/lib/vision/geometry/quad';
+import { clamp } from '@/lib/vision/geometry/statistics';
 import type { PageSide } from '@/lib/vision/geometry/types';
 
 import type { LibraryServices } from '../core-services';
@@ -20,7 +21,6 @@ export interface NewPages {
   rawImageKind: RawImageKind;
   /** Writes the raw image to the FileStore path `rawImagePath`. */
   writeRawImage(rawImagePath: string): Promise<unknown>;
-  extension?: 'jpg' | 'png';
   /** The first new page's index. The default, and the limit, is the end of the book. */
   insertIndex?: number;
   /** Runs first in the transaction that adds the pages, to create the book or to record an import's progress. */
@@ -32,7 +32,7 @@ const shiftIndex = (offset: number) => ({ index: sql`${pages.index} + ${offset}`
 /** Stores a raw image and queues its pages. Once it resolves with their ids, they survive a kill. */
 export async function addPages(services: LibraryServices, newPages: NewPages): Promise<string[]> {
   const { bookId, sides, rawImageKind } = newPages;
-  const rawImagePath = services.bookFileNamer.createPath(bookId, newPages.extension ?? 'jpg');
+  const rawImagePath = services.bookFileNamer.createPath(bookId);
   return discardFilesOnError(services.fileStore, [rawImagePath], async () => {
     await newPages.writeRawImage(rawImagePath);
     return services.database.write(async (queries) => {
@@ -73,7 +73,7 @@ export async function movePage(
   await database.write(async (queries) => {
     const { bookId, index: sourceIndex } = await getPage(queries, pageId);
     const { pageCount } = await getBook(queries, bookId);
-    const index = Math.max(0, Math.min(targetIndex, pageCount - 1));
+    const index = clamp(targetIndex, 0, pageCount - 1);
     const isBetween = between(pages.index, Math.min(sourceIndex, index), Math.max(sourceIndex, index));
     await queries
       .update(pages)
@@ -96,16 +96,16 @@ export async function listReleasedRawImage(queries: Queries, rawImagePath: strin
 
 /** Moves a listening position on `page` to the start of the next page, or else of the previous one. */
 async function moveListenPositionFrom(queries: Queries, page: Page): Promise<void> {
-  const neighbours = await queries
+  const neighbors = await queries
     .select({ id: pages.id })
     .from(pages)
     .where(and(eq(pages.bookId, page.bookId), sql`abs(${pages.index} - ${page.index}) = 1`))
     .orderBy(pages.index);
-  const neighbour = neighbours.at(-1);
-  if (!neighbour) return;
+  const neighbor = neighbors.at(-1);
+  if (!neighbor) return;
   await queries
     .update(listenPositions)
-    .set({ pageId: neighbour.id, charOffset: 0 })
+    .set({ pageId: neighbor.id, charOffset: 0, sentenceText: '', isFinished: false })
     .where(eq(listenPositions.pageId, page.id));
 }
 

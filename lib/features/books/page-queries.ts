@@ -4,6 +4,7 @@ import type { Queries } from '@/lib/database/database';
 import { pages, textBlocks, type Page, type TextBlock } from '@/lib/database/schema';
 import { AppError } from '@/lib/errors';
 import { MIN_TRUSTED_CONFIDENCE } from '@/lib/ocr/types';
+import { getEffectiveText } from '@/lib/text/effective-text';
 
 const summaryColumns = {
   id: pages.id,
@@ -28,6 +29,19 @@ export function listPages(queries: Queries, bookId: string): Promise<PageSummary
     .from(pages)
     .where(eq(pages.bookId, bookId))
     .orderBy(pages.index);
+}
+
+/** Returns the effective text of each page of a book, in order. */
+export async function listPageTexts(
+  queries: Queries,
+  bookId: string,
+): Promise<(Pick<Page, 'id' | 'state'> & { text: string })[]> {
+  const rows = await queries
+    .select({ id: pages.id, state: pages.state, ocrText: pages.ocrText, correctedText: pages.correctedText })
+    .from(pages)
+    .where(eq(pages.bookId, bookId))
+    .orderBy(pages.index);
+  return rows.map((row) => ({ id: row.id, state: row.state, text: getEffectiveText(row) }));
 }
 
 /** Returns whether a page is flagged "check text". A correction means that the user has checked it. */

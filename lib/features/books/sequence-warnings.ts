@@ -1,18 +1,12 @@
-import { eq } from 'drizzle-orm';
-
 import type { Queries } from '@/lib/database/database';
-import { pages } from '@/lib/database/schema';
-import { getEffectiveText } from '@/lib/text/effective-text';
 import { validatePageSequence, type PageSequenceWarning } from '@/lib/text/page-sequence';
+
+import { listPageTexts } from './page-queries';
 
 /** Returns a book's missing and repeated pages, including the warnings that the user dismissed. */
 export async function listSequenceWarnings(queries: Queries, bookId: string): Promise<PageSequenceWarning[]> {
-  const rows = await queries
-    .select({ id: pages.id, state: pages.state, ocrText: pages.ocrText, correctedText: pages.correctedText })
-    .from(pages)
-    .where(eq(pages.bookId, bookId))
-    .orderBy(pages.index);
+  const pages = await listPageTexts(queries, bookId);
   return validatePageSequence(
-    rows.map((row) => ({ id: row.id, text: row.state === 'ready' ? getEffectiveText(row) : null })),
+    pages.map(({ id, state, text }) => ({ id, text: state === 'ready' ? text : null })),
   );
 }

@@ -144,6 +144,36 @@ describe('an external PDF', () => {
     expect(await exporter.waitForJob(id)).toMatchObject({ state: 'done' });
   });
 
+  it('can be retried after the disk filled up during rendering', async () => {
+    const { services, exporter, convert } = await createPdfFixture();
+    const getFreeByteCount = jest.spyOn(services.fileStore, 'getFreeByteCount');
+    jest.spyOn(services.fileStore, 'write').mockImplementationOnce(async () => {
+      getFreeByteCount.mockResolvedValueOnce(0);
+      throw new Error('ENOSPC');
+    });
+    const { id } = await convert();
+
+    await exporter.retryJob(id);
+
+    expect(await exporter.waitForJob(id)).toMatchObject({ state: 'done' });
+  });
+
+  it('can be retried after its finished state could not be stored', async () => {
+    const { services, exporter, convert } = await createPdfFixture();
+    const { move } = services.fileStore;
+    jest.spyOn(services.fileStore, 'move').mockImplementation((sourcePath, targetPath) => {
+      const isFirstOutput = targetPath.endsWith('.epub') && !jest.isMockFunction(services.database.write);
+      if (isFirstOutput)
+        jest.spyOn(services.database, 'write').mockRejectedValueOnce(new Error('disk I/O error'));
+      return move(sourcePath, targetPath);
+    });
+    const { id } = await convert();
+
+    await exporter.retryJob(id);
+
+    expect(await exporter.waitForJob(id)).toMatchObject({ state: 'done' });
+  });
+
   it.each([
     ['pdfProtected', { pages: [{}], isProtected: true }],
     ['pageLimitExceeded', { pages: createNumberedPages(501) }],

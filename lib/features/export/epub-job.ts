@@ -3,11 +3,10 @@ import { eq } from 'drizzle-orm';
 import { books } from '@/lib/database/schema';
 import type { EpubParagraph } from '@/lib/epub/chapters';
 import { buildEpub } from '@/lib/epub/epub-writer';
-import { getPage } from '@/lib/features/books/page-queries';
+import { listPageTexts } from '@/lib/features/books/page-queries';
 import type { CoreServices } from '@/lib/features/core-services';
 import { i18n } from '@/lib/i18n';
 import { createBookText } from '@/lib/text/book-text';
-import { getEffectiveText } from '@/lib/text/effective-text';
 
 import { recognizeExternalPdf } from './external-pdf-text';
 import { collectReadyPages } from './page-readiness';
@@ -52,11 +51,9 @@ export async function writeBookEpub(
   const { database } = services;
   const selection = { bookId, pageIds: null, unreadyPages: options.unreadyPages };
   const { readyPages, omittedPageIndexes } = await collectReadyPages(database, selection, context);
-  const pageTexts: (string | null)[] = Array(readyPages.length + omittedPageIndexes.length).fill(null);
-  await context.reportProgress('findingParagraphs', 0, pageTexts.length);
-  for (const { id, index } of readyPages) {
-    pageTexts[index] = getEffectiveText(await database.read((queries) => getPage(queries, id)));
-  }
+  const readyIds = new Set(readyPages.map(({ id }) => id));
+  const pages = await database.read((queries) => listPageTexts(queries, bookId));
+  const pageTexts = pages.map(({ id, text }) => (readyIds.has(id) ? text : null));
   await writeEpub(services, pageTexts, options, context);
   // The book keeps the author, for its next EPUB and for the metadata of its PDFs.
   await database.write((queries) =>

@@ -9,7 +9,11 @@ import type { JobContext } from './types';
 const MIN_UPRIGHT_CONFIDENCE = 0.8;
 
 /** Replaces the rendered page at `imagePath` with an upright one. Returns false if it was upright already. */
-async function turnUpright(services: CoreServices, imagePath: string, language: string): Promise<boolean> {
+async function rotatePageUpright(
+  services: CoreServices,
+  imagePath: string,
+  language: string,
+): Promise<boolean> {
   // The calls to one processor must not overlap, and the page queue may be using the app's.
   const { pageProcessor } = createPagePipeline(services);
   const source = { rawImagePath: imagePath, rawImageKind: 'document', side: 'single' } as const;
@@ -28,7 +32,7 @@ async function turnUpright(services: CoreServices, imagePath: string, language: 
 async function recognizePage(services: CoreServices, imagePath: string, language: string): Promise<string> {
   const { blocks, confidence } = await services.textRecognizer.recognize(imagePath, language);
   const isReadable = blocks.length > 0 && confidence >= MIN_UPRIGHT_CONFIDENCE;
-  if (isReadable || !(await turnUpright(services, imagePath, language))) return joinBlockText(blocks);
+  if (isReadable || !(await rotatePageUpright(services, imagePath, language))) return joinBlockText(blocks);
   return joinBlockText((await services.textRecognizer.recognize(imagePath, language)).blocks);
 }
 

@@ -1,7 +1,7 @@
-import { AppError, toAppError } from '@/lib/errors';
+import { AppError } from '@/lib/errors';
 import type { CoreServices } from '@/lib/features/core-services';
 import { discardFiles } from '@/lib/features/storage/file-cleanup';
-import { getStorageLevel, requireFreeSpace } from '@/lib/features/storage/free-space';
+import { classifyWriteError, requireFreeSpace } from '@/lib/features/storage/free-space';
 import { getExportDirectory } from '@/lib/features/storage/paths';
 import { describeError } from '@/lib/i18n/describe-error';
 import type { FileStore } from '@/lib/platform/file-store';
@@ -64,8 +64,9 @@ async function completeJob(
   const outputPath = `${getExportDirectory(id)}/${createSafeFileName(title, request.kind)}`;
   const options = { request, result: { ...summary, byteCount: await fileStore.getSize(partialPath) } };
   await fileStore.move(partialPath, outputPath);
-  await discardLeftoverFiles(fileStore, { id, sourcePath, state: 'done' });
   await database.write((queries) => updateJob(queries, id, { state: 'done', outputPath, options }));
+  // An external PDF is deleted only now, because a retry needs it until the row says `done`.
+  await discardLeftoverFiles(fileStore, { id, sourcePath, state: 'done' });
 }
 
 /** Marks `job` as failed and deletes its files, except for an external PDF that a retry can use. */
@@ -94,8 +95,7 @@ export async function runJob(
   try {
     await completeJob(services, job, onProgress);
   } catch (error) {
-    const isStorageFull = (await getStorageLevel(fileStore)) === 'full';
-    await failJob(services, job, toAppError(error, isStorageFull ? 'storageFull' : 'exportFailed'));
+    await failJob(services, job, await classifyWriteError(fileStore, error, 'exportFailed'));
   }
   if (!(await readJob())) await discardFiles(fileStore, [getExportDirectory(jobId)]);
 }

@@ -23,5 +23,7 @@ export function getJobFraction(
   const sumWeights = (someSteps: ExportStep[]) =>
     someSteps.reduce((sum, name) => sum + STEP_WEIGHTS[name], 0);
   const earlierWeight = sumWeights(steps.slice(0, steps.indexOf(step)));
-  return (earlierWeight + (STEP_WEIGHTS[step] * completedCount) / totalCount) / sumWeights(steps);
+  return (
+    (earlierWeight + (STEP_WEIGHTS[step] * completedCount) / Math.max(1, totalCount)) / sumWeights(steps)
+  );
 }

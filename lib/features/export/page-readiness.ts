@@ -1,4 +1,5 @@
 import type { Database } from '@/lib/database/database';
+import { retryOnChange } from '@/lib/database/retry-on-change';
 import { listPages, type PageSummary } from '@/lib/features/books/page-queries';
 
 import type { JobContext, UnreadyPagePolicy } from './types';
@@ -25,31 +26,23 @@ export function groupByReadiness(pages: PageSummary[]): PageReadiness {
 }
 
 /** Returns the selected pages that are ready, after waiting for pending ones if `unreadyPages` says so. */
-export async function collectReadyPages(
+export function collectReadyPages(
   database: Database,
   { bookId, pageIds, unreadyPages }: PageSelection,
   { reportProgress }: JobContext,
 ): Promise<{ readyPages: PageSummary[]; omittedPageIndexes: number[] }> {
   const selectedIds = pageIds && new Set(pageIds);
-  let notifyChange = () => {};
-  const unsubscribe = database.subscribe(() => notifyChange());
-  try {
-    for (;;) {
-      // Created before the read, so a change during the read is not missed.
-      const nextChange = new Promise<void>((resolve) => (notifyChange = resolve));
-      const bookPages = await database.read((queries) => listPages(queries, bookId));
-      const pages = bookPages.filter(({ id }) => selectedIds?.has(id) ?? true);
-      const { ready, pending } = groupByReadiness(pages);
-      if (unreadyPages === 'omit' || pending.length === 0) {
-        const omittedPageIndexes = pages.filter(({ state }) => state !== 'ready').map(({ index }) => index);
-        return { readyPages: ready, omittedPageIndexes };
-      }
+  return retryOnChange(database, async () => {
+    const bookPages = await database.read((queries) => listPages(queries, bookId));
+    const pages = bookPages.filter(({ id }) => selectedIds?.has(id) ?? true);
+    const { ready, pending } = groupByReadiness(pages);
+    if (unreadyPages === 'wait' && pending.length > 0) {
       await reportProgress('waiting', pages.length - pending.length, pages.length);
-      await nextChange;
+      return undefined;
     }
-  } finally {
-    unsubscribe();
-  }
+    const omittedPageIndexes = pages.filter(({ state }) => state !== 'ready').map(({ index }) => index);
+    return { readyPages: ready, omittedPageIndexes };
+  });
 }
 
 /** Returns whether a job with `unreadyPages` can have any of these pages. */

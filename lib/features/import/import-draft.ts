@@ -24,8 +24,6 @@ export interface ImportDraftState {
 
 const EMPTY_DRAFT: ImportDraftState = { files: [], uncheckedFiles: [], refusedFiles: [] };
 
-export type ImportDraft = ReturnType<typeof createImportDraft>;
-
 /** The files that the user has chosen and not yet imported. */
 export function createImportDraft(services: CoreServices) {
   const store = createStore(() => EMPTY_DRAFT);

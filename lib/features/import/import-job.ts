@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database, Queries } from '@/lib/database/database';
+import { retryOnChange } from '@/lib/database/retry-on-change';
 import { importJobs, type ImportJob } from '@/lib/database/schema';
 import { AppError } from '@/lib/errors';
 
@@ -8,9 +9,8 @@ import { addPages } from '../books/page-order';
 import { countPendingPages } from '../books/page-queries';
 import type { CoreServices } from '../core-services';
 import { discardFiles } from '../storage/file-cleanup';
-import { requireFreeSpace } from '../storage/free-space';
+import { classifyWriteError, requireFreeSpace } from '../storage/free-space';
 import { getImportDirectory } from '../storage/paths';
-import { toImportError } from './import-error';
 import { renderPdf } from './render-pdf';
 
 /**
@@ -41,20 +41,12 @@ export async function advanceJob(queries: Queries, jobId: string, pageCount: num
 }
 
 /** Resolves with the job once the page queue has capacity, or with null once the job is stopped or deleted. */
-async function waitForQueueCapacity(database: Database, jobId: string): Promise<ImportJob | null> {
-  let notifyChange = () => {};
-  const unsubscribe = database.subscribe(() => notifyChange());
-  try {
-    for (;;) {
-      const nextChange = new Promise<void>((resolve) => (notifyChange = resolve));
-      const job = await database.read((queries) => findJob(queries, jobId));
-      if (job?.state !== 'queued') return null;
-      if ((await database.read(countPendingPages)) < MAX_PENDING_PAGE_COUNT) return job;
-      await nextChange;
-    }
-  } finally {
-    unsubscribe();
-  }
+function waitForQueueCapacity(database: Database, jobId: string): Promise<ImportJob | null> {
+  return retryOnChange(database, async () => {
+    const job = await database.read((queries) => findJob(queries, jobId));
+    if (job?.state !== 'queued') return null;
+    return (await database.read(countPendingPages)) < MAX_PENDING_PAGE_COUNT ? job : undefined;
+  });
 }
 
 /** Waits until the job may add its next page. Returns false when it must stop instead. */
@@ -108,7 +100,7 @@ function importPdf(services: CoreServices, job: ImportJob): Promise<void> {
 }
 
 async function recordFailure({ database, fileStore }: CoreServices, job: ImportJob, error: unknown) {
-  const { code } = await toImportError(fileStore, error);
+  const { code } = await classifyWriteError(fileStore, error, 'importFailed');
   await database.write(async (queries) => {
     if (!(await findJob(queries, job.id))) return;
     // The book's later files wait too, which keeps its pages in order.

@@ -59,16 +59,6 @@ export async function findUnfinishedImport(
   );
 }
 
-export async function isAnyImportRunning(queries: Queries): Promise<boolean> {
-  const job = await queries
-    .select({ id: importJobs.id })
-    .from(importJobs)
-    .where(eq(importJobs.state, 'queued'))
-    .limit(1)
-    .get();
-  return job !== undefined;
-}
-
 export async function readImportProgress(queries: Queries, batch: ImportBatch): Promise<ImportProgress> {
   const unfinished = summarizeJobs(
     await queries

@@ -5,10 +5,9 @@ import type { PlatformAdapters } from '@/lib/platform/platform';
 import { MAX_PHOTO_SIDE } from '@/lib/vision/images/image-operations';
 
 import { discardFiles } from '../storage/file-cleanup';
-import { requireFreeSpace } from '../storage/free-space';
+import { classifyWriteError, requireFreeSpace } from '../storage/free-space';
 import { TEMPORARY_DIRECTORY } from '../storage/paths';
 import { detectImageFormat, IMAGE_SIGNATURE_LENGTH } from './image-format';
-import { toImportError } from './import-error';
 import { inspectPdf } from './render-pdf';
 
 const JPEG_OPTIONS = { format: 'jpeg', quality: 0.9, maxSide: MAX_PHOTO_SIDE } as const;
@@ -87,7 +86,7 @@ export async function stageFile(
     return { kind, name, path, byteCount, pageCount };
   } catch (error) {
     await discardFiles(fileStore, [path]);
-    throw await toImportError(fileStore, error);
+    throw await classifyWriteError(fileStore, error, 'importFailed');
   } finally {
     await discardFiles(fileStore, [sourcePath]);
   }

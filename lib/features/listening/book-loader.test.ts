@@ -69,6 +69,19 @@ describe('resuming', () => {
     expect(await relaunch(fixture)).toMatchObject({ text: 'Seven.' });
   });
 
+  it('skips no sentence when the last page that was heard is deleted after more pages were added', async () => {
+    const fixture = await playToFourthSentence();
+    await fixture.finishUtterance(3);
+    fixture.player.close();
+    fixture.services.textRecognizer.text = 'Seven. Eight.';
+    await fixture.addSpread();
+    await fixture.services.pageQueue.waitUntilIdle();
+
+    await deletePages(fixture.services, [fixture.pageIds[2]]);
+
+    expect(await relaunch(fixture)).toMatchObject({ text: 'Seven.' });
+  });
+
   it('offers a book for continuing until it is finished', async () => {
     const { services, bookId, finishUtterance } = await playToFourthSentence();
     const readProgress = () => services.database.read(findLatestListeningProgress);

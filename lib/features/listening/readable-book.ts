@@ -1,13 +1,11 @@
-import { eq } from 'drizzle-orm';
-
 import type { Queries } from '@/lib/database/database';
-import { pages, type Book } from '@/lib/database/schema';
+import type { Book } from '@/lib/database/schema';
 import { createBookSentences, type BookSentences } from '@/lib/text/book-sentences';
 import { createBookText, type BookText } from '@/lib/text/book-text';
-import { getEffectiveText } from '@/lib/text/effective-text';
 import type { TextPage } from '@/lib/text/page-lines';
 
 import { findBook } from '../books/book-queries';
+import { listPageTexts } from '../books/page-queries';
 
 export interface ReadablePage extends TextPage {
   /** The page has no text yet, and the queue is going to recognize it. */
@@ -22,16 +20,10 @@ export interface ReadableBook extends Pick<Book, 'id' | 'title' | 'language'> {
 }
 
 async function listReadablePages(queries: Queries, bookId: string): Promise<ReadablePage[]> {
-  const rows = await queries
-    .select({ id: pages.id, state: pages.state, ocrText: pages.ocrText, correctedText: pages.correctedText })
-    .from(pages)
-    .where(eq(pages.bookId, bookId))
-    .orderBy(pages.index);
-  return rows.map((row) => {
+  return (await listPageTexts(queries, bookId)).map(({ id, state, text }) => {
     // A page that is processed again keeps its previous text until then.
-    const text = getEffectiveText(row);
-    const isKnown = row.state === 'ready' || text !== '';
-    return { id: row.id, text: isKnown ? text : null, isPending: !isKnown && row.state !== 'failed' };
+    const isKnown = state === 'ready' || text !== '';
+    return { id, text: isKnown ? text : null, isPending: !isKnown && state !== 'failed' };
   });
 }
 

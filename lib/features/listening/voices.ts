@@ -1,8 +1,10 @@
 import { getPrimarySubtag } from '@/lib/ocr/languages';
 import type { SpeechSynthesizer, Voice } from '@/lib/platform/speech-synthesizer';
+import { clamp } from '@/lib/vision/geometry/statistics';
 
 export const MIN_RATE = 0.5;
 export const MAX_RATE = 2;
+const RATE_STEPS_PER_UNIT = 20;
 
 /** An engine that is still starting lists no voices. These are the delays before each further request. */
 const VOICE_RETRY_DELAYS_MS = [250, 750];
@@ -25,7 +27,7 @@ export interface VoicePreferences {
 
 /** Limits `rate` to the supported range, in steps of 0.05. */
 export function clampRate(rate: number): number {
-  return Math.round(Math.min(MAX_RATE, Math.max(MIN_RATE, rate)) * 20) / 20;
+  return Math.round(clamp(rate, MIN_RATE, MAX_RATE) * RATE_STEPS_PER_UNIT) / RATE_STEPS_PER_UNIT;
 }
 
 /** Resolves to an empty list when the engine is missing or keeps failing. */
@@ -45,7 +47,7 @@ export async function loadVoices(speech: SpeechSynthesizer): Promise<Voice[]> {
 }
 
 /** Returns the voices of `language`, best first: enhanced voices, then those of the device's region. */
-export function listLanguageVoices(voices: Voice[], language: string, deviceLanguage: string): Voice[] {
+function listLanguageVoices(voices: Voice[], language: string, deviceLanguage: string): Voice[] {
   const primarySubtag = getPrimarySubtag(language);
   const preferredTags = [deviceLanguage.toLowerCase(), ...PREFERRED_TAGS];
   const getScore = (voice: Voice) =>

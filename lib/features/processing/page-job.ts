@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Queries } from '@/lib/database/database';
 import { pages, textBlocks, type Page } from '@/lib/database/schema';
-import { toAppError, type AppErrorCode } from '@/lib/errors';
+import type { AppErrorCode } from '@/lib/errors';
 import { describeError } from '@/lib/i18n/describe-error';
 import { joinBlockText, type RecognitionResult } from '@/lib/ocr/types';
 
@@ -12,7 +12,7 @@ import { findPage } from '../books/page-queries';
 import type { LibraryServices, PagePipeline } from '../core-services';
 import { readSettings } from '../settings/settings';
 import { discardFiles, discardFilesOnError, listDerivedImagePaths } from '../storage/file-cleanup';
-import { getStorageLevel } from '../storage/free-space';
+import { classifyWriteError } from '../storage/free-space';
 
 export type PageJobServices = LibraryServices & PagePipeline;
 
@@ -37,9 +37,9 @@ async function renderPageImages(services: PageJobServices, page: Page, language:
   const result = await pageProcessor.processPage(source, geometry, manualMarginCrop, enhance);
 
   const paths = {
-    processedImagePath: bookFileNamer.createPath(page.bookId, 'jpg'),
-    thumbnailPath: bookFileNamer.createPath(page.bookId, 'jpg'),
-    colorThumbnailPath: bookFileNamer.createPath(page.bookId, 'jpg'),
+    processedImagePath: bookFileNamer.createPath(page.bookId),
+    thumbnailPath: bookFileNamer.createPath(page.bookId),
+    colorThumbnailPath: bookFileNamer.createPath(page.bookId),
   };
   await discardFilesOnError(fileStore, listDerivedImagePaths(paths), async () => {
     await fileStore.write(paths.processedImagePath, result.image);
@@ -111,8 +111,7 @@ async function describeFailure(
   error: unknown,
   fallbackCode: AppErrorCode,
 ): Promise<JobOutcome> {
-  const isStorageFull = (await getStorageLevel(fileStore)) === 'full';
-  const errorMessage = describeError(toAppError(error, isStorageFull ? 'storageFull' : fallbackCode));
+  const errorMessage = describeError(await classifyWriteError(fileStore, error, fallbackCode));
   return { status: 'failed', errorMessage };
 }
 

@@ -1,12 +1,9 @@
-import { eq } from 'drizzle-orm';
-
 import {
   createDeferred,
   createLibraryFixture,
   startTestServices,
   waitUntil,
 } from '@/dev/testing/library-fixture';
-import { pages } from '@/lib/database/schema';
 import { FULL_FRAME_QUAD, rotateQuad } from '@/lib/vision/geometry/quad';
 
 import { deleteBook } from '../books/book-changes';
@@ -40,10 +37,8 @@ async function createBlockedFixture() {
 
 async function restartWithInterruptedPage(attemptCount) {
   const { services, directory, pageId, readPage } = await createSinglePageFixture();
-  await services.database.write((queries) =>
-    queries.update(pages).set({ state: 'processing', attemptCount }).where(eq(pages.id, pageId)),
-  );
-  await services.pageQueue.waitUntilIdle();
+  // The driver bypasses the change notification, so the first queue does not see the page.
+  await services.sqlDriver.query("UPDATE pages SET state = 'processing', attempt_count = ?", [attemptCount]);
   const restarted = await startTestServices({ directory, adapters: { sqlDriver: services.sqlDriver } });
   await restarted.pageQueue.waitUntilIdle();
   return readPage(pageId);
@@ -129,6 +124,18 @@ it('fails a page that was interrupted three times', async () => {
     state: 'failed',
     errorMessage: 'Flatleaf closed three times while working on this page',
   });
+});
+
+it('processes a page again, without a restart, when its result could not be stored', async () => {
+  const { services, pageId, readPage, finishQueue } = await createBlockedFixture();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  // The first write stores the result, and the second would mark the page as failed.
+  const error = new Error('disk I/O error');
+  jest.spyOn(services.database, 'write').mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+
+  await finishQueue();
+
+  expect(await readPage(pageId)).toMatchObject({ state: 'ready' });
 });
 
 it('discards the result for a page that was deleted meanwhile', async () => {

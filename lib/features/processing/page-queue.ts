@@ -1,6 +1,6 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
 
-import type { Database } from '@/lib/database/database';
+import type { Database, Queries } from '@/lib/database/database';
 import { pages, type Page } from '@/lib/database/schema';
 import { AppError } from '@/lib/errors';
 import { describeError } from '@/lib/i18n/describe-error';
@@ -15,20 +15,25 @@ export interface PageQueue {
   waitUntilIdle(): Promise<void>;
 }
 
-async function requeueInterruptedPages(database: Database): Promise<void> {
+/**
+ * Only the queue sets `processing`, so between two jobs such a page was interrupted: by the app closing,
+ * or by a database failure that kept its result from being stored.
+ */
+async function requeueInterruptedPages(queries: Queries): Promise<void> {
   const isInterrupted = eq(pages.state, 'processing');
+  // An update that matches no row would still notify the queue, which would then never be idle.
+  if ((await queries.$count(pages, isInterrupted)) === 0) return;
   const error = new AppError('processingInterrupted', `attemptCount reached ${MAX_ATTEMPT_COUNT}`);
-  await database.write(async (queries) => {
-    await queries
-      .update(pages)
-      .set({ state: 'failed', errorMessage: describeError(error) })
-      .where(and(isInterrupted, gte(pages.attemptCount, MAX_ATTEMPT_COUNT)));
-    await queries.update(pages).set({ state: 'captured' }).where(isInterrupted);
-  });
+  await queries
+    .update(pages)
+    .set({ state: 'failed', errorMessage: describeError(error) })
+    .where(and(isInterrupted, gte(pages.attemptCount, MAX_ATTEMPT_COUNT)));
+  await queries.update(pages).set({ state: 'captured' }).where(isInterrupted);
 }
 
 function claimNextPage(database: Database): Promise<Page | undefined> {
   return database.write(async (queries) => {
+    await requeueInterruptedPages(queries);
     const page = await queries
       .select()
       .from(pages)
@@ -46,16 +51,19 @@ function claimNextPage(database: Database): Promise<Page | undefined> {
   });
 }
 
-export async function startPageQueue(services: PageJobServices): Promise<PageQueue> {
+export function startPageQueue(services: PageJobServices): PageQueue {
   const { database, pageProcessor } = services;
   let activeRun: Promise<void> | null = null;
   let hasUnseenChange = false;
 
   async function processCapturedPages(): Promise<void> {
-    for (let page = await claimNextPage(database); page; page = await claimNextPage(database)) {
-      await runPageJob(services, page);
+    try {
+      for (let page = await claimNextPage(database); page; page = await claimNextPage(database)) {
+        await runPageJob(services, page);
+      }
+    } finally {
+      await pageProcessor.releasePhoto();
     }
-    await pageProcessor.releasePhoto();
   }
 
   async function runUntilIdle(): Promise<void> {
@@ -72,7 +80,6 @@ export async function startPageQueue(services: PageJobServices): Promise<PageQue
     activeRun ??= runUntilIdle();
   }
 
-  await requeueInterruptedPages(database);
   database.subscribe((changedTables) => {
     if (changedTables.has('pages')) scheduleRun();
   });

@@ -1,9 +1,9 @@
-import { AppError } from '@/lib/errors';
+import { AppError, toAppError, type AppErrorCode } from '@/lib/errors';
 import type { FileStore } from '@/lib/platform/file-store';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 export const LOW_STORAGE_BYTE_COUNT = 200 * BYTES_PER_MEGABYTE;
-export const FULL_STORAGE_BYTE_COUNT = 50 * BYTES_PER_MEGABYTE;
+const FULL_STORAGE_BYTE_COUNT = 50 * BYTES_PER_MEGABYTE;
 
 export type StorageLevel = 'sufficient' | 'low' | 'full';
 
@@ -23,6 +23,17 @@ export async function requireFreeSpace(fileStore: FileStore): Promise<Exclude<St
     );
   }
   return level;
+}
+
+/** A full disk surfaces as whatever error the failed write produced, so free space decides the code first. */
+export async function classifyWriteError(
+  fileStore: FileStore,
+  error: unknown,
+  fallbackCode: AppErrorCode,
+): Promise<AppError> {
+  const appError = toAppError(error, fallbackCode);
+  const isStorageFull = (await getStorageLevel(fileStore)) === 'full';
+  return isStorageFull ? new AppError('storageFull', appError.message) : appError;
 }
 
 /** Returns the size in bytes of everything that the app stores. */

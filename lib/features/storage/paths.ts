@@ -13,14 +13,14 @@ export const getImportDirectory = (jobId: string): string => `${IMPORTS_DIRECTOR
  * It includes the launch's id, so the orphan sweep can spare a file whose row is about to be written.
  */
 export interface BookFileNamer {
-  createPath(bookId: string, extension: 'jpg' | 'png'): string;
+  createPath(bookId: string): string;
   isFromThisLaunch(fileName: string): boolean;
 }
 
 export function createBookFileNamer(launchId: string): BookFileNamer {
   let fileCount = 0;
   return {
-    createPath: (bookId, extension) => `${getBookDirectory(bookId)}/${launchId}-${fileCount++}.${extension}`,
+    createPath: (bookId) => `${getBookDirectory(bookId)}/${launchId}-${fileCount++}.jpg`,
     isFromThisLaunch: (fileName) => fileName.startsWith(launchId),
   };
 }
