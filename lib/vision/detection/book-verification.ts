@@ -9,6 +9,7 @@ const MIN_SPREAD_EVIDENCE = 0.88;
 const PRINT_WEIGHT = 1.5;
 const FULL_PRINT_LEVEL = 0.35;
 const EDGE_WEIGHT = 0.7;
+const FULL_EDGE_SUPPORT = 0.75;
 const FULL_SPINE_SCORE = 0.6;
 /** Pictures have detail too, but that of keys and weaves lies in rows. */
 const DETAIL_PENALTY = 0.3;
@@ -28,7 +29,7 @@ function isSpread(layout: Layout): boolean {
   const evidence =
     Math.min(spine.score, FULL_SPINE_SCORE) +
     PRINT_WEIGHT * Math.min(printLevel, FULL_PRINT_LEVEL) +
-    EDGE_WEIGHT * edgeSupport;
+    EDGE_WEIGHT * Math.min(edgeSupport, FULL_EDGE_SUPPORT);
   const detailPenalty = detailLevel * (DETAIL_PENALTY + DETAIL_IN_ROWS_PENALTY * Math.abs(acrossFraction));
   const darknessPenalty = DARKNESS_PENALTY * Math.max(0, -relativeLightness - MAX_PAPER_DARKNESS);
   return (

@@ -1,7 +1,6 @@
 import type { Size } from '../geometry/types';
 import { renderBlurredImage } from '../images/blur';
-import { drawReducedImage } from '../images/reduction';
-import { readScaledPixels, renderImage } from '../images/rendering';
+import { drawScaledImage, readScaledPixels, renderImage } from '../images/rendering';
 import { withResources } from '../images/resources';
 import { BlendMode, FilterMode, MipmapMode, type SkCanvas, type SkiaApi, type SkImage } from '../images/skia';
 
@@ -57,12 +56,14 @@ export function readCellImage(skia: SkiaApi, frame: SkImage): CellImage {
   // A cell's brightest pixel is the paper between the strokes.
   const maxima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Lighten));
   const minima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Darken));
-  const means = readCells((canvas) => drawReducedImage(canvas, frame, size));
+  const means = readCells((canvas) => drawScaledImage(skia, canvas, frame, size));
 
-  const [lightness, redness, blueness, roughness, ink] = Array.from(
-    { length: 5 },
-    () => new Float32Array(size.width * size.height),
-  );
+  const cellCount = size.width * size.height;
+  const lightness = new Float32Array(cellCount);
+  const redness = new Float32Array(cellCount);
+  const blueness = new Float32Array(cellCount);
+  const roughness = new Float32Array(cellCount);
+  const ink = new Float32Array(cellCount);
   for (let index = 0, offset = 0; offset < maxima.length; index++, offset += 4) {
     const maximum = maxima[offset + 1];
     const mean = means[offset + 1];

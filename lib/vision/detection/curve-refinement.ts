@@ -1,18 +1,19 @@
 import type { PageEdges, Point } from '../geometry/types';
 import { computeDotProduct, getDirection, offsetPoint, subtractPoints } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
-import { INWARD_REACH_PIXELS, measureStrengths, OFFSET_COUNT } from './edge-profile';
-import { clipRuling, createRulingInterpolator, intersectCurve, type Ruling } from './outline';
-import { smoothSeries } from './smoothing';
+import { INWARD_RANGE_PIXELS, measureStrengths, OFFSET_COUNT } from './edge-profile';
+import { clipRuling } from './outline';
+import { createRulingInterpolator, intersectCurve, type Ruling } from './ruling';
+import { fitSmoothingSpline } from './smoothing';
 
-const STATION_COUNT = 25;
-/** The cost, against a strength of at most 1, of moving one pixel between adjacent stations. */
+const CURVE_POINT_COUNT = 25;
+/** The cost, against a strength of at most 1, of moving one pixel between adjacent curve points. */
 const SHIFT_COST = 0.08;
 /** The cost of each pixel from the coarse outline. */
 const DISTANCE_COST = 0.008;
 /** Keeps a curve with no edge at all near the coarse outline. */
 const MIN_WEIGHT = 0.001;
-/** The robust fit goes from stiff and tolerant to supple and strict, so that it bridges a finger. */
+/** The robust fit goes from high stiffness and tolerance to low, so that it bridges a finger. */
 const FIT_PASSES = [
   { stiffness: 60, tolerancePixels: 6 },
   { stiffness: 20, tolerancePixels: 3 },
@@ -33,30 +34,30 @@ export interface PageBounds {
 }
 
 /** A position on the chord between two corners. The edge lies at some height along `outward` from it. */
-interface Station {
+interface ChordPoint {
   base: Point;
   outward: Point;
 }
 
-/** Returns one offset a station: the strongest path that shifts little, by dynamic programming. */
+/** Returns one offset a curve point: the strongest path that shifts little, by dynamic programming. */
 function findStrongestPath(strengths: Float32Array[]): number[] {
   const totals: Float32Array[] = [];
   let reachable = new Float32Array(OFFSET_COUNT);
-  for (const stationStrengths of strengths) {
-    const stationTotals = reachable.map(
+  for (const pointStrengths of strengths) {
+    const pointTotals = reachable.map(
       (total, offset) =>
-        total + stationStrengths[offset] - DISTANCE_COST * Math.abs(offset - INWARD_REACH_PIXELS),
+        total + pointStrengths[offset] - DISTANCE_COST * Math.abs(offset - INWARD_RANGE_PIXELS),
     );
-    totals.push(stationTotals);
-    reachable = stationTotals.slice();
+    totals.push(pointTotals);
+    reachable = pointTotals.slice();
     for (let offset = 1; offset < OFFSET_COUNT; offset++)
       reachable[offset] = Math.max(reachable[offset], reachable[offset - 1] - SHIFT_COST);
     for (let offset = OFFSET_COUNT - 2; offset >= 0; offset--)
       reachable[offset] = Math.max(reachable[offset], reachable[offset + 1] - SHIFT_COST);
   }
   const path: number[] = [];
-  for (const stationTotals of totals.reverse()) {
-    const scores = stationTotals.map(
+  for (const pointTotals of totals.reverse()) {
+    const scores = pointTotals.map(
       (total, offset) => total - SHIFT_COST * Math.abs(offset - (path[0] ?? offset)),
     );
     path.unshift(scores.indexOf(Math.max(...scores)));
@@ -66,7 +67,7 @@ function findStrongestPath(strengths: Float32Array[]): number[] {
 
 function fitRobustly(heights: number[], weights: number[], stiffnessRatios: number[]): number[] {
   const fit = (stiffness: number, passWeights: number[]) =>
-    smoothSeries(
+    fitSmoothingSpline(
       heights,
       passWeights.map((weight) => weight + MIN_WEIGHT),
       stiffnessRatios.map((ratio) => ratio * stiffness),
@@ -90,16 +91,16 @@ function refineCurve(
   stiffnessRatios: number[],
   isPaper: boolean,
 ): Point[] {
-  const stations = rulings.map((ruling): Station => ({
+  const chordPoints = rulings.map((ruling): ChordPoint => ({
     base: ruling[end],
     outward: getDirection(ruling[end === 'top' ? 'bottom' : 'top'], ruling[end]),
   }));
   const getPoints = (heights: number[]) =>
-    stations.map(({ base, outward }, index) => offsetPoint(base, outward, heights[index]));
-  const coarseHeights = stations.map(({ base, outward }, index) =>
+    chordPoints.map(({ base, outward }, index) => offsetPoint(base, outward, heights[index]));
+  const coarseHeights = chordPoints.map(({ base, outward }, index) =>
     computeDotProduct(subtractPoints(intersectCurve(coarseCurve, rulings[index]), base), outward),
   );
-  const guideHeights = smoothSeries(
+  const guideHeights = fitSmoothingSpline(
     coarseHeights,
     coarseHeights.map(() => 1),
     stiffnessRatios.map((ratio) => GUIDE_STIFFNESS * ratio),
@@ -107,10 +108,10 @@ function refineCurve(
   const guide = getPoints(guideHeights);
   const strengths = guide.map((point, index) => {
     const tangent = getDirection(guide[index - 1] ?? point, guide[index + 1] ?? point);
-    return measureStrengths(frame, { center: point, outward: stations[index].outward, tangent }, isPaper);
+    return measureStrengths(frame, { center: point, outward: chordPoints[index].outward, tangent }, isPaper);
   });
   const path = findStrongestPath(strengths);
-  const heights = path.map((offset, index) => guideHeights[index] + offset - INWARD_REACH_PIXELS);
+  const heights = path.map((offset, index) => guideHeights[index] + offset - INWARD_RANGE_PIXELS);
   const weights = path.map((offset, index) => strengths[index][offset]);
   return getPoints(fitRobustly(heights, weights, stiffnessRatios));
 }
@@ -122,7 +123,7 @@ export function refineCurves(
   { left, right, spineSide, isPaper }: PageBounds,
 ): PageEdges {
   const [first, last] = [clipRuling(outline, left), clipRuling(outline, right)];
-  const fractions = Array.from({ length: STATION_COUNT }, (_, index) => index / (STATION_COUNT - 1));
+  const fractions = Array.from({ length: CURVE_POINT_COUNT }, (_, index) => index / (CURVE_POINT_COUNT - 1));
   const rulings = fractions.map(createRulingInterpolator(first, last));
   const stiffnessRatios = fractions.map((fraction) => {
     const spineDistance =

@@ -7,8 +7,7 @@ import { addAreaScores, addSideScores, LENGTH_COST, type AreaScores } from './ou
 import { MAX_SLOPE, scoreSegments, SLOPE_COUNT, type CorridorHalf } from './segment-scores';
 
 const STRIP_WIDTH_CELLS = 5;
-/** A book reaches at least this many rows from its middle, and at most this many beyond the frame. */
-const MIN_DEPTH = 16;
+/** A curve may lie this many rows beyond the frame. */
 const OVERSHOOT_ROW_COUNT = 3;
 /** The cost of changing slope by one row a strip, and of any sharper bend, such as the notch at the spine. */
 const BEND_COST = 1;
@@ -22,6 +21,12 @@ const SLOPE_COSTS = Array.from({ length: SLOPE_COUNT }, (_, index) => SLOPE_COST
 
 export interface TracedOutline extends PageEdges {
   score: number;
+}
+
+/** The rows of a corridor that are known to lie inside the outline. */
+interface RowRange {
+  first: number;
+  last: number;
 }
 
 /** What each row adds to an outline that includes it: along either side, and inside each strip. */
@@ -154,14 +159,16 @@ function traceHalf(half: CorridorHalf, points: EdgePoint[], rowScores: RowScores
   };
 }
 
-/** Traces the top and the bottom edge across `corridor`, above and below `middleRow`, in cells. */
+/** Traces the top and the bottom edge across `corridor`, above and below `innerRows`, in cells. */
 export function traceCurves(
   corridor: Corridor,
-  middleRow: number,
+  innerRows: RowRange,
   points: EdgePoint[],
   areaScores: AreaScores,
 ): TracedOutline {
   const { rowCount } = corridor;
+  const middleRow = Math.round((innerRows.first + innerRows.last) / 2);
+  const minDepth = Math.max(1, Math.round(innerRows.last - middleRow));
   const stripCount = Math.max(1, Math.round(getCorridorWidth(corridor, middleRow) / STRIP_WIDTH_CELLS));
   const [left, right] = [corridor.left, corridor.right].map((side) => {
     const scores = new Float32Array(rowCount);
@@ -175,8 +182,8 @@ export function traceCurves(
   });
   const [top, bottom] = ([-1, 1] as const).map((direction) => {
     const depthCount =
-      Math.max(MIN_DEPTH, direction < 0 ? middleRow : rowCount - middleRow) + OVERSHOOT_ROW_COUNT;
-    const half = { corridor, stripCount, innerRow: middleRow, direction, minDepth: MIN_DEPTH, depthCount };
+      Math.max(minDepth, direction < 0 ? middleRow : rowCount - middleRow) + OVERSHOOT_ROW_COUNT;
+    const half = { corridor, stripCount, innerRow: middleRow, direction, minDepth, depthCount };
     return traceHalf(half, points, { left, right, strips });
   });
   return { top: top.points, bottom: bottom.points, score: top.score + bottom.score };

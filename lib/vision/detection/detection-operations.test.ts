@@ -20,7 +20,7 @@ import { createImageRegistry } from '../images/image-registry';
 import { createImageFromPixels, type RgbaImage } from '../images/rendering';
 import type { SkiaApi } from '../images/skia';
 import { createDetectionOperations } from './detection-operations';
-import { getSignedDistance } from './outline';
+import { getSignedDistance } from './ruling';
 
 /** In normalized coordinates: about 4 pixels of the analysed frame. */
 const TOLERANCE = 0.008;

@@ -10,7 +10,7 @@ const MIN_CONTRAST = 0.03;
 const HALF_STRENGTH_CONTRAST = 0.065;
 
 /** An edge is judged by the regions this many cells to either side. */
-const REACH_CELLS = 3;
+const REGION_DISTANCE_CELLS = 3;
 // The share of its strength that an edge loses as part of an outline when it has:
 /** background inside it, as wood grain does; */
 const INNER_BACKGROUND_PENALTY = 0.9;
@@ -21,7 +21,7 @@ const OUTER_FOREGROUND_PENALTY = 0.3;
 /** its darker side inside, since paper is usually lighter than what lies around it. */
 const DARK_INTERIOR_PENALTY = 0.3;
 /** A gradient that continues this many cells to either side is shading, and is discounted by this weight. */
-const SHADING_REACH_CELLS = 3;
+const SHADING_RADIUS_CELLS = 3;
 const SHADING_WEIGHT = 1.3;
 const MIN_STRENGTH = 0.13;
 
@@ -85,8 +85,16 @@ function createEdgePoint(
   normalY: number,
   strength: number,
 ): EdgePoint {
-  const lighterIndex = getRegionIndex(regions, x + normalX * REACH_CELLS, y + normalY * REACH_CELLS);
-  const darkerIndex = getRegionIndex(regions, x - normalX * REACH_CELLS, y - normalY * REACH_CELLS);
+  const lighterIndex = getRegionIndex(
+    regions,
+    x + normalX * REGION_DISTANCE_CELLS,
+    y + normalY * REGION_DISTANCE_CELLS,
+  );
+  const darkerIndex = getRegionIndex(
+    regions,
+    x - normalX * REGION_DISTANCE_CELLS,
+    y - normalY * REGION_DISTANCE_CELLS,
+  );
   const strengthAlong = strength * getRelevance(regions, lighterIndex, darkerIndex);
   const strengthAgainst =
     strength * getRelevance(regions, darkerIndex, lighterIndex) * (1 - DARK_INTERIOR_PENALTY);
@@ -103,8 +111,8 @@ function createEdgePoint(
 
 /** Returns the part of the gradient at `index` that does not continue to either side, as shading would. */
 function getAbruptShare(gradients: Float32Array, index: number, stride: number): number {
-  const before = gradients[index - SHADING_REACH_CELLS * stride] ?? 0;
-  const after = gradients[index + SHADING_REACH_CELLS * stride] ?? 0;
+  const before = gradients[index - SHADING_RADIUS_CELLS * stride] ?? 0;
+  const after = gradients[index + SHADING_RADIUS_CELLS * stride] ?? 0;
   return clamp(1 - (SHADING_WEIGHT * (before + after)) / (2 * gradients[index]), 0, 1);
 }
 

@@ -4,9 +4,9 @@ import type { RgbaImage } from '../images/rendering';
 import { CHROMA_WEIGHT, LOGARITHMS } from './cell-image';
 
 /** The edge is sought from this far inside the coarse outline, which may follow the cover, to this far outside. */
-export const INWARD_REACH_PIXELS = 18;
-const OUTWARD_REACH_PIXELS = 8;
-export const OFFSET_COUNT = INWARD_REACH_PIXELS + OUTWARD_REACH_PIXELS + 1;
+export const INWARD_RANGE_PIXELS = 18;
+const OUTWARD_RANGE_PIXELS = 8;
+export const OFFSET_COUNT = INWARD_RANGE_PIXELS + OUTWARD_RANGE_PIXELS + 1;
 /** Each profile is averaged over these distances along the edge, in pixels. */
 const TANGENT_OFFSETS = [-2, 0, 2];
 const HALF_STRENGTH_CONTRAST = 0.15;
@@ -27,7 +27,7 @@ interface Profile {
 }
 
 /** A point near the page's edge, with unit vectors across the edge and along it. */
-export interface EdgeStation {
+export interface ProfileLine {
   center: Point;
   outward: Point;
   tangent: Point;
@@ -36,7 +36,7 @@ export interface EdgeStation {
 /** Positions outside the frame are black, which makes its border an edge. */
 function sampleProfile(
   { width, height, pixels }: RgbaImage,
-  { center, outward, tangent }: EdgeStation,
+  { center, outward, tangent }: ProfileLine,
 ): Profile {
   const sampleCount = OFFSET_COUNT + 2;
   const [red, green, blue] = [0, 1, 2].map(() => new Float32Array(sampleCount));
@@ -45,7 +45,7 @@ function sampleProfile(
     let { x, y } = offsetPoint(
       offsetPoint(center, tangent, tangentOffset),
       outward,
-      -INWARD_REACH_PIXELS - 1,
+      -INWARD_RANGE_PIXELS - 1,
     );
     for (let index = 0; index < sampleCount; index++, x += outward.x, y += outward.y) {
       const isInFrame = x >= 0 && y >= 0 && x < width && y < height;
@@ -77,8 +77,8 @@ function getPaperWeight(green: Float32Array, offset: number, paper: number): num
 }
 
 /** Returns the strength, from 0 to 1, of the page's edge at each offset from the innermost one. */
-export function measureStrengths(frame: RgbaImage, station: EdgeStation, isPaper: boolean): Float32Array {
-  const profile = sampleProfile(frame, station);
+export function measureStrengths(frame: RgbaImage, line: ProfileLine, isPaper: boolean): Float32Array {
+  const profile = sampleProfile(frame, line);
   const strengths = new Float32Array(OFFSET_COUNT);
   for (let offset = 0, paper = 0; offset < OFFSET_COUNT; offset++) {
     if (profile.green[offset] > paper) paper = profile.green[offset];

@@ -5,12 +5,13 @@ import { isBook } from './book-verification';
 import { CELL_SIZE, type CellImage } from './cell-image';
 import { findEdges } from './edge-map';
 import { createLayout, scoreAxis } from './layout';
-import { getOuterCorners, mapOutline, type Ruling } from './outline';
+import { getOuterCorners, mapOutline } from './outline';
+import type { Ruling } from './ruling';
 import { measureOutline } from './outline-measures';
 import { createOutlineSearch } from './outline-search';
 import { isolatePage, splitSpread } from './page-splitting';
 import { computeRegionMap } from './region-map';
-import { surveyText } from './text-survey';
+import { measureTextDirection } from './text-direction';
 
 function convertToPixels(outline: PageEdges): PageEdges {
   return mapOutline(outline, ({ x, y }) => ({ x: x * CELL_SIZE, y: y * CELL_SIZE }));
@@ -36,8 +37,8 @@ export function findPages(frame: RgbaImage, cells: CellImage, mode: CaptureMode)
   const outlines = search.findOutlines().filter(isConvex);
   if (outlines.length === 0) return [];
 
-  // The second outline is the first one turned by 90°, so one survey serves both.
-  const text = surveyText(frame, convertToPixels(outlines[0]));
+  // The second outline is the first one turned by 90°, so one measurement serves both.
+  const text = measureTextDirection(frame, convertToPixels(outlines[0]));
   const layouts = outlines.map((outline, index) =>
     createLayout(frame, convertToPixels(outline), {
       ...measureOutline(outline, cells, edges, regions),

@@ -1,6 +1,5 @@
 import type { CaptureMode, PageEdges, Size } from '../geometry/types';
-import { drawReducedImage } from '../images/reduction';
-import { getImageSize, readScaledPixels, renderImage } from '../images/rendering';
+import { drawScaledImage, getImageSize, readScaledPixels, renderImage } from '../images/rendering';
 import { withResources } from '../images/resources';
 import type { SkiaApi, SkImage } from '../images/skia';
 import { orientPages } from './book-detection';
@@ -23,7 +22,7 @@ function getFrameSize({ width, height }: Size): Size {
 export function searchImage(skia: SkiaApi, image: SkImage, mode: CaptureMode): PageEdges[] {
   const size = getFrameSize(getImageSize(image));
   return withResources((track) => {
-    const frame = track(renderImage(skia, size, (canvas) => drawReducedImage(canvas, image, size)));
+    const frame = track(renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size)));
     const pages = findPages(readScaledPixels(skia, frame, FRAME_SIDE), readCellImage(skia, frame), mode);
     const normalizedPages = pages.map((page) => normalizeOutline(page, size));
     return orientPages(normalizedPages, 0);

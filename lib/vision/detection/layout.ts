@@ -2,7 +2,7 @@ import type { CaptureMode, PageEdges } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import type { OutlineMeasures } from './outline-measures';
 import { findSpine, type Spine } from './spine';
-import type { TextSurvey } from './text-survey';
+import type { TextMeasures } from './text-direction';
 
 /** A spread's spine lies between these fractions of its width. */
 const FIRST_SPINE_FRACTION = 0.3;
@@ -21,7 +21,7 @@ const TEXT_DETAIL_LEVEL = 0.1;
 const MIN_TEXT_SCORE = 0.08;
 
 /** One reading of the book's shape: which of its edges are the straight sides, and where its spine is. */
-export interface Layout extends OutlineMeasures, TextSurvey {
+export interface Layout extends OutlineMeasures, TextMeasures {
   /** In frame pixels. */
   outline: PageEdges;
   spine: Spine;
@@ -30,7 +30,7 @@ export interface Layout extends OutlineMeasures, TextSurvey {
 export function createLayout(
   frame: RgbaImage,
   outline: PageEdges,
-  measures: OutlineMeasures & TextSurvey,
+  measures: OutlineMeasures & TextMeasures,
 ): Layout {
   return {
     ...measures,

@@ -113,7 +113,7 @@ function fitLine(points: EdgePoint[]): UnsupportedLine {
 }
 
 /** Returns the longest straight edges. Each edge point supports at most one of them. */
-export function findLines(edges: EdgeMap): Line[] {
+export function findLineCandidates(edges: EdgeMap): Line[] {
   const usedPoints = new Set<EdgePoint>();
   const lines: Line[] = [];
   for (const peak of findHoughPeaks(edges)) {

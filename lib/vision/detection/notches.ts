@@ -9,7 +9,7 @@ import {
 import type { Point } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { DARK_OFFSET } from './cell-image';
-import type { Ruling } from './outline';
+import type { Ruling } from './ruling';
 
 /** The coarse outline may bridge a notch, so the paper is sought this many steps inside it. */
 const STEP_COUNT = 16;

@@ -3,11 +3,13 @@ import type { PageEdges, Point } from '../geometry/types';
 import { computeDistance, interpolatePoints } from '../geometry/vector';
 import type { CellImage } from './cell-image';
 import type { EdgeMap } from './edge-map';
-import { getLeftSide, getRightSide, getRuling, getRulingDistance } from './outline';
+import { getLeftSide, getRightSide, getRuling } from './outline';
+import { getRulingDistance } from './ruling';
 import { getRegionIndex, type RegionMap } from './region-map';
 
 const GRID_SIZE = 12;
 const EDGE_SAMPLE_COUNT = 20;
+const LIGHTEST_QUANTILE = 0.9;
 
 export interface OutlineMeasures {
   /** The logarithm of the width over the height. */
@@ -65,6 +67,6 @@ export function measureOutline(
     printLevel: computeMean(innerPoints.map(({ x, y }) => regions.print[getRegionIndex(regions, x, y)])),
     relativeLightness:
       computeQuantile(innerPoints.map(getLightness), 0.5) -
-      computeQuantile(framePoints.map(getLightness), 0.9),
+      computeQuantile(framePoints.map(getLightness), LIGHTEST_QUANTILE),
   };
 }

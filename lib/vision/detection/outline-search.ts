@@ -1,12 +1,12 @@
 import { FULL_FRAME_QUAD } from '../geometry/quad';
-import { computeMean } from '../geometry/statistics';
+
 import type { PageEdges, Point, Size } from '../geometry/types';
 import { computeDotProduct, getDirection, offsetPoint } from '../geometry/vector';
 import { createCorridor, getCorridorRow, getCorridorWidth, type Corridor } from './corridor';
 import { traceCurves, type TracedOutline } from './curve-tracing';
 import type { EdgeMap, EdgePoint } from './edge-map';
-import { findLines, findSupportingPoints, getLineOffset, type Line } from './line-candidates';
-import type { Ruling } from './outline';
+import { findLineCandidates, findSupportingPoints, getLineOffset, type Line } from './line-candidates';
+import type { Ruling } from './ruling';
 import {
   addAreaScores,
   addSideScores,
@@ -22,6 +22,9 @@ const MIN_PARALLELISM = Math.cos((48 * Math.PI) / 180);
 const MIN_WIDTH_FRACTION = 0.3;
 /** The book covers the frame's centre, so its sides are at least this fraction of the shorter side from it. */
 const MIN_CENTER_DISTANCE_FRACTION = 0.12;
+const MIN_HALF_HEIGHT_CELLS = 16;
+/** A page's edge lies at most this far inside the corners that the book's outline gives it. */
+const MAX_PAGE_INSET_CELLS = 7;
 /** A curve follows a line while it stays this near, and its chord leaves out this share at each corner. */
 const MAX_SIDE_DEVIATION_CELLS = 1.5;
 const CORNER_FRACTION = 0.15;
@@ -124,7 +127,14 @@ export function createOutlineSearch(edges: EdgeMap, regions: RegionMap) {
         ({ score }, index, [best]) =>
           index < TRACED_CORRIDOR_COUNT && score >= MIN_TRACED_SCORE_RATIO * best.score,
       )
-      .map(({ corridor, middleRow }) => traceCurves(corridor, middleRow, points, areaScores))
+      .map(({ corridor, middleRow }) =>
+        traceCurves(
+          corridor,
+          { first: middleRow - MIN_HALF_HEIGHT_CELLS, last: middleRow + MIN_HALF_HEIGHT_CELLS },
+          points,
+          areaScores,
+        ),
+      )
       .sort((a, b) => b.score - a.score)[0];
   }
 
@@ -134,7 +144,7 @@ export function createOutlineSearch(edges: EdgeMap, regions: RegionMap) {
      * other two edges straight. Returns none if nothing is enclosed.
      */
     findOutlines(): PageEdges[] {
-      const lines = [...findLines(edges), ...borderLines];
+      const lines = [...findLineCandidates(edges), ...borderLines];
       const outline = traceBestCorridor(createCorridors(lines, edges));
       if (!outline) return [];
       const [topSide, bottomSide] = [outline.top, outline.bottom].map((curve) =>
@@ -148,12 +158,12 @@ export function createOutlineSearch(edges: EdgeMap, regions: RegionMap) {
     tracePage(left: Ruling, right: Ruling): PageEdges {
       const [leftLine, rightLine] = [left, right].map(({ top, bottom }) => createLine(edges, top, bottom));
       const corridor = createCorridor(leftLine, rightLine, edges);
-      const middleRow = Math.round(
-        computeMean(
-          [left.top, left.bottom, right.top, right.bottom].map((corner) => getCorridorRow(corridor, corner)),
-        ),
-      );
-      return traceCurves(corridor, middleRow, points, areaScores);
+      const getRows = (end: keyof Ruling) => [left, right].map((side) => getCorridorRow(corridor, side[end]));
+      const innerRows = {
+        first: Math.max(...getRows('top')) + MAX_PAGE_INSET_CELLS,
+        last: Math.min(...getRows('bottom')) - MAX_PAGE_INSET_CELLS,
+      };
+      return traceCurves(corridor, innerRows, points, areaScores);
     },
   };
 }

@@ -3,7 +3,8 @@ import type { PageEdges } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { refineCurves } from './curve-refinement';
 import { hasTextLines, type Layout } from './layout';
-import { getLeftSide, getRightSide, getRuling, getSignedDistance, isOnBorder, type Ruling } from './outline';
+import { getLeftSide, getRightSide, getRuling } from './outline';
+import { getSignedDistance, isOnBorder, type Ruling } from './ruling';
 import { refineSide } from './side-refinement';
 import { findCrease, findSpine } from './spine';
 

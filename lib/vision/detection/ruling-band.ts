@@ -1,6 +1,6 @@
 import type { RgbaImage } from '../images/rendering';
 import { LOGARITHMS } from './cell-image';
-import { createRulingInterpolator, type Ruling } from './outline';
+import { createRulingInterpolator, type Ruling } from './ruling';
 
 export const BAND_ROW_COUNT = 28;
 /** A row is higher than a line of text, so one of this many samples down it falls between two lines. */

@@ -1,7 +1,7 @@
 import { clamp } from '../geometry/statistics';
 import { getDirection, offsetPoint } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
-import { getRulingDistance, type Ruling } from './outline';
+import { getRulingDistance, type Ruling } from './ruling';
 import {
   averageAlongLines,
   scoreColumns,
@@ -29,6 +29,7 @@ const STACK_INK_LIMITS = [
   { inkFraction: 0.3, maxColumnCount: 7 },
   { inkFraction: 0.12, maxColumnCount: 16 },
 ];
+const STEP_WIDTH_PIXELS = 2;
 /** The contrast of a step is measured this many pixels to either side. */
 const STEP_RADIUS_PIXELS = 3;
 /** A step that is this much darker on its inner side is where a picture begins. */
@@ -54,7 +55,10 @@ function isPageEdge(band: RulingBand, printed: Float32Array, { column, tilt, sco
   if (contrast > STRONG_STEP_CONTRAST && score < MIN_STRONG_STEP_SCORE) return false;
 
   const inkFractions = averageAlongLines(printed, tilt);
-  const margin = inkFractions.subarray(column + 2, column + 2 + MIN_MARGIN_PIXELS);
+  const margin = inkFractions.subarray(
+    column + STEP_WIDTH_PIXELS,
+    column + STEP_WIDTH_PIXELS + MIN_MARGIN_PIXELS,
+  );
   const stack = inkFractions.subarray(2 * COARSE_ERROR_PIXELS, column);
   return (
     margin.every((fraction) => fraction <= MAX_MARGIN_INK_FRACTION) &&

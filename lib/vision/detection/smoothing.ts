@@ -3,7 +3,7 @@
  * Σ `stiffnesses`[i] × (its second difference at i)². It runs straight through entries of weight 0.
  * At least two weights must be positive.
  */
-export function smoothSeries(values: number[], weights: number[], stiffnesses: number[]): number[] {
+export function fitSmoothingSpline(values: number[], weights: number[], stiffnesses: number[]): number[] {
   const count = values.length;
   // The normal equations are symmetric with five diagonals, of which these are the upper three.
   const diagonal = [...weights];

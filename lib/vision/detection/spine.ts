@@ -1,19 +1,19 @@
+// The spine is the line where two pages meet. The gutter is the shaded band around it, and the crease is the
+// thin dark line in the gutter that marks the spine exactly.
 import { clamp, computeQuantile } from '../geometry/statistics';
 import type { PageEdges, Size } from '../geometry/types';
 import { interpolatePoints } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
 import { NOTCH_RADIUS_RULINGS, scoreNotches } from './notches';
+import { clipRuling, getLeftSide, getRightSide } from './outline';
 import {
-  clipRuling,
   createRulingInterpolator,
-  getLeftSide,
-  getRightSide,
   getRulingDistance,
   getSignedDistance,
   isOnBorder,
   shiftRuling,
   type Ruling,
-} from './outline';
+} from './ruling';
 import {
   BAND_ROW_COUNT,
   findBestLine,
@@ -41,7 +41,7 @@ const FULL_INK_CONTRAST = 0.3;
 const CREASE_RADIUS_PIXELS = 7;
 const CREASE_RADII = [1, 3];
 /** Keys, tiles and ruled lines have many valleys. A gutter stands out from this quantile of all columns. */
-const RIVAL_QUANTILE = 0.8;
+const BASELINE_QUANTILE = 0.8;
 
 export interface Spine {
   ruling: Ruling;
@@ -71,8 +71,8 @@ function scoreGutter({ columnCount, paper, ink }: RulingBand, radii: number[]): 
 /** Returns the sharpest dark line within a few pixels of `gutter`. */
 export function findCrease(frame: RgbaImage, gutter: Ruling): Ruling {
   const padding = CREASE_RADIUS_PIXELS + Math.max(...CREASE_RADII);
-  const reach = CREASE_RADIUS_PIXELS + padding;
-  const band = sampleBand(frame, shiftRuling(gutter, -reach), shiftRuling(gutter, reach), 2 * reach + 1);
+  const radius = CREASE_RADIUS_PIXELS + padding;
+  const band = sampleBand(frame, shiftRuling(gutter, -radius), shiftRuling(gutter, radius), 2 * radius + 1);
   const lines = scoreColumns(scoreGutter(band, CREASE_RADII), CREASE_RADIUS_PIXELS, (mean) => mean);
   return getBandRuling(band, findBestLine(lines.slice(padding, -padding)));
 }
@@ -138,7 +138,7 @@ export function findSpine(
   const maxTilt = isCut ? MAX_CUT_TILT_COLUMNS : MAX_TILT_COLUMNS;
   const lines = scoreColumns(gutterScores, maxTilt, scoreLine).slice(PADDING_COLUMNS, -PADDING_COLUMNS);
   const valleyScores = lines.map(({ column, tilt, score }) => score - scoreEnds(column, tilt));
-  const rivalScore = Math.max(0, computeQuantile(valleyScores, RIVAL_QUANTILE));
+  const baselineScore = Math.max(0, computeQuantile(valleyScores, BASELINE_QUANTILE));
   const best = findBestLine(lines);
-  return { ruling: getBandRuling(band, best), score: best.score - rivalScore };
+  return { ruling: getBandRuling(band, best), score: best.score - baselineScore };
 }

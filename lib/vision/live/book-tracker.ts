@@ -4,15 +4,13 @@ import type { PageEdges, Point } from '../geometry/types';
 import { computeDistance, interpolatePoints } from '../geometry/vector';
 import type { RgbaImage } from '../images/rendering';
 import { alignFrame, createTemplate, type LevelTemplate } from './frame-alignment';
-import { compareSignatures, computeSignature } from './signature';
+import { compareSignatures, computeSignature, PAGE_TURN_DISTANCE } from './signature';
 
 /** The book is searched for again this often, so that a poor detection does not last. */
 const MAX_KEYFRAME_AGE_MS = 2000;
 /** A book is not flat, so one homography holds only for this much movement, as a fraction of the frame. */
 const MAX_KEYFRAME_SHIFT = 0.08;
 const MIN_CORRELATION = 0.8;
-/** Above this signature distance from the keyframe, the pages have changed. */
-const MAX_CONTENT_CHANGE = 0.45;
 /** A new detection this near to the tracked outline is averaged with it, so that the outline does not jump. */
 const MAX_BLENDED_DISTANCE = 0.02;
 const NEW_DETECTION_WEIGHT = 0.4;
@@ -23,6 +21,8 @@ interface Keyframe {
   template: LevelTemplate[];
   signature: Float32Array;
   timestampMs: number;
+  /** False when the search found nothing and the tracked outline was kept, which is allowed once in a row. */
+  isDetected: boolean;
 }
 
 /** Coordinates are normalized to the frame. */
@@ -38,7 +38,7 @@ function getLargestDistance(first: Point[], second: Point[]): number {
   return Math.max(...first.map((point, index) => computeDistance(point, second[index])));
 }
 
-function followBook(
+function alignTrackedBook(
   { keyframe, motion: previousMotion }: TrackedBook,
   pyramid: RgbaImage[],
 ): TrackedBook | null {
@@ -46,7 +46,7 @@ function followBook(
   if (correlation < MIN_CORRELATION) return null;
   const pages = keyframe.pages.map((page) => mapOutline(page, (point) => applyHomography(motion, point)));
   const signature = computeSignature(pyramid[0], pages);
-  return compareSignatures(keyframe.signature, signature) <= MAX_CONTENT_CHANGE
+  return compareSignatures(keyframe.signature, signature) <= PAGE_TURN_DISTANCE
     ? { keyframe, motion, pages, signature }
     : null;
 }
@@ -76,12 +76,15 @@ export function trackBook(
   timestampMs: number,
   searchFrame: () => PageEdges[],
 ): TrackedBook | null {
-  const followed = previous && followBook(previous, pyramid);
-  if (followed && isKeyframeCurrent(followed, timestampMs)) return followed;
+  const aligned = previous && alignTrackedBook(previous, pyramid);
+  if (aligned && isKeyframeCurrent(aligned, timestampMs)) return aligned;
 
-  const pages = searchFrame().map((page, index) =>
-    followed ? blendPage(followed.pages[index], page) : page,
-  );
+  const detectedPages = searchFrame();
+  const isDetected = detectedPages.length > 0;
+  const keptPages = aligned?.keyframe.isDetected ? aligned.pages : [];
+  const pages = isDetected
+    ? detectedPages.map((page, index) => (aligned ? blendPage(aligned.pages[index], page) : page))
+    : keptPages;
   if (pages.length === 0) return null;
   const signature = computeSignature(pyramid[0], pages);
   const keyframe = {
@@ -89,6 +92,7 @@ export function trackBook(
     template: createTemplate(pyramid, getOuterCorners(pages)),
     signature,
     timestampMs,
+    isDetected,
   };
   return { keyframe, motion: IDENTITY_HOMOGRAPHY, pages, signature };
 }

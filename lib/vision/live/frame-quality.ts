@@ -1,3 +1,5 @@
+import { LUMINANCE_WEIGHTS } from '../enhancement/cell-grid';
+import { getBoundingBox } from '../geometry/box';
 import { clamp } from '../geometry/statistics';
 import type { Box, Quad, Size } from '../geometry/types';
 import { renderPixels } from '../images/rendering';
@@ -24,22 +26,16 @@ export interface FrameQuality {
 }
 
 function getMeasuredBox(frame: SkImage, corners: Quad): Box {
-  const getRange = (positions: number[], length: number) => {
-    const [first, last] = [Math.min(...positions), Math.max(...positions)].map(
-      (position) => clamp(position, 0, 1) * length,
-    );
-    const size = Math.ceil((last - first) * MEASURED_FRACTION) || 1;
-    return [Math.floor((first + last - size) / 2), size];
+  const book = getBoundingBox(
+    corners.map(({ x, y }) => ({ x: clamp(x, 0, 1) * frame.width(), y: clamp(y, 0, 1) * frame.height() })),
+  );
+  const [width, height] = [book.width, book.height].map((side) => Math.ceil(side * MEASURED_FRACTION) || 1);
+  return {
+    x: Math.floor(book.x + (book.width - width) / 2),
+    y: Math.floor(book.y + (book.height - height) / 2),
+    width,
+    height,
   };
-  const [x, width] = getRange(
-    corners.map((corner) => corner.x),
-    frame.width(),
-  );
-  const [y, height] = getRange(
-    corners.map((corner) => corner.y),
-    frame.height(),
-  );
-  return { x, y, width, height };
 }
 
 /** Returns the sharpness of RGBA `pixels` in the direction in which a step is `stride` bytes. */
@@ -57,9 +53,10 @@ function measureSharpness(pixels: Uint8Array, stride: number): number {
 }
 
 function measureBrightness(pixels: Uint8Array): number {
+  const { red, green, blue } = LUMINANCE_WEIGHTS;
   let sum = 0;
   for (let index = 0; index < pixels.length; index += 4) {
-    sum += 0.3 * pixels[index] + 0.59 * pixels[index + 1] + 0.11 * pixels[index + 2];
+    sum += red * pixels[index] + green * pixels[index + 1] + blue * pixels[index + 2];
   }
   return sum / (pixels.length / 4) / 255;
 }

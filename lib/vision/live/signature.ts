@@ -19,18 +19,23 @@ const NOISE_LEVEL = 0.6;
 const NOISE_ENERGY = 0.01;
 /** Two detections of one page may be offset by this many columns. */
 const MAX_SHIFT_COLUMNS = 1;
+/** Signatures that differ by more than this belong to different pages. */
+export const PAGE_TURN_DISTANCE = 0.5;
 /** One printed half that is this near shows the same pages, whatever a hand covers of the rest. */
 const MAX_MATCHING_HALF_DISTANCE = 0.3;
 const MIN_PRINTED_ENERGY = 0.02;
 /** The most that such pages differ: enough to show movement, and too little for a page turn. */
-const PARTLY_COVERED_DISTANCE = 0.4;
-/** The left, right, top and bottom half, as pairs of quadrants. */
-const HALVES = [
-  [0, 1],
-  [2, 3],
-  [0, 2],
-  [1, 3],
-];
+const PARTLY_COVERED_DISTANCE = 0.8 * PAGE_TURN_DISTANCE;
+
+/** `columnHalf` is 0 on the left and 1 on the right, and `rowHalf` is 0 at the top and 1 at the bottom. */
+interface Quadrant {
+  columnHalf: number;
+  rowHalf: number;
+}
+
+const QUADRANTS: Quadrant[] = [0, 1].flatMap((columnHalf) =>
+  [0, 1].map((rowHalf) => ({ columnHalf, rowHalf })),
+);
 
 /** Mean squares over a part of two signatures: of both together, and of their difference. */
 interface Comparison {
@@ -40,8 +45,8 @@ interface Comparison {
 
 /** Returns how far `value` lies above or below both its neighbours. A shadow's edge gives 0, as does NaN. */
 function measureRidge(left: number, value: number, right: number): number {
-  const higher = (left > right ? left : right) + NOISE_LEVEL;
-  const lower = (left > right ? right : left) - NOISE_LEVEL;
+  const higher = Math.max(left, right) + NOISE_LEVEL;
+  const lower = Math.min(left, right) - NOISE_LEVEL;
   return value > higher ? (value - higher) / value : value < lower ? (value - lower) / lower : 0;
 }
 
@@ -73,11 +78,14 @@ export function computeSignature(level: RgbaImage, pages: PageEdges[]): Float32A
   return signature;
 }
 
-/** Quadrants are numbered top left, bottom left, top right, bottom right. */
-function compareQuadrant(first: Float32Array, second: Float32Array, quadrant: number): Comparison {
-  const start = quadrant < 2 ? 0 : first.length / 2;
+function compareQuadrant(
+  first: Float32Array,
+  second: Float32Array,
+  { columnHalf, rowHalf }: Quadrant,
+): Comparison {
+  const start = (columnHalf * first.length) / 2;
   const end = start + first.length / 2;
-  const firstRow = (quadrant % 2) * (ROW_COUNT / 2);
+  const firstRow = (rowHalf * ROW_COUNT) / 2;
   const sumProducts = (a: Float32Array, b: Float32Array, shiftColumns: number) => {
     const shift = shiftColumns * ROW_COUNT;
     let sum = 0;
@@ -105,11 +113,18 @@ function measureDistance(quadrants: Comparison[]): number {
   );
 }
 
-/** Returns from 0 (the same printed pages) to 1 (unrelated pages). Over 0.5 means that a page was turned. */
+/** Returns from 0 (the same printed pages) to 1 (unrelated pages). See `PAGE_TURN_DISTANCE`. */
 export function compareSignatures(first: Float32Array, second: Float32Array): number {
   if (first.length !== second.length) return 1;
-  const quadrants = [0, 1, 2, 3].map((quadrant) => compareQuadrant(first, second, quadrant));
-  const hasMatchingHalf = HALVES.map((half) => half.map((quadrant) => quadrants[quadrant])).some(
+  const quadrants = QUADRANTS.map((quadrant) => ({
+    ...quadrant,
+    ...compareQuadrant(first, second, quadrant),
+  }));
+  const halves = [0, 1].flatMap((half) => [
+    quadrants.filter(({ columnHalf }) => columnHalf === half),
+    quadrants.filter(({ rowHalf }) => rowHalf === half),
+  ]);
+  const hasMatchingHalf = halves.some(
     (half) =>
       half.every(({ energy }) => energy >= MIN_PRINTED_ENERGY) &&
       measureDistance(half) <= MAX_MATCHING_HALF_DISTANCE,

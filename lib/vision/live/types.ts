@@ -1,8 +1,9 @@
-import type { BookDetection, CaptureMode, PageSide, Point, QuarterTurns, Size } from '../geometry/types';
+import type { PageMesh } from '../dewarp/types';
+import type { BookDetection, CaptureMode, PageSide, QuarterTurns } from '../geometry/types';
+import type { RgbaImage } from '../images/rendering';
 
 /** A small camera frame as the viewfinder shows it: opaque RGBA, row-major, without row padding. */
-export interface PreviewFrame extends Size {
-  pixels: Uint8Array;
+export interface PreviewFrame extends RgbaImage {
   timestampMs: number;
 }
 
@@ -12,15 +13,9 @@ export interface LiveOptions {
   preferredQuarterTurns: QuarterTurns;
 }
 
-/** A row-major grid of `columnCount` × `rowCount` vertices, evenly spaced on the flat page. */
-export interface PreviewMesh {
+/** A page's mesh, whose `sourcePoints` are normalized (0 to 1) to the frame. */
+export interface PreviewMesh extends PageMesh {
   side: PageSide;
-  /** The flat page's height over its width. */
-  aspect: number;
-  columnCount: number;
-  rowCount: number;
-  /** Each vertex's position in the frame, normalized (0 to 1). */
-  sourcePoints: Point[];
 }
 
 export interface FrameAnalysis {

@@ -12,21 +12,21 @@ const SAMPLE_SPACING_RATIO = 2;
 /** The distances between a patch's lines, in pixels: one for small type and one for large. */
 const LINE_SPACINGS = [1.8, 4.2];
 const PATCH_RADIUS_PIXELS = 36;
-/** The ripple under which a patch is blank. */
-const MIN_RIPPLE = 0.1;
-/** Lines of text make a patch ripple at least this many times as much across them as along them. */
+/** The oscillation under which a patch is blank. */
+const MIN_OSCILLATION = 0.1;
+/** Lines of text make a patch oscillate at least this many times as much across them as along them. */
 const MIN_ANISOTROPY = 1.6;
 
 /** The fractions of an outline's area that hold print. */
-export interface TextSurvey {
+export interface TextMeasures {
   /** Lines that run from side to side, less those that run from top to bottom: from -1 to 1. */
   acrossFraction: number;
   /** Text, pictures and anything else that is not blank. */
   printedFraction: number;
 }
 
-/** Measures how brightness rises and falls across lines in the direction `along`. One step has no ripple. */
-function measureRipple(
+/** Measures how brightness rises and falls across lines in the direction `along`. One step has no oscillation. */
+function measureOscillation(
   { width, pixels }: RgbaImage,
   center: Point,
   along: Point,
@@ -53,10 +53,10 @@ function measureRipple(
 }
 
 /** Samples a grid of small patches inside `outline`, each along both of the outline's axes. */
-export function surveyText(frame: RgbaImage, outline: PageEdges): TextSurvey {
+export function measureTextDirection(frame: RgbaImage, outline: PageEdges): TextMeasures {
   const getFraction = (index: number) => (index + 1) / (GRID_SIZE + 1);
-  const getRipple = (center: Point, along: Point) =>
-    Math.max(...LINE_SPACINGS.map((spacing) => measureRipple(frame, center, along, spacing)));
+  const getOscillation = (center: Point, along: Point) =>
+    Math.max(...LINE_SPACINGS.map((spacing) => measureOscillation(frame, center, along, spacing)));
   let [patchCount, printedCount, acrossCount] = [0, 0, 0];
   for (let column = 0; column < GRID_SIZE; column++) {
     const [before, middle, after] = [-0.5, 0, 0.5].map((shift) =>
@@ -69,9 +69,9 @@ export function surveyText(frame: RgbaImage, outline: PageEdges): TextSurvey {
       if (Math.min(center.x, center.y, frame.width - center.x, frame.height - center.y) < PATCH_RADIUS_PIXELS)
         continue;
       patchCount++;
-      const across = getRipple(center, getDirection(start, end));
-      const down = getRipple(center, getDirection(middle.top, middle.bottom));
-      if (Math.max(across, down) < MIN_RIPPLE) continue;
+      const across = getOscillation(center, getDirection(start, end));
+      const down = getOscillation(center, getDirection(middle.top, middle.bottom));
+      if (Math.max(across, down) < MIN_OSCILLATION) continue;
       printedCount++;
       if (across > MIN_ANISOTROPY * down) acrossCount++;
       if (down > MIN_ANISOTROPY * across) acrossCount--;
