@@ -4,6 +4,8 @@ import { insertBook } from '@/lib/features/books/book-changes';
 import { addPages } from '@/lib/features/books/page-order';
 import type { Services } from '@/lib/features/services';
 
+import type { Scenario } from './scenario';
+
 export const DEMO_BOOK_ID = 'demo';
 
 const PHOTO_MODULES = {
@@ -13,33 +15,31 @@ const PHOTO_MODULES = {
   'spread-3': require('../demo-book/spread-3.jpg'),
 };
 
-export type DemoPhotoName = keyof typeof PHOTO_MODULES;
+type DemoPhotoName = keyof typeof PHOTO_MODULES;
 
 export const getDemoPhotoUri = (name: DemoPhotoName): string => Asset.fromModule(PHOTO_MODULES[name]).uri;
 
-interface DemoBookOptions {
-  bookId: string;
-  title?: string;
-  photoNames?: DemoPhotoName[];
+export function addDemoPhoto(services: Services, name: DemoPhotoName) {
+  return addPages(services, {
+    bookId: DEMO_BOOK_ID,
+    sides: name === 'cover' ? ['single'] : ['left', 'right'],
+    rawImageKind: 'camera',
+    writeRawImage: (path) => services.fileStore.importFile(getDemoPhotoUri(name), path),
+  });
 }
 
-/** Adds the demo book as the scanner would, and waits until its pages are processed. */
-export async function addDemoBook(services: Services, options: DemoBookOptions): Promise<void> {
-  const {
-    bookId,
-    title = 'The Harbour Light',
-    photoNames = ['cover', 'spread-1', 'spread-2', 'spread-3'],
-  } = options;
+/** Adds `/books/demo` as the scanner would. Its pages are still queued when it resolves. */
+export async function addDemoBook(services: Services, photoNames: DemoPhotoName[]): Promise<void> {
   await services.database.write((queries) =>
-    insertBook(queries, bookId, { title, language: 'en', source: 'scan' }),
+    insertBook(queries, DEMO_BOOK_ID, { title: 'The Harbour Light', language: 'en', source: 'scan' }),
   );
-  for (const name of photoNames) {
-    await addPages(services, {
-      bookId,
-      sides: name === 'cover' ? ['single'] : ['left', 'right'],
-      rawImageKind: 'camera',
-      writeRawImage: (path) => services.fileStore.importFile(getDemoPhotoUri(name), path),
-    });
-  }
-  await services.pageQueue.waitUntilIdle();
+  for (const name of photoNames) await addDemoPhoto(services, name);
 }
+
+/** Seeds `/books/demo`, and waits until its pages are processed. */
+export const seedDemoBook = (photoNames: DemoPhotoName[]): Scenario => ({
+  async seed(services) {
+    await addDemoBook(services, photoNames);
+    await services.pageQueue.waitUntilIdle();
+  },
+});

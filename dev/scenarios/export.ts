@@ -1,8 +1,6 @@
-import { addPages } from '@/lib/features/books/page-order';
-
 import { createFakePageProcessor, createFakeTextRecognizer } from '../fakes/page-pipeline';
 import { createFakeShareSheet } from '../fakes/share-sheet';
-import { DEMO_BOOK_ID, getDemoPhotoUri } from './demo-book';
+import { addDemoPhoto } from './demo-book';
 import type { Scenario, Scenarios } from './scenario';
 
 /** Calls `action` in place of the image conversion for the page at `pageIndex` of the first export. */
@@ -30,12 +28,6 @@ export const exportScenarios: Scenarios = {
       pageProcessor.blocker = new Promise((finishPages) => Object.assign(globalThis, { finishPages }));
       return { pageProcessor, textRecognizer: createFakeTextRecognizer() };
     },
-    seed: (services) =>
-      addPages(services, {
-        bookId: DEMO_BOOK_ID,
-        sides: ['left', 'right'],
-        rawImageKind: 'camera',
-        writeRawImage: (path) => services.fileStore.importFile(getDemoPhotoUri('spread-1'), path),
-      }),
+    seed: (services) => addDemoPhoto(services, 'spread-1'),
   },
 };

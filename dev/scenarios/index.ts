@@ -5,7 +5,6 @@ import { libraryScenarios } from './library';
 import { listenScenarios } from './listen';
 import { scannerScenarios } from './scanner';
 import type { Scenario, Scenarios } from './scenario';
-import { viewerScenarios } from './viewer';
 
 const SCENARIOS: Scenarios = {
   ...commonScenarios,
@@ -14,7 +13,6 @@ const SCENARIOS: Scenarios = {
   ...libraryScenarios,
   ...listenScenarios,
   ...scannerScenarios,
-  ...viewerScenarios,
 };
 
 /** Returns the scenarios that the `scenario` parameter of `queryString` names. */

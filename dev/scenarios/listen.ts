@@ -1,13 +1,9 @@
-import { insertBook } from '@/lib/features/books/book-changes';
-import { addPages } from '@/lib/features/books/page-order';
-import type { Services } from '@/lib/features/services';
-
 import { createLongBookTexts } from '../demo-book/long-book';
 import { DEMO_PAGE_TEXTS } from '../demo-book/page-texts';
 import { createFakePageProcessor } from '../fakes/page-pipeline';
 import { createFakeSpeechSynthesizer } from '../fakes/speech-synthesizer';
 import { insertTextBook, type TextBook } from '../shared/text-book';
-import { DEMO_BOOK_ID, getDemoPhotoUri } from './demo-book';
+import { addDemoBook, DEMO_BOOK_ID, getDemoPhotoUri } from './demo-book';
 import type { Scenario, Scenarios } from './scenario';
 
 const LONG_TITLE =
@@ -21,18 +17,6 @@ function seedTextBook(getBook: () => Omit<TextBook, 'bookId' | 'imagePath'>): Sc
       await insertTextBook(database, { ...getBook(), bookId: DEMO_BOOK_ID, imagePath });
     },
   };
-}
-
-async function addPendingSpread(services: Services) {
-  await services.database.write((queries) =>
-    insertBook(queries, DEMO_BOOK_ID, { title: 'The Harbour Light', language: 'en', source: 'scan' }),
-  );
-  await addPages(services, {
-    bookId: DEMO_BOOK_ID,
-    sides: ['left', 'right'],
-    rawImageKind: 'camera',
-    writeRawImage: (path) => services.fileStore.importFile(getDemoPhotoUri('spread-1'), path),
-  });
 }
 
 export const listenScenarios: Scenarios = {
@@ -57,7 +41,7 @@ export const listenScenarios: Scenarios = {
         blocker: new Promise(() => undefined),
       }),
     }),
-    seed: addPendingSpread,
+    seed: (services) => addDemoBook(services, ['spread-1']),
   },
   /** An utterance ends only on request, through `fakeSpeech` in the browser's console. */
   'speech-manual': {
