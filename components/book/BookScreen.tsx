@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Header, LoadingState, MissingContentScreen, Screen } from '@/components/ui';
+import { Header, MissingContentScreen, QueryFallback, Screen } from '@/components/ui';
 import { useBook, usePages } from '@/hooks/use-library-data';
 
 import { BookDetail } from './BookDetail';
@@ -13,11 +13,9 @@ export function BookScreen({ bookId }: { bookId: string }) {
   if (bookQuery.data === null) return <MissingContentScreen title={t('errors.bookNotFound')} />;
   if (bookQuery.data && pagesQuery.data) return <BookDetail book={bookQuery.data} pages={pagesQuery.data} />;
 
-  const error = bookQuery.error ?? pagesQuery.error;
-  const refetchQueries = () => Promise.all([bookQuery.refetch(), pagesQuery.refetch()]);
   return (
     <Screen header={<Header title={bookQuery.data?.title ?? ''} />}>
-      {error ? <ErrorState error={error} onRetry={refetchQueries} /> : <LoadingState />}
+      <QueryFallback queries={[bookQuery, pagesQuery]} />
     </Screen>
   );
 }

@@ -9,12 +9,15 @@ import type { PageSummary } from '@/lib/features/books/page-queries';
 import { applyOpacity, DURATIONS_MS, PAGE_SHADOW, RADII } from '@/lib/theme';
 import { scaleToFit } from '@/lib/vision/geometry/box';
 
+const PAPER_COLOR = '#FFFFFF';
+
 /** The part of the raw photo to show until the page has a thumbnail. */
 const PHOTO_POSITIONS = { left: 'left', right: 'right', single: 'center' } as const;
 
-function getFittedSize(page: PageSummary, layout: GridLayout) {
+/** Trimming shortens the first and last page of a chapter, so a facing page is shown on a full sheet of paper. */
+function getSheetSize(page: PageSummary, layout: GridLayout) {
   const bounds = { width: layout.thumbnailWidth, height: layout.thumbnailHeight };
-  return page.width === 0 ? bounds : scaleToFit(page, bounds);
+  return page.width === 0 || page.side !== 'single' ? bounds : scaleToFit(page, bounds);
 }
 
 interface PageThumbnailProps {
@@ -31,12 +34,12 @@ export function PageThumbnail({ page, layout, isMarked = false, children }: Page
   const { fileStore } = useServices();
   return (
     <View style={[styles.box, { height: layout.thumbnailHeight }]}>
-      <View style={[styles.page, getFittedSize(page, layout), isMarked && styles.markedPage]}>
+      <View style={[styles.page, getSheetSize(page, layout), isMarked && styles.markedPage]}>
         <Image
           source={{ uri: fileStore.getUri(page.thumbnailPath ?? page.rawImagePath) }}
           recyclingKey={page.id}
           cachePolicy="memory"
-          contentFit="cover"
+          contentFit={page.thumbnailPath ? 'contain' : 'cover'}
           contentPosition={page.thumbnailPath ? 'center' : PHOTO_POSITIONS[page.side]}
           transition={DURATIONS_MS.stateChange}
           style={styles.image}
@@ -49,7 +52,7 @@ export function PageThumbnail({ page, layout, isMarked = false, children }: Page
 
 const useStyles = createStylesHook((colors) => ({
   box: { alignItems: 'center', justifyContent: 'flex-end' },
-  page: { borderRadius: RADII.page, backgroundColor: colors.card, boxShadow: PAGE_SHADOW },
+  page: { borderRadius: RADII.page, backgroundColor: PAPER_COLOR, boxShadow: PAGE_SHADOW },
   markedPage: { outlineStyle: 'solid', outlineWidth: 3, outlineOffset: 1, outlineColor: colors.primary },
   image: { flex: 1, borderRadius: RADII.page },
   overlay: {

@@ -1,5 +1,4 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -6,6 +6,7 @@ import { useCorrectionQuestion } from '@/components/page/use-correction-question
 import {
   ActionBar,
   Button,
+  DiscardDialog,
   Header,
   navigateBack,
   reportOutcome,
@@ -13,6 +14,7 @@ import {
   SegmentedControl,
 } from '@/components/ui';
 import { useServices } from '@/context/services';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import type { Page } from '@/lib/database/schema';
 import { createCropDraft, rotateDraft, toManualCrop, type CropDraft } from '@/lib/features/books/crop-draft';
 import { recropPage, resetPageCrop, type CorrectionChoice } from '@/lib/features/books/page-changes';
@@ -31,10 +33,16 @@ export function CropEditor({ page }: { page: Page }) {
   const updateDraft = (update: (current: CropDraft) => CropDraft) =>
     setChangedDraft((current) => update(current ?? draft));
   const { askThenRun, dialog } = useCorrectionQuestion(page.correctedText !== null);
+  const { bypassGuard, dialogProps } = useLeaveGuard(changedDraft !== null);
+
+  function closeEditor() {
+    bypassGuard();
+    navigateBack();
+  }
 
   const saveAndLeave = (save: (choice: CorrectionChoice) => Promise<void>) =>
     askThenRun(async (choice) => {
-      if (await reportOutcome(save(choice))) navigateBack();
+      if (await reportOutcome(save(choice))) closeEditor();
     });
 
   const header = (
@@ -53,7 +61,7 @@ export function CropEditor({ page }: { page: Page }) {
   );
   const footer = (
     <ActionBar>
-      <Button isCompact isStretched variant="bordered" label={t('common.cancel')} onPress={navigateBack} />
+      <Button isCompact isStretched variant="bordered" label={t('common.cancel')} onPress={closeEditor} />
       <Button
         isCompact
         isStretched
@@ -89,6 +97,7 @@ export function CropEditor({ page }: { page: Page }) {
         />
       </View>
       {dialog}
+      <DiscardDialog {...dialogProps} />
     </Screen>
   );
 }

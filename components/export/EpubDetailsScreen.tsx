@@ -6,6 +6,7 @@ import {
   ActionBar,
   Button,
   CardRow,
+  DiscardDialog,
   getLanguageName,
   LanguagePicker,
   Screen,
@@ -14,11 +15,12 @@ import {
   TextField,
 } from '@/components/ui';
 import type { ExportFlow } from '@/hooks/use-export-flow';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useBook, usePages } from '@/hooks/use-library-data';
-import { MAX_TITLE_LENGTH, validateTitle } from '@/lib/features/books/title';
 import { createEpubRequest, type EpubDraft } from '@/lib/features/export/epub-source';
 import { groupByReadiness } from '@/lib/features/export/page-readiness';
 import type { UnreadyPagePolicy } from '@/lib/features/export/types';
+import { describeTitleProblem } from '@/lib/i18n/describe-title-problem';
 
 import { EpubHeader } from './EpubHeader';
 import { EpubPreview } from './EpubPreview';
@@ -45,15 +47,19 @@ export function EpubDetailsScreen({ flow, draft, onChange, onChangeSource }: Epu
   const [isLanguagePickerOpen, setIsLanguagePickerOpen] = useState(false);
   const authorInput = useRef<TextInput>(null);
   const readiness = groupByReadiness(pages);
-  const isTitleValid = validateTitle(draft.title) === null;
+  const titleError = describeTitleProblem(draft.title);
+  const [initialDraft] = useState(draft);
+  const { dialogProps } = useLeaveGuard(
+    draft.title !== initialDraft.title || draft.author !== initialDraft.author,
+  );
 
   const footer = (
     <ActionBar>
       <Button
         isStretched
-        icon="book-open-outline"
+        icon="book-arrow-right-outline"
         label={t('export.epub.start')}
-        disabled={!isTitleValid}
+        disabled={titleError !== undefined}
         isBusy={flow.isStarting}
         onPress={() => flow.start(createEpubRequest(draft, readiness.pending.length > 0 ? policy : 'omit'))}
       />
@@ -61,7 +67,7 @@ export function EpubDetailsScreen({ flow, draft, onChange, onChangeSource }: Epu
   );
 
   return (
-    <Screen isScrollable header={<EpubHeader onBack={onChangeSource} />} footer={footer}>
+    <Screen isScrollable header={<EpubHeader />} footer={footer}>
       <CardRow
         title={source.type === 'pdf' ? source.fileName : (book?.title ?? '')}
         subtitle={t('common.pageCount', { count: source.type === 'pdf' ? source.pageCount : pages.length })}
@@ -77,7 +83,7 @@ export function EpubDetailsScreen({ flow, draft, onChange, onChangeSource }: Epu
         label={t('export.epub.titleLabel')}
         value={draft.title}
         onChangeText={(title) => onChange({ ...draft, title })}
-        error={isTitleValid ? undefined : t('errors.titleInvalid', { limit: MAX_TITLE_LENGTH })}
+        error={titleError}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => authorInput.current?.focus()}
@@ -110,6 +116,7 @@ export function EpubDetailsScreen({ flow, draft, onChange, onChangeSource }: Epu
         value={draft.language}
         onChange={(language) => onChange({ ...draft, language })}
       />
+      <DiscardDialog {...dialogProps} />
     </Screen>
   );
 }

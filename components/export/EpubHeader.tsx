@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/ui';
 
-export function EpubHeader({ onBack }: { onBack?: () => void }) {
+export function EpubHeader() {
   const { t } = useTranslation();
   return (
     <Header
       title={t('export.epub.title')}
       subtitle={t('export.epub.subtitle')}
-      icon="book-open-outline"
-      onBack={onBack}
+      icon="book-arrow-right-outline"
     />
   );
 }

@@ -3,10 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RefusalCard } from '@/components/import/RefusalCard';
 import { Banner, Card, CardRow, IconTile, Screen, Section, Spinner, Text } from '@/components/ui';
 import { useServices } from '@/context/services';
 import type { ExportFlow } from '@/hooks/use-export-flow';
 import { useBooks } from '@/hooks/use-library-data';
+import { toAppError } from '@/lib/errors';
 import { createBookDraft, pickPdfDraft, type EpubDraft } from '@/lib/features/export/epub-source';
 import { MAX_IMPORT_PAGE_COUNT } from '@/lib/features/import/render-pdf';
 import { describeError } from '@/lib/i18n/describe-error';
@@ -29,11 +31,13 @@ export function EpubSourceScreen({ flow, onChoose }: EpubSourceScreenProps) {
     mutationFn: () => pickPdfDraft(services),
     onSuccess: (draft) => onChoose(draft),
   });
-  const error = picking.error ?? booksError;
 
   const listHeader = (
     <View style={styles.listHeader}>
-      {error && <Banner kind="error" message={describeError(error)} />}
+      {picking.error && (
+        <RefusalCard error={toAppError(picking.error, 'pdfUnreadable')} onDismiss={picking.reset} />
+      )}
+      {booksError && <Banner kind="error" message={describeError(booksError)} />}
       <PreviousJob flow={flow} />
       <CardRow
         tone="primary"

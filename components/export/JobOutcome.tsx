@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, Text, type IconName } from '@/components/ui';
+import { IconTile, StateMessage, type IconName } from '@/components/ui';
 import { SPACING, type Tone } from '@/lib/theme';
 
 interface JobOutcomeProps {
@@ -14,21 +14,11 @@ export function JobOutcome({ icon, tone, title, message }: JobOutcomeProps) {
   return (
     <View role={tone === 'success' ? 'status' : 'alert'} aria-live="polite" style={styles.outcome}>
       <IconTile icon={icon} tone={tone} size={72} />
-      <View style={styles.texts}>
-        <Text role="heading" preset="title" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textSecondary" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <StateMessage title={title} message={message} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.md },
-  texts: { gap: SPACING.xs },
 });

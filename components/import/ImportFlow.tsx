@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Header, LoadingState, Screen } from '@/components/ui';
+import { Header, QueryFallback, Screen } from '@/components/ui';
 import { useImportDraft } from '@/hooks/use-import-draft';
 import { useBooks, useSettings } from '@/hooks/use-library-data';
 import type { ImportBatch } from '@/lib/features/import/import-request';
@@ -30,14 +30,9 @@ export function ImportFlow({ bookId }: { bookId?: string }) {
   );
 
   if (!books || !settingsQuery.data) {
-    const failedQuery = [booksQuery, settingsQuery].find(({ isError }) => isError);
     return (
       <Screen header={header}>
-        {failedQuery ? (
-          <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
-        ) : (
-          <LoadingState />
-        )}
+        <QueryFallback queries={[booksQuery, settingsQuery]} />
       </Screen>
     );
   }

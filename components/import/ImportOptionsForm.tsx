@@ -11,7 +11,7 @@ import {
 } from '@/components/ui';
 import type { ImportOptions } from '@/hooks/use-import-options';
 import type { BookSummary } from '@/lib/features/books/book-queries';
-import { MAX_TITLE_LENGTH, validateTitle } from '@/lib/features/books/title';
+import { describeTitleProblem } from '@/lib/i18n/describe-title-problem';
 import type { StagedFile } from '@/lib/features/import/staging';
 
 import { DestinationSheet } from './DestinationSheet';
@@ -41,9 +41,7 @@ export function ImportOptionsForm({ options, files, books }: ImportOptionsFormPr
           value={options.title}
           onChangeText={options.setTitle}
           returnKeyType="done"
-          error={
-            validateTitle(options.title) ? t('errors.titleInvalid', { limit: MAX_TITLE_LENGTH }) : undefined
-          }
+          error={describeTitleProblem(options.title)}
         />
       )}
       <SettingsGroup>

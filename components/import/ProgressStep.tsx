@@ -6,9 +6,8 @@ import {
   ActionBar,
   Banner,
   Button,
-  ErrorState,
-  LoadingState,
   ProcessingSteps,
+  QueryFallback,
   Screen,
   SettingsGroup,
   SettingsRow,
@@ -61,11 +60,12 @@ interface ProgressStepProps {
 export function ProgressStep({ header, batch, books, onRestart }: ProgressStepProps) {
   const { t } = useTranslation();
   const { importer } = useServices();
-  const { data: progress, error, refetch } = useImportProgress(batch);
+  const progressQuery = useImportProgress(batch);
+  const { data: progress } = progressQuery;
   if (!progress) {
     return (
       <Screen header={header}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback queries={[progressQuery]} />
       </Screen>
     );
   }

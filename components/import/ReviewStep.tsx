@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Banner, Button, ConfirmDialog, Screen, showErrorToast } from '@/components/ui';
+import { ActionBar, Banner, Button, DiscardDialog, Screen, showErrorToast } from '@/components/ui';
 import { useServices } from '@/context/services';
 import type { ImportDraftBinding } from '@/hooks/use-import-draft';
 import { useImportOptions, type ImportDefaults } from '@/hooks/use-import-options';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import type { BookSummary } from '@/lib/features/books/book-queries';
 import { validateTitle } from '@/lib/features/books/title';
 import { countPages, type ImportBatch } from '@/lib/features/import/import-request';
@@ -28,7 +27,6 @@ interface ReviewStepProps {
 export function ReviewStep({ header, draft, books, defaults, onStarted }: ReviewStepProps) {
   const { t } = useTranslation();
   const { importer } = useServices();
-  const navigation = useNavigation();
   const { files, uncheckedFiles } = draft;
   const options = useImportOptions(files, defaults);
   const { destination, splitsSpreads } = options;
@@ -37,10 +35,7 @@ export function ReviewStep({ header, draft, books, defaults, onStarted }: Review
     onSuccess: onStarted,
     onError: showErrorToast,
   });
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(true, ({ data }) => {
-    if (!startMutation.isPending) setLeaveAction(data.action);
-  });
+  const { dialogProps } = useLeaveGuard(true);
 
   const pageCount = countPages(files, splitsSpreads);
   const isChecking = uncheckedFiles.length > 0;
@@ -80,15 +75,11 @@ export function ReviewStep({ header, draft, books, defaults, onStarted }: Review
       )}
       <FileList draft={draft} />
       {files.length > 0 && <ImportOptionsForm options={options} files={files} books={books} />}
-      <ConfirmDialog
-        isOpen={leaveAction !== null}
-        onClose={() => setLeaveAction(null)}
-        icon="tray-remove"
+      <DiscardDialog
+        {...dialogProps}
+        isOpen={dialogProps.isOpen && !startMutation.isPending}
         title={t('import.review.leaveTitle')}
         message={t('import.review.leaveMessage')}
-        confirmLabel={t('import.review.leave')}
-        cancelLabel={t('import.review.stay')}
-        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
       />
     </Screen>
   );

@@ -8,16 +8,16 @@ import {
   AppMark,
   Button,
   EmptyState,
-  ErrorState,
   Header,
   IconButton,
-  LoadingState,
+  QueryFallback,
   Screen,
 } from '@/components/ui';
 import { useBooks, useSettings } from '@/hooks/use-library-data';
 import { SPACING } from '@/lib/theme';
 
 import { BookList } from './BookList';
+import { ScanIllustration } from './ScanIllustration';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 
@@ -68,24 +68,25 @@ export function LibraryScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const sort = useSettings().data?.librarySort ?? 'updated';
-  const { data: books, error, refetch } = useBooks(sort);
+  const booksQuery = useBooks(sort);
+  const { data: books } = booksQuery;
   const query = searchText.trim();
 
   if (!books) {
     return (
       <Screen header={<LibraryHeader />}>
-        {error ? (
-          <ErrorState title={t('library.loadFailed')} error={error} onRetry={refetch} />
-        ) : (
-          <LoadingState />
-        )}
+        <QueryFallback queries={[booksQuery]} errorTitle={t('library.loadFailed')} />
       </Screen>
     );
   }
   if (books.length === 0) {
     return (
       <Screen header={<LibraryHeader />}>
-        <EmptyState icon="bookshelf" title={t('library.emptyTitle')} message={t('library.emptyMessage')}>
+        <EmptyState
+          icon={<ScanIllustration />}
+          title={t('library.emptyTitle')}
+          message={t('library.emptyMessage')}
+        >
           <AddBookButtons isStretched={false} />
         </EmptyState>
       </Screen>

@@ -4,7 +4,7 @@ import { PromptSheet } from '@/components/ui';
 import { useServices } from '@/context/services';
 import type { Book } from '@/lib/database/schema';
 import { renameBook } from '@/lib/features/books/book-changes';
-import { MAX_TITLE_LENGTH, validateTitle } from '@/lib/features/books/title';
+import { describeTitleProblem } from '@/lib/i18n/describe-title-problem';
 
 interface RenameBookSheetProps {
   book: Book;
@@ -15,11 +15,6 @@ interface RenameBookSheetProps {
 export function RenameBookSheet({ book, ...visibilityProps }: RenameBookSheetProps) {
   const { t } = useTranslation();
   const services = useServices();
-
-  function describeTitleProblem(title: string) {
-    const problem = validateTitle(title);
-    return problem ? t(`library.titleProblem.${problem}`, { limit: MAX_TITLE_LENGTH }) : undefined;
-  }
 
   return (
     <PromptSheet

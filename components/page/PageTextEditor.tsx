@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -30,6 +31,9 @@ export function PageTextEditor({ page, initialText, onClose }: PageTextEditorPro
   async function saveAndClose(): Promise<void> {
     if (await flush()) onClose();
   }
+
+  // The system's back button and swipe close the editor, not the viewer beneath it.
+  usePreventRemove(true, saveAndClose);
 
   const header = (
     <Header

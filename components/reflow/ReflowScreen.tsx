@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Header, LoadingState, MissingContentScreen, Screen } from '@/components/ui';
+import { Header, MissingContentScreen, QueryFallback, Screen } from '@/components/ui';
 import { useSettings } from '@/hooks/use-library-data';
 import { useReadableBook } from '@/hooks/use-listening';
 
@@ -9,13 +9,14 @@ import { ReflowReader } from './ReflowReader';
 
 export function ReflowScreen({ bookId }: { bookId: string }) {
   const { t } = useTranslation();
-  const { data: book, error, refetch } = useReadableBook(bookId);
-  const { data: settings } = useSettings();
+  const bookQuery = useReadableBook(bookId);
+  const settingsQuery = useSettings();
+  const { data: book } = bookQuery;
+  const { data: settings } = settingsQuery;
   if (book === null) return <MissingContentScreen title={t('errors.bookNotFound')} />;
 
   function renderContent() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!book || !settings) return <LoadingState />;
+    if (!book || !settings) return <QueryFallback queries={[bookQuery, settingsQuery]} />;
     if (!book.sentences.findFirstFrom(0)) return <NoTextState book={book} />;
     return <ReflowReader book={book} fontSize={settings.readerFontSize} />;
   }

@@ -5,6 +5,7 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import {
   Button,
+  DiscardDialog,
   getLanguageName,
   IconButton,
   LanguagePicker,
@@ -14,8 +15,10 @@ import {
   TextField,
 } from '@/components/ui';
 import { useServices } from '@/context/services';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSettings } from '@/hooks/use-library-data';
-import { MAX_TITLE_LENGTH, parseTitle, validateTitle } from '@/lib/features/books/title';
+import { parseTitle, validateTitle } from '@/lib/features/books/title';
+import { describeTitleProblem } from '@/lib/i18n/describe-title-problem';
 import { formatDate } from '@/lib/i18n/formatters';
 
 export function NewBookSheet() {
@@ -23,21 +26,24 @@ export function NewBookSheet() {
   const { createUuid } = useServices();
   const settings = useSettings().data;
   const titleInput = useRef<TextInput>(null);
-  const [title, setTitle] = useState<string>(() =>
+  const [defaultTitle] = useState<string>(() =>
     t('scanner.newBook.defaultTitle', { date: formatDate(new Date()) }),
   );
+  const [title, setTitle] = useState(defaultTitle);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [chosenLanguage, setChosenLanguage] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const language = chosenLanguage ?? settings?.ocrLanguage;
   const titleProblem = validateTitle(title);
   // An empty field is not an error while the user is replacing the default title.
-  const shownProblem = hasSubmitted || titleProblem === 'tooLong' ? titleProblem : null;
+  const showsProblem = hasSubmitted || titleProblem === 'tooLong';
+  const { bypassGuard, dialogProps } = useLeaveGuard(title !== defaultTitle && title !== '');
 
   function startScanning() {
     setHasSubmitted(true);
     if (titleProblem) return;
     Keyboard.dismiss();
+    bypassGuard();
     router.replace({
       pathname: '/books/[bookId]/scanner',
       params: { bookId: createUuid(), title: parseTitle(title), language },
@@ -73,7 +79,7 @@ export function NewBookSheet() {
         label={t('scanner.newBook.title')}
         value={title}
         onChangeText={setTitle}
-        error={shownProblem ? t(`scanner.newBook.${shownProblem}`, { limit: MAX_TITLE_LENGTH }) : undefined}
+        error={showsProblem ? describeTitleProblem(title) : undefined}
         autoCapitalize="words"
         returnKeyType="done"
         selectTextOnFocus
@@ -106,6 +112,7 @@ export function NewBookSheet() {
           onChange={setChosenLanguage}
         />
       )}
+      <DiscardDialog {...dialogProps} />
     </RouteSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, LoadingState, MissingContentScreen, Screen } from '@/components/ui';
+import { Header, MissingContentScreen, QueryFallback, Screen } from '@/components/ui';
 import { useBook, usePage } from '@/hooks/use-library-data';
 import { validateTitle } from '@/lib/features/books/title';
 import type { ScanTarget } from '@/lib/features/scanning/scan-target';
@@ -30,9 +30,11 @@ export function ScannerLoader({ bookId, insertIndex, retakePageId, title, langua
   const { data: page } = pageQuery;
 
   if (book === undefined || page === undefined) {
-    const error = bookQuery.error ?? pageQuery.error;
-    const retry = () => Promise.all([bookQuery.refetch(), pageQuery.refetch()]);
-    return <Screen>{error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}</Screen>;
+    return (
+      <Screen header={<Header title="" />}>
+        <QueryFallback queries={[bookQuery, pageQuery]} />
+      </Screen>
+    );
   }
 
   const newBook =

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { VoiceSettingsRows } from '@/components/player/VoiceSettingsRows';
-import { ErrorState, Header, LoadingState, Screen, SettingsGroup, SettingsRow } from '@/components/ui';
+import { Header, QueryFallback, Screen, SettingsGroup, SettingsRow } from '@/components/ui';
 import { useSettings } from '@/hooks/use-library-data';
 
 import { AppCard } from './AppCard';
@@ -11,13 +11,14 @@ import { StorageRow } from './StorageRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { data: settings, error, refetch } = useSettings();
+  const settingsQuery = useSettings();
+  const { data: settings } = settingsQuery;
   const header = <Header title={t('settings.title')} icon="cog-outline" />;
 
   if (!settings) {
     return (
       <Screen header={header}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback queries={[settingsQuery]} />
       </Screen>
     );
   }

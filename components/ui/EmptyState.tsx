@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '@/lib/theme';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { StateMessage } from './StateMessage';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** An icon to show on a tile, or an illustration. */
+  icon: IconName | ReactElement;
   tone?: Tone;
   title: string;
   message?: string;
@@ -20,17 +21,8 @@ interface EmptyStateProps {
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      <IconTile icon={icon} tone={tone} size={88} />
-      <View style={styles.texts}>
-        <Text role="heading" preset="title" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textSecondary" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      {typeof icon === 'string' ? <IconTile icon={icon} tone={tone} size={88} /> : icon}
+      <StateMessage title={title} message={message} />
       {children ? <View style={styles.buttons}>{children}</View> : null}
     </ScrollView>
   );
@@ -38,6 +30,5 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, padding: SPACING.xl },
-  texts: { width: '100%', maxWidth: 310, gap: SPACING.sm },
   buttons: { width: '100%', maxWidth: 280, gap: SPACING.md, marginTop: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import type { TextInputProps } from 'react-native';
 import { describeError } from '@/lib/i18n/describe-error';
 
 import { Button } from './Button';
+import { DiscardDialog } from './DiscardDialog';
 import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 import { TextField } from './TextField';
@@ -26,11 +27,28 @@ interface PromptSheetProps {
 
 /** Asks for one line of text. */
 export function PromptSheet(props: PromptSheetProps) {
+  const [isEdited, setIsEdited] = useState(false);
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  if (isEdited && !props.isOpen) setIsEdited(false);
+
+  const requestClose = () => (isEdited ? setIsDiscardDialogOpen(true) : props.onClose());
+
   return (
-    <Overlay isOpen={props.isOpen} label={props.title} onClose={props.onClose}>
-      <PromptPanel {...props} />
+    <Overlay isOpen={props.isOpen} label={props.title} onClose={requestClose}>
+      <PromptPanel {...props} onEditedChange={setIsEdited} onRequestClose={requestClose} />
+      <DiscardDialog
+        isOpen={isDiscardDialogOpen}
+        onClose={() => setIsDiscardDialogOpen(false)}
+        onConfirm={props.onClose}
+      />
     </Overlay>
   );
+}
+
+interface PromptPanelProps extends PromptSheetProps {
+  onEditedChange: (isEdited: boolean) => void;
+  /** The user dismisses the sheet other than by Cancel. */
+  onRequestClose: () => void;
 }
 
 function PromptPanel({
@@ -41,8 +59,11 @@ function PromptPanel({
   submitLabel,
   validate,
   onSubmit,
+  onClose,
+  onEditedChange,
+  onRequestClose,
   ...panelProps
-}: PromptSheetProps) {
+}: PromptPanelProps) {
   const { t } = useTranslation();
   const [value, setValue] = useState(initialValue);
   const [error, setError] = useState<string>();
@@ -53,7 +74,7 @@ function PromptPanel({
     if (validationError) return;
     try {
       await onSubmit(value);
-      panelProps.onClose();
+      onClose();
     } catch (submitError) {
       setError(describeError(submitError));
     }
@@ -61,15 +82,17 @@ function PromptPanel({
 
   function changeValue(nextValue: string) {
     setValue(nextValue);
+    onEditedChange(nextValue !== initialValue);
     if (error) setError(validate(nextValue));
   }
 
   return (
     <SheetPanel
       {...panelProps}
+      onClose={onRequestClose}
       footer={
         <>
-          <Button isStretched variant="bordered" label={t('common.cancel')} onPress={panelProps.onClose} />
+          <Button isStretched variant="bordered" label={t('common.cancel')} onPress={onClose} />
           <Button isStretched label={submitLabel} onPress={submitValue} />
         </>
       }

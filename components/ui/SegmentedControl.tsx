@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => {
         const isSelected = option.value === value;
-        const contentColor = isSelected ? 'onFill' : 'textSecondary';
+        const contentColor = isSelected ? 'primary' : 'textSecondary';
         return (
           <Touchable
             key={option.value}
@@ -65,7 +65,9 @@ const useStyles = createStylesHook((colors) => ({
     gap: 6,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.button - 3,
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
-  selectedSegment: { backgroundColor: colors.primaryFill },
+  selectedSegment: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   text: { flexShrink: 1 },
 }));

@@ -31,7 +31,7 @@ async function renderOpenOverlay(Overlay, props) {
 }
 
 const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(1000));
-const getModalProps = () => screen.UNSAFE_getByType(Modal).props;
+const getModalProps = () => screen.UNSAFE_getAllByType(Modal)[0].props;
 const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 /** Plays the exit animation, then the event that iOS sends once the native modal is gone. */
@@ -84,6 +84,15 @@ describe('PromptSheet', () => {
 
     expect(screen.getByText('Enter a title')).toBeOnTheScreen();
     expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  it('asks before the system back button drops typed text', async () => {
+    await renderOpenOverlay(PromptSheet, { ...props, onSubmit: jest.fn() });
+    await userEvent.type(screen.getByLabelText('Title'), 'Emma');
+
+    act(() => getModalProps().onRequestClose());
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('keeps the typed text when saving fails', async () => {

@@ -3,7 +3,7 @@ export const bookStrings = {
   addPages: 'Add pages',
   exportPdf: 'Export PDF',
   listen: 'Listen',
-  reflow: 'Read as text',
+  reflow: 'Reflow view',
   importPages: 'Import pages',
   convertToEpub: 'Convert to EPUB',
   pages: 'Pages',

@@ -35,7 +35,6 @@ export const libraryStrings = {
   rename: 'Rename',
   renameTitle: 'Rename book',
   titleField: 'Title',
-  titleProblem: { empty: 'Enter a title', tooLong: 'Use {{limit}} characters or fewer' },
   deleteBook: 'Delete book',
   deleteTitle: 'Delete this book?',
   deleteMessage_zero: '“{{title}}” will be removed from this phone.',

@@ -92,7 +92,7 @@ export const listenStrings = {
   finishedTitle: 'You’ve reached the end',
   listenAgain: 'Listen again',
 
-  reflowTitle: 'Reflow',
+  reflowTitle: 'Reflow view',
   openPage: 'Open page {{number}}',
   pageWithoutText: 'No text on this page',
   pageProcessing: 'Still being processed',

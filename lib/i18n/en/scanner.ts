@@ -5,8 +5,6 @@ export const scannerStrings = {
     title: 'Title',
     defaultTitle: 'Book {{date}}',
     clearTitle: 'Clear title',
-    empty: 'Enter a title',
-    tooLong: 'Use {{limit}} characters or fewer',
     languageSubtitle: 'The language the book is printed in',
     start: 'Start scanning',
   },
