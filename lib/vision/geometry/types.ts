@@ -39,8 +39,9 @@ export interface PageEdges {
   bottom: Point[];
 }
 
-/** Where a page lies in its photo. Coordinates are normalized (0 to 1) to the photo after EXIF orientation. */
+/** Where a page lies in its photo. Coordinates are normalized to the photo after EXIF orientation. */
 export interface PageGeometry {
+  /** From 0 to 1, or slightly beyond where a side leaves the photo at an angle: clamping would cut text. */
   corners: Quad;
   /** Null when the user set `corners` or no page was detected. */
   edges: PageEdges | null;
