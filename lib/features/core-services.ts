@@ -2,7 +2,6 @@ import { openDatabase, type Database } from '@/lib/database/database';
 import type { PlatformAdapters } from '@/lib/platform/platform';
 
 import { createPageProcessor } from './processing/page-processor';
-import { startPageQueue, type PageQueue } from './processing/page-queue';
 import { createTextRecognizer } from './processing/text-recognizer';
 import type { PageProcessor, TextRecognizer } from './processing/types';
 import { initializeSettings } from './settings/settings';
@@ -20,28 +19,20 @@ export interface LibraryServices extends Pick<PlatformAdapters, 'fileStore' | 'c
 }
 
 /** What every feature builds on. */
-export interface CoreServices extends PlatformAdapters, PagePipeline, LibraryServices {
-  pageQueue: PageQueue;
-}
+export interface CoreServices extends PlatformAdapters, PagePipeline, LibraryServices {}
 
 export function createPagePipeline(adapters: PlatformAdapters): PagePipeline {
   const textRecognizer = createTextRecognizer(adapters);
   return { textRecognizer, pageProcessor: createPageProcessor(adapters, textRecognizer) };
 }
 
-/** Opens the library and resumes the page queue. */
-export async function startCoreServices(
+/** Opens the library. It starts no background work. */
+export async function createCoreServices(
   adapters: PlatformAdapters,
   pipeline: PagePipeline,
 ): Promise<CoreServices> {
   const database = await openDatabase(adapters.sqlDriver);
   await initializeSettings(database, adapters.deviceLanguage);
   await adapters.fileStore.delete(TEMPORARY_DIRECTORY);
-  const services = {
-    ...adapters,
-    ...pipeline,
-    database,
-    bookFileNamer: createBookFileNamer(adapters.createUuid()),
-  };
-  return { ...services, pageQueue: startPageQueue(services) };
+  return { ...adapters, ...pipeline, database, bookFileNamer: createBookFileNamer(adapters.createUuid()) };
 }

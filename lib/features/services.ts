@@ -1,12 +1,14 @@
 import type { PlatformAdapters } from '@/lib/platform/platform';
 
-import { createPagePipeline, startCoreServices, type CoreServices } from './core-services';
+import { createCoreServices, createPagePipeline, type CoreServices } from './core-services';
 import { startExporter, type Exporter } from './export/exporter';
 import { startImporter, type Importer } from './import/importer';
 import { createPlayer, type Player } from './listening/player';
+import { startPageQueue, type PageQueue } from './processing/page-queue';
 import { sweepOrphanedFiles } from './storage/file-cleanup';
 
 export interface Services extends CoreServices {
+  pageQueue: PageQueue;
   player: Player;
   importer: Importer;
   exporter: Exporter;
@@ -17,12 +19,10 @@ export async function startServices(
   adapters: PlatformAdapters,
   pipeline = createPagePipeline(adapters),
 ): Promise<Services> {
-  const core = await startCoreServices(adapters, pipeline);
+  const core = await createCoreServices(adapters, pipeline);
+  // The user can retry a start that rejects, so background work begins only after the last step that can reject.
+  const exporter = await startExporter(core);
+  const importer = await startImporter(core);
   sweepOrphanedFiles(core).catch((error) => console.warn('The orphaned file sweep failed', error));
-  return {
-    ...core,
-    player: createPlayer(core),
-    importer: await startImporter(core),
-    exporter: await startExporter(core),
-  };
+  return { ...core, exporter, importer, pageQueue: startPageQueue(core), player: createPlayer(core) };
 }
