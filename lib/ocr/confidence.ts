@@ -1,7 +1,7 @@
 import { isPrintedLine } from './line-filter';
 import { computeSum } from './statistics';
 import { MIN_TRUSTED_CONFIDENCE } from './types';
-import type { ReadLine } from './words';
+import type { RecognizedLine } from './words';
 
 /** Mean character probabilities: that of a garbled page, and that at which errors start to hinder reading. */
 const GARBLED_PROBABILITY = 0.6;
@@ -23,22 +23,22 @@ function calibrateConfidence(probability: number): number {
 }
 
 /** Returns the mean character probability of `lines`, weighted by their printed length. */
-export function computeMeanProbability(lines: ReadLine[]): number {
+export function computeMeanProbability(lines: RecognizedLine[]): number {
   const weightedSum = computeSum(lines.map(({ confidence, letterCount }) => letterCount * confidence));
   return weightedSum / Math.max(1, computeSum(lines.map(({ letterCount }) => letterCount)));
 }
 
 /** A network reads another script with high probabilities where the letters look alike, but in mixed case. */
-function computeIrregularShare(lines: ReadLine[]): number {
+function computeIrregularShare(lines: RecognizedLine[]): number {
   const words = lines.flatMap((line) => line.words);
   return words.filter(({ text }) => IRREGULAR_WORD.test(text)).length / Math.max(1, words.length);
 }
 
 /**
  * Scores a page on its `textLines`, and on the print among its `lines` that could not be read.
- * One unreadable line is excused, since an ornament or the edge of a picture can look like print.
+ * One unreadable line is ignored, since an ornament or the edge of a picture can look like print.
  */
-export function computePageConfidence(lines: ReadLine[], textLines: ReadLine[]): number {
+export function computePageConfidence(lines: RecognizedLine[], textLines: RecognizedLine[]): number {
   const rejectedLines = lines.filter((line) => !textLines.includes(line));
   const fragments = rejectedLines.filter(({ isInPicture }) => !isInPicture);
   const isSideways = fragments.length >= MIN_SIDEWAYS_FRAGMENT_COUNT && !textLines.some(isPrintedLine);

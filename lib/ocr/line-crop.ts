@@ -2,7 +2,7 @@ import type { Baseline, Bounds, Span, TextLine } from './layout/types';
 import type { ScriptShape } from './scripts';
 import { computeMedian } from './statistics';
 
-/** The usual height of tall letters in x-heights, and the range in which a measured one is believed. */
+/** The usual height of tall letters in x-heights, and the range in which a measured one is accepted. */
 const TYPICAL_ASCENT_RATIO = 1.42;
 const MIN_ASCENT_RATIO = 1.25;
 const MAX_ASCENT_RATIO = 1.65;

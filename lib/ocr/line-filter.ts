@@ -1,6 +1,6 @@
 import { LETTERS, startsWithLowerCase } from '../text/characters';
 import type { TextLine } from './layout/types';
-import { joinWords, type ReadLine } from './words';
+import { joinWords, type RecognizedLine } from './words';
 
 /** A line with this many letters on a common baseline is print, however badly it reads. */
 const PRINT_LIMITS = { letterCount: 12, alignment: 0.6 };
@@ -13,8 +13,8 @@ const MIN_UNALIGNED_PRINT_LETTER_COUNT = 26;
 const MIN_CONFIDENCES = { print: 0.5, besidePrint: 0.7, number: 0.55, isolated: 0.92, inPicture: 0.95 };
 
 /** A line under this confidence is read a second time. */
-const MIN_UNDOUBTED_CONFIDENCE = 0.95;
-const MAX_DOUBTFUL_LINE_COUNT = 16;
+const MIN_FIRST_PASS_CONFIDENCE = 0.95;
+const MAX_SECOND_PASS_LINE_COUNT = 16;
 
 const MIN_WORD_LENGTH = 3;
 /** In x-heights of the body text. */
@@ -24,8 +24,8 @@ const MAX_GLYPH_HEIGHT = 24;
 const MIN_LINE_WIDTH = 0.09;
 const MAX_LINE_WIDTH = 170;
 /** In ascents. It reaches the next line of double-spaced text. */
-const NEIGHBOUR_DISTANCE = 3.5;
-const MAX_NEIGHBOUR_SIZE_RATIO = 1.5;
+const NEIGHBOR_DISTANCE = 3.5;
+const MAX_NEIGHBOR_SIZE_RATIO = 1.5;
 
 const LETTER_OR_DIGIT = new RegExp(`[0-9${LETTERS}]`, 'g');
 /** A page, chapter or list number. */
@@ -47,15 +47,15 @@ export function isTextCandidate(line: TextLine, bodyXHeight: number): boolean {
   return isWordSized || line.ascent >= MIN_GLYPH_HEIGHT * bodyXHeight;
 }
 
-/** Returns the doubtful `lines` that a second reading may improve. Their count is limited, to bound the cost. */
-export function selectDoubtfulLines(lines: ReadLine[]): ReadLine[] {
+/** Returns the low-confidence `lines` that a second reading may improve. Their count is limited, to bound the cost. */
+export function selectLowConfidenceLines(lines: RecognizedLine[]): RecognizedLine[] {
   return lines
-    .filter((line) => !line.isInPicture && line.confidence < MIN_UNDOUBTED_CONFIDENCE)
-    .slice(0, MAX_DOUBTFUL_LINE_COUNT);
+    .filter((line) => !line.isInPicture && line.confidence < MIN_FIRST_PASS_CONFIDENCE)
+    .slice(0, MAX_SECOND_PASS_LINE_COUNT);
 }
 
 function isNear(line: TextLine, other: TextLine, ascent: number): boolean {
-  const reach = NEIGHBOUR_DISTANCE * ascent;
+  const reach = NEIGHBOR_DISTANCE * ascent;
   if (line.left > other.right + reach || line.right < other.left - reach) return false;
   return other.baseline.knots.some((y) => Math.abs(y - line.baseline.knots[0]) <= reach);
 }
@@ -64,17 +64,17 @@ function isBesidePrint(line: TextLine, printedLines: TextLine[]): boolean {
   return printedLines.some(
     (printed) =>
       printed.isInverted === line.isInverted &&
-      line.ascent <= MAX_NEIGHBOUR_SIZE_RATIO * printed.ascent &&
+      line.ascent <= MAX_NEIGHBOR_SIZE_RATIO * printed.ascent &&
       isNear(line, printed, printed.ascent),
   );
 }
 
-function countLetters({ words }: ReadLine): number {
+function countLetters({ words }: RecognizedLine): number {
   return joinWords(words).match(LETTER_OR_DIGIT)?.length ?? 0;
 }
 
 /** A short line with no print beside it may be a heading, a label or a page number, or else part of a picture. */
-function isStandaloneText(line: ReadLine, lines: ReadLine[]): boolean {
+function isStandaloneText(line: RecognizedLine, lines: RecognizedLine[]): boolean {
   const { confidence } = line;
   const letterCount = countLetters(line);
   if (line.isInPicture) return letterCount >= MIN_WORD_LENGTH && confidence >= MIN_CONFIDENCES.inPicture;
@@ -82,17 +82,17 @@ function isStandaloneText(line: ReadLine, lines: ReadLine[]): boolean {
   const isNumber = NUMBER.test(text);
   if (confidence < (isNumber ? MIN_CONFIDENCES.number : MIN_CONFIDENCES.isolated)) return false;
   if (letterCount > MIN_WORD_LENGTH) return true;
-  const isCluttered = lines.some(
+  const hasLowConfidenceNeighbor = lines.some(
     (other) =>
       other !== line &&
       other.confidence < MIN_CONFIDENCES.besidePrint &&
       isNear(line, other, Math.min(line.ascent, other.ascent)),
   );
-  return !isCluttered && (isNumber || !startsWithLowerCase(text));
+  return !hasLowConfidenceNeighbor && (isNumber || !startsWithLowerCase(text));
 }
 
 /** Returns the `lines` that are text. The less a line looks like print, the better it must read. */
-export function selectTextLines(lines: ReadLine[]): ReadLine[] {
+export function selectTextLines(lines: RecognizedLine[]): RecognizedLine[] {
   const legibleLines = lines.filter(
     (line) => countLetters(line) > 0 && line.confidence >= MIN_CONFIDENCES.print,
   );

@@ -6,7 +6,7 @@ import { findParagraphStarts } from './paragraphs';
 import { orderLines } from './reading-order';
 import type { Row } from './rows';
 import type { RecognitionResult, RecognizedBlock } from './types';
-import { joinWords, type ReadLine } from './words';
+import { joinWords, type RecognizedLine } from './words';
 
 /** The depth of a block's box below its baseline, in ascents. */
 const DESCENT = 0.3;
@@ -34,7 +34,7 @@ function buildBlock(
 }
 
 /** Drops the `lines` that are not text, and returns the rest as blocks in reading order. */
-export function assemblePage(lines: ReadLine[], page: Size): RecognitionResult {
+export function assemblePage(lines: RecognizedLine[], page: Size): RecognitionResult {
   const textLines = selectTextLines(lines);
   const columns = orderLines(textLines);
   const paragraphStarts = findParagraphStarts(columns);

@@ -12,12 +12,15 @@ const MAX_WORD_WIDTH = 9;
 
 /** A row that is this many line pitches below the previous one follows a vertical space. */
 const MIN_SPACED_PITCH = 1.35;
+/** Fewer rows may be a running header or a heading, which ends no sentence either. */
+const MIN_PROSE_ROW_COUNT = 3;
 const MIN_TYPE_SIZE_RATIO = 1.25;
 /** Margins are measured on this many rows to each side, since they can drift down the page. */
 const MARGIN_ROW_RADIUS = 8;
 /** The margin ignores this share of rows, for a speck or a quotation mark that lies outside it. */
 const MARGIN_QUANTILE = 0.07;
 const LINE_PITCH_QUANTILE = 0.4;
+const HYPHENATED_WORD = /.-$/;
 
 /** A row with its distances from the margins of its column. */
 interface MeasuredRow extends Row {
@@ -53,29 +56,53 @@ function isBesideDropCap(row: Row, previous: Row): boolean {
   return previous.dropCap !== null && row.y - row.ascent < previous.dropCap.bottom;
 }
 
-function startsParagraph(row: MeasuredRow, previous: MeasuredRow): boolean {
+/** Returns whether `previous` ends with enough free width for the first word of `row`. */
+function followsShortRow({ words: [firstWord], ascent }: Row, previous: MeasuredRow): boolean {
+  const wordWidth = Math.min(firstWord.right - firstWord.left, MAX_WORD_WIDTH * ascent);
+  return previous.freeWidth >= wordWidth + WORD_CLEARANCE * ascent;
+}
+
+function getLastWordText({ words }: Row): string {
+  return words[words.length - 1].text;
+}
+
+/** Returns whether `row` continues a word or a sentence that a picture or a column break interrupted. */
+function continuesInterruptedText(row: Row, previous: MeasuredRow, paragraphRowCount: number): boolean {
+  // Only the first character counts: a quotation mark or a dash before it starts dialogue.
+  if (!startsWithLowerCase(row.words[0].text[0])) return false;
+  const lastWordText = getLastWordText(previous);
+  const isFullProseRow = paragraphRowCount >= MIN_PROSE_ROW_COUNT && !followsShortRow(row, previous);
+  return HYPHENATED_WORD.test(lastWordText) || (isFullProseRow && !endsSentence(lastWordText));
+}
+
+/** `paragraphRowCount` counts the rows of the paragraph that `previous` belongs to. */
+function startsParagraph(row: MeasuredRow, previous: MeasuredRow, paragraphRowCount: number): boolean {
   const [firstWord] = row.words;
   if (row.dropCap || firstWord.text === BULLET) return true;
-  if (isBesideDropCap(row, previous)) return false;
+  if (isBesideDropCap(row, previous) || continuesInterruptedText(row, previous, paragraphRowCount))
+    return false;
   if (row.y - previous.y >= MIN_SPACED_PITCH * Math.min(row.linePitch, previous.linePitch)) return true;
 
   const isContinuedSentence = startsWithLowerCase(firstWord.text);
   if (!isContinuedSentence && (isLargerType(row, previous) || isLargerType(previous, row))) return true;
 
-  const wordWidth = Math.min(firstWord.right - firstWord.left, MAX_WORD_WIDTH * row.ascent);
-  const followsShortRow = previous.freeWidth >= wordWidth + WORD_CLEARANCE * row.ascent;
-  const followsSentence = endsSentence(previous.words[previous.words.length - 1].text);
+  const isAfterShortRow = followsShortRow(row, previous);
+  const followsSentence = endsSentence(getLastWordText(previous));
   const minIndent = MIN_INDENT * row.ascent;
-  if (row.indent < minIndent) return followsShortRow && followsSentence;
+  if (row.indent < minIndent) return isAfterShortRow && followsSentence;
   // Hanging list items and text beside a picture are indented too, but continue the row above.
   return (
     followsSentence ||
-    (!isContinuedSentence && (followsShortRow || row.indent - previous.indent >= minIndent))
+    (!isContinuedSentence && (isAfterShortRow || row.indent - previous.indent >= minIndent))
   );
 }
 
 /** Tells, for each row of the `columns` in order, whether it starts a paragraph. */
 export function findParagraphStarts(columns: Row[][]): boolean[] {
   const rows = columns.flatMap(measureRows);
-  return rows.map((row, index) => index === 0 || startsParagraph(row, rows[index - 1]));
+  let startIndex = 0;
+  return rows.map((row, index) => {
+    if (index > 0 && startsParagraph(row, rows[index - 1], index - startIndex)) startIndex = index;
+    return startIndex === index;
+  });
 }

@@ -2,7 +2,7 @@ import { getBaselineY } from './layout/baseline';
 import { getCenterX } from './layout/glyph-index';
 import type { Span, TextLine } from './layout/types';
 import { computeMedian } from './statistics';
-import type { ReadLine, Word } from './words';
+import type { RecognizedLine, Word } from './words';
 
 // Distances are in ascents.
 const MAX_ROW_OFFSET = 0.6;
@@ -10,8 +10,8 @@ const MAX_ADJACENT_GAP = 7;
 const MIN_SLOPE_LINE_WIDTH = 10;
 
 /** A line's position on the page after removing the page's skew. */
-export interface PlacedLine extends Span {
-  line: ReadLine;
+export interface DeskewedLine extends Span {
+  line: RecognizedLine;
   y: number;
 }
 
@@ -22,7 +22,7 @@ export interface Row extends Span, Pick<TextLine, 'xHeight' | 'ascent' | 'dropCa
   baselineY: number;
 }
 
-function measureSlope(lines: ReadLine[]): number {
+function measureSlope(lines: RecognizedLine[]): number {
   const slopes = lines
     .filter(({ baseline, ascent }) => baseline.right - baseline.left >= MIN_SLOPE_LINE_WIDTH * ascent)
     .map(({ baseline: { left, right, knots } }) => (knots[knots.length - 1] - knots[0]) / (right - left));
@@ -30,17 +30,17 @@ function measureSlope(lines: ReadLine[]): number {
 }
 
 /** Removes the page's skew, and sorts `lines` from top to bottom. */
-export function placeLines(lines: ReadLine[]): PlacedLine[] {
+export function deskewLines(lines: RecognizedLine[]): DeskewedLine[] {
   const slope = measureSlope(lines);
-  const placedLines = lines.map((line) => {
+  const deskewedLines = lines.map((line) => {
     const x = getCenterX(line);
     const y = getBaselineY(line.baseline, x);
     return { line, left: line.left + slope * y, right: line.right + slope * y, y: y - slope * x };
   });
-  return placedLines.sort((a, b) => a.y - b.y);
+  return deskewedLines.sort((a, b) => a.y - b.y);
 }
 
-function isSameRow(first: PlacedLine, second: PlacedLine): boolean {
+function isSameRow(first: DeskewedLine, second: DeskewedLine): boolean {
   const [left, right] = first.left < second.left ? [first, second] : [second, first];
   const ascent = Math.min(left.line.ascent, right.line.ascent);
   const gap = right.left - left.right;
@@ -51,8 +51,8 @@ function isSameRow(first: PlacedLine, second: PlacedLine): boolean {
 }
 
 /** Groups `lines`, sorted from top to bottom, by the baseline that they share. */
-export function groupRows(lines: PlacedLine[]): PlacedLine[][] {
-  const rows: PlacedLine[][] = [];
+export function groupRows(lines: DeskewedLine[]): DeskewedLine[][] {
+  const rows: DeskewedLine[][] = [];
   for (const line of lines) {
     const row = rows.slice(-2).findLast((members) => members.some((member) => isSameRow(member, line)));
     if (row) row.push(line);
@@ -61,7 +61,7 @@ export function groupRows(lines: PlacedLine[]): PlacedLine[][] {
   return rows;
 }
 
-export function mergeRow(lines: PlacedLine[]): Row {
+export function mergeRow(lines: DeskewedLine[]): Row {
   const sortedLines = [...lines].sort((a, b) => a.left - b.left);
   const { line, y } = lines.reduce((best, next) =>
     next.line.letterCount > best.line.letterCount ? next : best,

@@ -23,7 +23,7 @@ export interface Word extends Span {
 }
 
 /** A line with the words that the network read in it. */
-export interface ReadLine extends TextLine {
+export interface RecognizedLine extends TextLine {
   words: Word[];
   /** The mean probability of all characters in `words`, or 0 if there are none. */
   confidence: number;
@@ -46,8 +46,8 @@ function computeConfidence(words: Word[]): number {
 
 /** The Chinese and Japanese networks emit spaces in text that has none. Those beside Latin words are real. */
 function isSpuriousSpace(previous = '', next = ''): boolean {
-  const neighbours = previous + next;
-  return hasUnspacedCharacter(neighbours) && !LATIN_LETTER_OR_DIGIT.test(neighbours);
+  const neighbors = previous + next;
+  return hasUnspacedCharacter(neighbors) && !LATIN_LETTER_OR_DIGIT.test(neighbors);
 }
 
 function splitAtSpaces(characters: DecodedCharacter[]): DecodedCharacter[][] {
@@ -116,12 +116,12 @@ function buildWords(
 }
 
 /** Groups the `characters` that the network read in `crop` into the words of `line`. */
-export function buildReadLine(
+export function buildRecognizedLine(
   characters: DecodedCharacter[],
   line: TextLine,
   crop: Span,
   language: OcrLanguage,
-): ReadLine {
+): RecognizedLine {
   const words = buildWords(characters, line, crop, language);
   return { ...line, words, confidence: computeConfidence(words) };
 }

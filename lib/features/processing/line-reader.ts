@@ -4,7 +4,7 @@ import type { OcrLanguage } from '@/lib/ocr/languages';
 import type { TextLine } from '@/lib/ocr/layout/types';
 import { measureBodyXHeight, planLineCrop, type Framing } from '@/lib/ocr/line-crop';
 import { getScriptShape } from '@/lib/ocr/scripts';
-import { buildReadLine, type ReadLine } from '@/lib/ocr/words';
+import { buildRecognizedLine, type RecognizedLine } from '@/lib/ocr/words';
 import type { PlatformAdapters } from '@/lib/platform/platform';
 import type { ImageHandle } from '@/lib/vision/images/image-registry';
 
@@ -29,13 +29,13 @@ export async function readLines(
     framing = 'normal',
     isUpsideDown = false,
   }: ReadOptions,
-): Promise<ReadLine[]> {
+): Promise<RecognizedLine[]> {
   if (lines.length === 0) return [];
   const crops = lines.map((line) => planLineCrop(line, getScriptShape(language), bodyXHeight, framing));
   const lineImages = await pageVision.run('renderTextLines', image, crops, isUpsideDown);
   const outputs = await inference.runNetwork(language, lineImages);
   return lines.map((line, index) => {
     const characters = decodeCharacters(outputs[index], alphabets[language]);
-    return buildReadLine(characters, line, crops[index], language);
+    return buildRecognizedLine(characters, line, crops[index], language);
   });
 }

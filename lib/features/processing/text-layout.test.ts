@@ -256,6 +256,15 @@ describe('paragraphs', () => {
     expect(text).toBe(`${paragraph}\n\n${paragraph}`);
   });
 
+  it('starts none where a space for a picture interrupts a sentence', async () => {
+    const [firstLine, secondLine, lastLine] = BODY;
+    const lines = [firstLine, secondLine, secondLine, '', '', secondLine, lastLine];
+
+    const { text } = await recognizePage((page) => page.printLines(lines, { x: 70, y: 100 }));
+
+    expect(text).toBe(lines.filter(Boolean).join('\n'));
+  });
+
   it('starts none at a hanging indent', async () => {
     const { text } = await recognizePage((page) =>
       page.printLines([BODY[0], `     ${BODY[1]}`, `     ${BODY[2]}`], { x: 70, y: 100 }),

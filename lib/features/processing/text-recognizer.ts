@@ -1,9 +1,9 @@
 import { resolveOcrLanguage, type OcrLanguage } from '@/lib/ocr/languages';
 import { measureBodyXHeight } from '@/lib/ocr/line-crop';
-import { isTextCandidate, selectDoubtfulLines } from '@/lib/ocr/line-filter';
+import { isTextCandidate, selectLowConfidenceLines } from '@/lib/ocr/line-filter';
 import { assemblePage } from '@/lib/ocr/page-assembly';
 import { getScriptShape } from '@/lib/ocr/scripts';
-import type { ReadLine } from '@/lib/ocr/words';
+import type { RecognizedLine } from '@/lib/ocr/words';
 import type { FileStore } from '@/lib/platform/file-store';
 import type { ImageHandle } from '@/lib/vision/images/image-registry';
 
@@ -16,20 +16,20 @@ export function createTextRecognizer(
 ): TextRecognizer & OrientationDetector {
   const { fileStore, pageVision } = adapters;
 
-  async function readPage(image: ImageHandle, language: OcrLanguage): Promise<ReadLine[]> {
+  async function readPage(image: ImageHandle, language: OcrLanguage): Promise<RecognizedLine[]> {
     const foundLines = await pageVision.run('findTextLines', image, getScriptShape(language));
     const bodyXHeight = measureBodyXHeight(foundLines);
     const candidates = foundLines.filter((line) => isTextCandidate(line, bodyXHeight));
     const lines = await readLines(adapters, image, candidates, { language, bodyXHeight });
 
-    const doubtfulLines = selectDoubtfulLines(lines);
-    const rereadLines = await readLines(adapters, image, doubtfulLines, {
+    const lowConfidenceLines = selectLowConfidenceLines(lines);
+    const rereadLines = await readLines(adapters, image, lowConfidenceLines, {
       language,
       bodyXHeight,
       framing: 'tight',
     });
     return lines.map((line) => {
-      const rereadLine: ReadLine | undefined = rereadLines[doubtfulLines.indexOf(line)];
+      const rereadLine: RecognizedLine | undefined = rereadLines[lowConfidenceLines.indexOf(line)];
       return rereadLine && rereadLine.confidence > line.confidence ? rereadLine : line;
     });
   }

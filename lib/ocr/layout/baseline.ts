@@ -14,6 +14,9 @@ const FIT_ITERATION_COUNT = 3;
 
 /** The baseline keeps its slope for this many knot intervals beyond each end, under the final punctuation. */
 const MAX_EXTRAPOLATION = 0.3;
+/** The ranges of a line's sorted letter heights that hold its short letters and its tall letters. */
+const X_HEIGHT_QUANTILES = { start: 0.15, end: 0.45 };
+const ASCENT_QUANTILES = { start: 0.88, end: 0.97 };
 
 /** Returns the baseline's y coordinate at `x`. */
 export function getBaselineY({ left, right, knots }: Baseline, x: number): number {
@@ -85,7 +88,7 @@ export function fitLineShape(letters: Glyph[]): LineShape {
     .sort((a, b) => a - b);
   return {
     baseline,
-    xHeight: computeTrimmedMean(heights, 0.15, 0.45),
-    ascent: computeTrimmedMean(heights, 0.88, 0.97),
+    xHeight: computeTrimmedMean(heights, X_HEIGHT_QUANTILES.start, X_HEIGHT_QUANTILES.end),
+    ascent: computeTrimmedMean(heights, ASCENT_QUANTILES.start, ASCENT_QUANTILES.end),
   };
 }

@@ -9,6 +9,8 @@ const MAX_HEIGHT_RATIO = 2.3;
 const MIN_VERTICAL_OVERLAP = 0.55;
 /** The score that a match loses for each letter height of distance. */
 const GAP_PENALTY = 0.1;
+/** The score that a chain of one glyph loses. A longer chain loses this divided by its length. */
+const SHORT_CHAIN_PENALTY = 0.5;
 /** The weight of a new glyph in a long chain's band. It lets the band follow a skewed or curved line. */
 const BAND_UPDATE_WEIGHT = 0.25;
 /** A chain up to this many letter heights wide is a list marker, which stays with the text after it. */
@@ -33,7 +35,9 @@ function scoreMatch(chain: Chain, glyph: Glyph): number {
     overlap >= MIN_VERTICAL_OVERLAP * lowerHeight &&
     greaterHeight <= MAX_HEIGHT_RATIO * lowerHeight;
   // Long chains win, so that a stray mark cannot take over the rest of a line.
-  return isMatch ? 1 + overlap / greaterHeight - GAP_PENALTY * gap - 0.5 / chain.glyphs.length : 0;
+  return isMatch
+    ? 1 + overlap / greaterHeight - GAP_PENALTY * gap - SHORT_CHAIN_PENALTY / chain.glyphs.length
+    : 0;
 }
 
 function findBestChain(chains: Chain[], glyph: Glyph): Chain | null {

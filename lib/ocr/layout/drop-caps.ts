@@ -14,7 +14,7 @@ const MIN_TOP_RISE = 0.6;
 const MIN_WORD_SPACE = 0.25;
 
 const MAX_ASPECT = 1.6;
-const MIN_NEIGHBOUR_LETTER_COUNT = 5;
+const MIN_NEIGHBOR_LETTER_COUNT = 5;
 
 function isBesideGlyph(line: GlyphLine, glyph: Glyph): boolean {
   const { ascent } = line;
@@ -36,15 +36,15 @@ function matchDropCap(
   lines: GlyphLine[],
 ): { line: GlyphLine; dropCap: TextLine['dropCap'] } | null {
   if (glyph.width > MAX_ASPECT * glyph.height) return null;
-  const neighbours = lines
+  const neighbors = lines
     .filter((line) => isBesideGlyph(line, glyph))
     .sort((a, b) => a.baseline.knots[0] - b.baseline.knots[0]);
-  const restsOnBaseline = neighbours.some(
+  const restsOnBaseline = neighbors.some(
     ({ baseline, ascent }) =>
       Math.abs(getBaselineY(baseline, glyph.right) - glyph.bottom) <= BASELINE_TOLERANCE * ascent,
   );
   if (!restsOnBaseline) return null;
-  const [line, nextLine] = neighbours;
+  const [line, nextLine] = neighbors;
   const indent = line.left - (nextLine?.left ?? glyph.right);
   const { left, top, right, bottom } = glyph;
   return {
@@ -55,7 +55,7 @@ function matchDropCap(
 
 /** Takes the drop caps out of `candidates`, and returns them by the line that each one starts. */
 export function extractDropCaps(candidates: GlyphLine[]) {
-  const wordLines = candidates.filter(({ letters }) => letters.length >= MIN_NEIGHBOUR_LETTER_COUNT);
+  const wordLines = candidates.filter(({ letters }) => letters.length >= MIN_NEIGHBOR_LETTER_COUNT);
   const dropCaps = new Map<GlyphLine, TextLine['dropCap']>();
   const lines: GlyphLine[] = [];
   for (const candidate of candidates) {

@@ -15,6 +15,8 @@ const MIN_PICTURE_SIDE = 24;
 const MIN_PICTURE_AREA = 4000;
 const MIN_PICTURE_FILL = 0.12;
 const MIN_PANEL_FILL = 0.3;
+/** A component that is lower than this beside a line is one of its large letters. */
+const MIN_PICTURE_HEIGHT_ASCENTS = 2;
 
 const getFill = ({ area, width, height }: Glyph) => area / (width * height);
 
@@ -30,7 +32,7 @@ function isPicture(component: Glyph): boolean {
 function containsLine(picture: Bounds, line: GlyphLine): boolean {
   const x = getCenterX(line);
   const y = line.baseline.knots[0];
-  const isLarger = picture.bottom - picture.top > 2 * line.ascent;
+  const isLarger = picture.bottom - picture.top > MIN_PICTURE_HEIGHT_ASCENTS * line.ascent;
   return isLarger && x > picture.left && x < picture.right && y > picture.top && y <= picture.bottom;
 }
 
@@ -39,7 +41,7 @@ function buildLines(glyphs: Glyph[], scriptShape: ScriptShape): GlyphLine[] {
   return assembleLines(mergeStackedParts(glyphs)).map(refitToWholeCharacters);
 }
 
-function describeLines(glyphLines: GlyphLine[], pictures: Glyph[], isInverted: boolean): TextLine[] {
+function createTextLines(glyphLines: GlyphLine[], pictures: Glyph[], isInverted: boolean): TextLine[] {
   const { lines, dropCaps } = extractDropCaps(glyphLines);
   return lines.map((line) => ({
     ...measureLine(line),
@@ -59,8 +61,8 @@ export function findLines(image: RgbaImage, scriptShape: ScriptShape): TextLine[
     .filter((picture) => getFill(picture) >= MIN_PANEL_FILL)
     .flatMap((panel) => findComponents(findRuns(image, thresholds, panel, true)).glyphs);
   return [
-    ...describeLines(buildLines(glyphs, scriptShape), pictures, false),
-    ...describeLines(buildLines(lightGlyphs, scriptShape), pictures, true),
+    ...createTextLines(buildLines(glyphs, scriptShape), pictures, false),
+    ...createTextLines(buildLines(lightGlyphs, scriptShape), pictures, true),
   ];
 }
 

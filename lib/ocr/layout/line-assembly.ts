@@ -14,6 +14,7 @@ const MAX_GLYPH_GAP = 0.9;
 const MAX_GROWTH = 25;
 const MAX_ADJOINING_GAP = 0.6;
 const MAX_ADJOINING_OFFSET = 0.3;
+const ADJOINING_SIZE_RATIOS = { min: 0.5, max: 1.9 };
 /** How far punctuation extends a line beyond its last letter. It keeps rules and specks out. */
 const MAX_MARK_OVERHANG = 2.6;
 /** In square ascents. A full stop is larger. */
@@ -57,9 +58,9 @@ function extendEdge(edge: number, direction: 1 | -1, glyphs: Glyph[], ascent: nu
   return direction * position;
 }
 
-function growLine(chain: Glyph[], queryFreeGlyphs: GlyphQuery): GlyphLine {
+function growLine(chain: Glyph[], queryUnassignedGlyphs: GlyphQuery): GlyphLine {
   const shape = fitLineShape(chain);
-  const bandGlyphs = findBandGlyphs(queryFreeGlyphs, shape);
+  const bandGlyphs = findBandGlyphs(queryUnassignedGlyphs, shape);
   const left = extendEdge(chain[0].left, -1, bandGlyphs, shape.ascent);
   const right = extendEdge(Math.max(...chain.map((glyph) => glyph.right)), 1, bandGlyphs, shape.ascent);
   const addedGlyphs = bandGlyphs.filter((glyph) => glyph.left >= left && glyph.right <= right);
@@ -79,8 +80,8 @@ function areAdjoining(line: GlyphLine, other: GlyphLine): boolean {
   const sizeRatio = line.ascent / ascent;
   return (
     offset <= MAX_ADJOINING_OFFSET * ascent &&
-    sizeRatio >= MIN_LETTER_HEIGHT_RATIO &&
-    sizeRatio <= MAX_GLYPH_HEIGHT
+    sizeRatio >= ADJOINING_SIZE_RATIOS.min &&
+    sizeRatio <= ADJOINING_SIZE_RATIOS.max
   );
 }
 
@@ -95,21 +96,21 @@ function mergeLines(first: GlyphLine, second: GlyphLine): GlyphLine {
   };
 }
 
-/** Groups `glyphs` into lines. Long chains come first, and claim the marks and short chains in their band. */
+/** Groups `glyphs` into lines. Long chains come first, and take the marks and short chains in their band. */
 export function assembleLines(glyphs: Glyph[]): GlyphLine[] {
   const chains = chainLetters(glyphs.filter(({ height }) => height >= MIN_LETTER_HEIGHT));
   chains.sort((a, b) => b.length - a.length || b[0].height - a[0].height);
-  const claimedGlyphs = new Set<Glyph>();
-  const isFree = (glyph: Glyph) => !claimedGlyphs.has(glyph);
-  const claim = (glyph: Glyph) => claimedGlyphs.add(glyph);
+  const assignedGlyphs = new Set<Glyph>();
+  const isUnassigned = (glyph: Glyph) => !assignedGlyphs.has(glyph);
+  const assign = (glyph: Glyph) => assignedGlyphs.add(glyph);
   const queryGlyphs = indexGlyphs(glyphs);
   const lines: GlyphLine[] = [];
   for (const chain of chains) {
-    const freeLetters = chain.filter(isFree);
-    if (freeLetters.length === 0) continue;
-    freeLetters.forEach(claim);
-    const line = growLine(freeLetters, (region) => queryGlyphs(region).filter(isFree));
-    line.glyphs.slice(freeLetters.length).forEach(claim);
+    const unassignedLetters = chain.filter(isUnassigned);
+    if (unassignedLetters.length === 0) continue;
+    unassignedLetters.forEach(assign);
+    const line = growLine(unassignedLetters, (region) => queryGlyphs(region).filter(isUnassigned));
+    line.glyphs.slice(unassignedLetters.length).forEach(assign);
     const index = lines.findIndex((other) => areAdjoining(line, other));
     if (index < 0) lines.push(line);
     else lines[index] = mergeLines(lines[index], line);

@@ -63,11 +63,11 @@ export function mergeStackedParts(parts: Glyph[]): Glyph[] {
     if (mergedParts.has(seed)) continue;
     mergedParts.add(seed);
     const height = estimateCharacterHeight(seed, queryParts);
-    const neighbours = queryParts({ ...seed, top: seed.top - height, bottom: seed.bottom + height })
+    const neighbors = queryParts({ ...seed, top: seed.top - height, bottom: seed.bottom + height })
       .filter((part) => !mergedParts.has(part) && getSize(part) >= MIN_PART_SIZE * height)
       .sort((a, b) => getVerticalGap(seed, a) - getVerticalGap(seed, b));
     let glyph = seed;
-    for (const part of neighbours) {
+    for (const part of neighbors) {
       const union = uniteGlyphs(glyph, part);
       if (getVerticalGap(glyph, part) > MAX_PART_GAP * height || union.height > MAX_MERGED_HEIGHT * height)
         continue;

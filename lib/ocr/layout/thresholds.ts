@@ -39,7 +39,7 @@ function measureTileLevels({ width, height, pixels }: RgbaImage, columnCount: nu
   return { minima, maxima };
 }
 
-/** Derives each tile's threshold from the levels in it and in its eight neighbours. */
+/** Derives each tile's threshold from the levels in it and in its eight neighbors. */
 export function computeThresholds(image: RgbaImage): ThresholdMap {
   const columnCount = Math.ceil(image.width / TILE_SIZE);
   const rowCount = Math.ceil(image.height / TILE_SIZE);

@@ -1,7 +1,7 @@
-import { AppError } from '../../errors';
 import type { EngineContext } from '../engine-context';
 import type { ImageHandle } from './image-registry';
 import {
+  createImageFromEncoded,
   drawScaledImage,
   encodeImage,
   fitSize,
@@ -17,10 +17,7 @@ export function createImageOperations({ skia, images }: EngineContext) {
   return {
     /** Decodes JPEG, PNG or WebP `bytes`, applies EXIF orientation and composites transparency on white. */
     decodeImage(bytes: Uint8Array): ImageHandle {
-      const data = skia.Data.fromBytes(bytes);
-      const encodedImage = skia.Image.MakeImageFromEncoded(data);
-      data.dispose();
-      if (!encodedImage) throw new AppError('imageUnreadable', `Cannot decode byteLength=${bytes.length}`);
+      const encodedImage = createImageFromEncoded(skia, bytes);
       try {
         // Skia decodes an encoded image again on each draw, so it is rasterized once here.
         const size = fitSize(getImageSize(encodedImage), MAX_PHOTO_SIDE);

@@ -1,3 +1,4 @@
+import { AppError } from '../../errors';
 import type { Size } from '../geometry/types';
 import {
   AlphaType,
@@ -53,11 +54,24 @@ export function renderPixels(skia: SkiaApi, size: Size, draw: DrawCallback): Rgb
 }
 
 /** `pixels` must own its whole buffer: on the phone, Skia ignores a view's offset. */
-export function createImageFromPixels(skia: SkiaApi, { width, height, pixels }: RgbaImage): SkImage {
+export function createImageFromPixels(
+  skia: SkiaApi,
+  { width, height, pixels }: RgbaImage,
+  alphaType = AlphaType.Premul,
+): SkImage {
   const data = skia.Data.fromBytes(pixels);
-  const image = skia.Image.MakeImage(getRgbaInfo({ width, height }), data, width * 4);
+  const image = skia.Image.MakeImage({ ...getRgbaInfo({ width, height }), alphaType }, data, width * 4);
   data.dispose();
   if (!image) throw new Error(`Cannot create an image of width=${width}, height=${height}`);
+  return image;
+}
+
+/** The result decodes JPEG, PNG or WebP `bytes` again on each draw. The caller disposes it. */
+export function createImageFromEncoded(skia: SkiaApi, bytes: Uint8Array): SkImage {
+  const data = skia.Data.fromBytes(bytes);
+  const image = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) throw new AppError('imageUnreadable', `Cannot decode byteLength=${bytes.length}`);
   return image;
 }
 
