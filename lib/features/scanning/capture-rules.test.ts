@@ -9,6 +9,7 @@ import { selectHint } from './hints';
 
 // These tests replay scripted analyses, whose signature is the number of the spread in view.
 jest.mock('@/lib/vision/live/signature', () => ({
+  ...jest.requireActual('@/lib/vision/live/signature'),
   compareSignatures: (first, second) => Math.min(1, Math.abs(first[0] - second[0])),
 }));
 

@@ -1,5 +1,5 @@
 import type { CaptureMode } from '@/lib/vision/geometry/types';
-import { compareSignatures } from '@/lib/vision/live/signature';
+import { compareSignatures, PAGE_TURN_DISTANCE } from '@/lib/vision/live/signature';
 import type { FrameAnalysis } from '@/lib/vision/live/types';
 
 import { type PageContent, updatePageContent } from './content-stillness';
@@ -8,8 +8,6 @@ import { type DetectionState, SEARCHING, updateDetectionState } from './steadine
 const MIN_CAPTURE_INTERVAL_MS = 1500;
 const MIN_SHARPNESS = 0.5;
 const MIN_BRIGHTNESS = 0.15;
-/** Signatures that differ by more than this belong to different pages. */
-const PAGE_TURN_DIFFERENCE = 0.5;
 
 export type CaptureTrigger = 'tap' | 'auto';
 
@@ -121,7 +119,7 @@ function computeExclusionReason(state: CaptureState): ExclusionReason | null {
   const isPageTurned =
     excludedPages.signature !== null &&
     signature !== null &&
-    compareSignatures(excludedPages.signature, signature) > PAGE_TURN_DIFFERENCE;
+    compareSignatures(excludedPages.signature, signature) > PAGE_TURN_DISTANCE;
   return isPageTurned ? null : excludedPages.reason;
 }
 

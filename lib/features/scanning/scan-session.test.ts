@@ -27,7 +27,10 @@ const STEADY_BOOK = {
 };
 
 // Every frame in these tests shows the same pages.
-jest.mock('@/lib/vision/live/signature', () => ({ compareSignatures: () => 0 }));
+jest.mock('@/lib/vision/live/signature', () => ({
+  ...jest.requireActual('@/lib/vision/live/signature'),
+  compareSignatures: () => 0,
+}));
 
 const stopFunctions = [];
 afterEach(() => stopFunctions.splice(0).forEach((stop) => stop()));

@@ -17,7 +17,7 @@ import {
   shouldAutoCapture,
 } from './capture-rules';
 import { startFrameLoop } from './frame-loop';
-import { createOrientationMemory } from './orientation-memory';
+import { createOrientationTracker } from './orientation-tracker';
 import {
   applyAnalysis,
   countAddedPages,
@@ -43,7 +43,7 @@ export function createScanSession(services: ScanServices, target: ScanTarget, li
   const isSinglePageRetake = target.kind === 'retake' && target.page.side === 'single';
   const store = createStore(() => createScanState(isSinglePageRetake ? 'single' : 'spread'));
   const { getState, setState } = store;
-  const orientationMemory = createOrientationMemory(database);
+  const orientationTracker = createOrientationTracker(database);
   // Saves and undos run in the order of their requests, while the camera takes the next photo.
   const changeMutex = new Mutex();
 
@@ -77,7 +77,7 @@ export function createScanSession(services: ScanServices, target: ScanTarget, li
   async function savePhoto(photo: CameraPhoto, mode: CaptureMode) {
     const addedPageCount = countAddedPages(getState());
     const pageIds = await saveCapture(services, target, { photoUri: photo.uri, mode, addedPageCount });
-    orientationMemory.watchPage(pageIds[0], photo.quarterTurns);
+    orientationTracker.watchPage(pageIds[0], photo.quarterTurns);
     setState(({ captures }) => ({ captures: [...captures, pageIds] }));
   }
 
@@ -117,11 +117,11 @@ export function createScanSession(services: ScanServices, target: ScanTarget, li
     /** Analyses frames and allows captures until the returned function is called. */
     start(): () => void {
       setState({ isCameraRunning: true });
-      const unsubscribe = orientationMemory.subscribe();
+      const unsubscribe = orientationTracker.subscribe();
       const stopFrameLoop = startFrameLoop(services, {
         getOptions: () => ({
           mode: getState().rules.mode,
-          preferredQuarterTurns: orientationMemory.getQuarterTurns(),
+          preferredQuarterTurns: orientationTracker.getQuarterTurns(),
         }),
         onFrame: handleFrame,
         onError(error) {

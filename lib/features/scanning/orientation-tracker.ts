@@ -5,10 +5,10 @@ import type { QuarterTurns } from '@/lib/vision/geometry/types';
 import { findPage } from '../books/page-queries';
 
 /**
- * Remembers which way up the book lies in the preview. Only the page queue can tell upright from
+ * Tracks which way up the book lies in the preview. Only the page queue can tell upright from
  * upside down, because it reads the text, so the answer comes from pages that it has processed.
  */
-export function createOrientationMemory(database: Database) {
+export function createOrientationTracker(database: Database) {
   let quarterTurns: QuarterTurns = 0;
   let watchedPage: { pageId: string; photoQuarterTurns: QuarterTurns } | null = null;
 
