@@ -1,13 +1,13 @@
-import { createCanvas, ImageData } from '@napi-rs/canvas';
-import decodeHeic from 'heic-decode';
-
 import type { FileStore } from '@/lib/platform/file-store';
 import type { ImageConverter } from '@/lib/platform/image-converter';
 import type { VisionRuntime } from '@/lib/platform/vision-runtime';
 
 import { createSkiaImageConverter } from '../shared/skia-image-converter';
+import { loadCanvas, loadHeicDecoder } from './lazy-packages';
 
 async function transcodeHeic(bytes: Uint8Array): Promise<Uint8Array> {
+  const { createCanvas, ImageData } = loadCanvas();
+  const decodeHeic = loadHeicDecoder();
   const { data, width, height } = await decodeHeic({ buffer: bytes });
   const canvas = createCanvas(width, height);
   canvas.getContext('2d').putImageData(new ImageData(data, width, height), 0, 0);
