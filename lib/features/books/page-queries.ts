@@ -3,7 +3,6 @@ import { count, eq, inArray, sql } from 'drizzle-orm';
 import type { Queries } from '@/lib/database/database';
 import { pages, textBlocks, type Page, type TextBlock } from '@/lib/database/schema';
 import { AppError } from '@/lib/errors';
-import { MIN_TRUSTED_CONFIDENCE } from '@/lib/ocr/types';
 import { getEffectiveText } from '@/lib/text/effective-text';
 
 const summaryColumns = {
@@ -42,13 +41,6 @@ export async function listPageTexts(
     .where(eq(pages.bookId, bookId))
     .orderBy(pages.index);
   return rows.map((row) => ({ id: row.id, state: row.state, text: getEffectiveText(row) }));
-}
-
-/** Returns whether a page is flagged "check text". A correction means that the user has checked it. */
-export function needsTextCheck(
-  page: Pick<PageSummary, 'state' | 'ocrConfidence' | 'hasCorrection'>,
-): boolean {
-  return page.state === 'ready' && !page.hasCorrection && (page.ocrConfidence ?? 1) < MIN_TRUSTED_CONFIDENCE;
 }
 
 export async function findPage(queries: Queries, pageId: string): Promise<Page | null> {

@@ -6,6 +6,7 @@ const failed = { ...ready, state: 'failed' };
 
 it.each([
   ['ready', ready],
+  ['ready', { ...ready, ocrConfidence: 0.5 }],
   ['checkText', uncertain],
   ['ready', { ...uncertain, hasCorrection: true }],
   ['pending', { ...uncertain, state: 'captured' }],

@@ -1,4 +1,6 @@
-import { needsTextCheck, type PageSummary } from './page-queries';
+import { MIN_TRUSTED_CONFIDENCE } from '@/lib/ocr/types';
+
+import type { PageSummary } from './page-queries';
 
 export type PageStatus = 'ready' | 'pending' | 'checkText' | 'failed';
 
@@ -7,12 +9,15 @@ type StatusSource = Pick<PageSummary, 'state' | 'ocrConfidence' | 'hasCorrection
 export function getPageStatus(page: StatusSource): PageStatus {
   if (page.state === 'failed') return 'failed';
   if (page.state !== 'ready') return 'pending';
-  return needsTextCheck(page) ? 'checkText' : 'ready';
+  // A correction means that the user has checked the text.
+  const isTrusted = page.hasCorrection || (page.ocrConfidence ?? 1) >= MIN_TRUSTED_CONFIDENCE;
+  return isTrusted ? 'ready' : 'checkText';
 }
 
 /** Returns whether the page failed or its text should be checked. */
 export function hasProblem(page: StatusSource): boolean {
-  return page.state === 'failed' || needsTextCheck(page);
+  const status = getPageStatus(page);
+  return status === 'failed' || status === 'checkText';
 }
 
 /** Returns the first problem after `currentIndex`, wrapping around at the end, or -1 when there is none. */

@@ -1,6 +1,7 @@
 import type { Database } from '@/lib/database/database';
 import { retryOnChange } from '@/lib/database/retry-on-change';
 import { listPages, type PageSummary } from '@/lib/features/books/page-queries';
+import { findUnfinishedImport } from '@/lib/features/import/import-status';
 
 import type { JobContext, UnreadyPagePolicy } from './types';
 
@@ -33,11 +34,17 @@ export function collectReadyPages(
 ): Promise<{ readyPages: PageSummary[]; omittedPageIndexes: number[] }> {
   const selectedIds = pageIds && new Set(pageIds);
   return retryOnChange(database, async () => {
-    const bookPages = await database.read((queries) => listPages(queries, bookId));
+    const { bookPages, unfinishedImport } = await database.read(async (queries) => ({
+      bookPages: await listPages(queries, bookId),
+      unfinishedImport: await findUnfinishedImport(queries, bookId),
+    }));
     const pages = bookPages.filter(({ id }) => selectedIds?.has(id) ?? true);
     const { ready, pending } = groupByReadiness(pages);
-    if (unreadyPages === 'wait' && pending.length > 0) {
-      await reportProgress('waiting', pages.length - pending.length, pages.length);
+    // The whole book includes the pages that a running import has yet to add.
+    const unaddedCount =
+      !selectedIds && unfinishedImport?.isRunning ? unfinishedImport.remainingPageCount : 0;
+    if (unreadyPages === 'wait' && pending.length + unaddedCount > 0) {
+      await reportProgress('waiting', pages.length - pending.length, pages.length + unaddedCount);
       return undefined;
     }
     const omittedPageIndexes = pages.filter(({ state }) => state !== 'ready').map(({ index }) => index);
