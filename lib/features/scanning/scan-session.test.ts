@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { createScriptedCamera } from '@/dev/fakes/scripted-camera';
+import { openNodeSqlDriver } from '@/dev/node/sql-driver';
 import {
   createDeferred,
   createLibraryFixture,
@@ -211,7 +212,10 @@ describe('a new book', () => {
     services.pageProcessor.blocker = createDeferred().promise;
     await session.pressShutter();
 
-    const nextLaunch = await startTestServices({ directory, adapters: { sqlDriver: services.sqlDriver } });
+    // The first launch is still running here, so the next one opens its own copy of the committed data.
+    const databaseBytes = await services.database.read(async () => services.sqlDriver.exportBytes());
+    const sqlDriver = await openNodeSqlDriver(databaseBytes);
+    const nextLaunch = await startTestServices({ directory, adapters: { sqlDriver } });
     await nextLaunch.pageQueue.waitUntilIdle();
 
     const pages = await nextLaunch.database.read((queries) => listPages(queries, 'new'));
