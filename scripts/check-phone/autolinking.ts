@@ -55,10 +55,9 @@ export async function checkAutolinking(): Promise<void> {
     const missingModules = listExpectedModules(platform).filter((name) => !linkedModules.includes(name));
     assert.deepEqual(missingModules, [], `Autolinking misses modules on ${platform}`);
   }
-  // The prebuilt expo-camera links ML Kit, which uploads metrics.
-  assert.ok(
-    packageJson.expo.autolinking.android.buildFromSource.includes('expo-camera'),
-    'expo-camera is prebuilt',
-  );
+  // The prebuilt expo-camera links ML Kit, which uploads metrics. The prebuilt expo-speech lacks our patch.
+  for (const name of ['expo-camera', 'expo-speech']) {
+    assert.ok(packageJson.expo.autolinking.android.buildFromSource.includes(name), `${name} is prebuilt`);
+  }
   checkOnnxRuntimeVersion();
 }
