@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { excludeFromBackup } from '@/modules/backup-exclusion';
 
 import type { PlatformAdapters } from '../platform';
+import { enableEffectsAudioMode } from './audio-modes';
 import { createDeviceCamera } from './camera';
 import { createDeviceFilePicker } from './file-picker';
 import { createDeviceFileStore } from './file-store';
@@ -19,6 +20,7 @@ import { startDeviceVisionRuntime } from './vision-runtime';
 export async function createDeviceAdapters(): Promise<PlatformAdapters> {
   // The document directory holds the database and every image.
   await excludeFromBackup(Paths.document.uri);
+  await enableEffectsAudioMode().catch((error) => console.warn('Cannot set the audio mode', error));
   const fileStore = createDeviceFileStore();
   return {
     sqlDriver: await openDeviceSqlDriver(),

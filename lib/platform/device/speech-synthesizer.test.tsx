@@ -69,6 +69,16 @@ it('plays in silent mode and in the background during a session', async () => {
   ]);
 });
 
+it('keeps expo-audio from taking the audio focus on Android, where the local module holds it', async () => {
+  const { speech, session } = await createFixture();
+
+  await speech.startSession(session);
+
+  expect(setAudioModeAsync.mock.calls).toMatchObject([
+    [{ interruptionMode: Platform.OS === 'android' ? 'mixWithOthers' : 'doNotMix' }],
+  ]);
+});
+
 it('reports interruptions only during a session', async () => {
   const { speech, session } = await createFixture();
   const [[, emitInterruption]] = AudioFocus.addListener.mock.calls;

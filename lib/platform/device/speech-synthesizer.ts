@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
@@ -14,6 +13,7 @@ import type {
   UtteranceResult,
   Voice,
 } from '../speech-synthesizer';
+import { enableEffectsAudioMode, enableSpeechAudioMode } from './audio-modes';
 
 /** Android's network voices send the text to a server. The two Apple families are novelty and legacy voices. */
 const EXCLUDED_VOICE_ID = /network|^com\.apple\.(speech\.synthesis\.voice|eloquence)\./i;
@@ -84,11 +84,7 @@ export function createDeviceSpeechSynthesizer(): SpeechSynthesizer {
     startSession: (session) =>
       sessionMutex.runExclusive(async () => {
         activeSession = session;
-        await setAudioModeAsync({
-          playsInSilentMode: true,
-          shouldPlayInBackground: true,
-          interruptionMode: 'doNotMix',
-        });
+        await enableSpeechAudioMode();
         const { title, category, pause } = session.labels;
         return AudioFocus.acquire(title, category, pause);
       }),
@@ -97,12 +93,7 @@ export function createDeviceSpeechSynthesizer(): SpeechSynthesizer {
       sessionMutex.runExclusive(async () => {
         activeSession = null;
         await AudioFocus.release();
-        // The shutter sound obeys the silent switch and leaves other apps' audio playing.
-        await setAudioModeAsync({
-          playsInSilentMode: false,
-          shouldPlayInBackground: false,
-          interruptionMode: 'mixWithOthers',
-        });
+        await enableEffectsAudioMode();
       }),
   };
 }

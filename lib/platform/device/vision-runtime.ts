@@ -14,6 +14,14 @@ declare global {
 
 function installEngine(skia: SkiaApi): void {
   'worklet';
+  // All runtimes share Skia's factories. A runtime's first read of a method writes to a cache that has no lock.
+  void [
+    skia.Data.fromBytes,
+    skia.Image.MakeImage,
+    skia.ImageFilter.MakeBlur,
+    skia.RuntimeEffect.Make,
+    skia.Surface.Make,
+  ];
   globalThis.visionEngine = loadVisionModule().createVisionEngine(skia);
 }
 
@@ -22,7 +30,7 @@ function executeOperation(name: OperationName, operationArguments: unknown[]): O
   return globalThis.visionEngine.execute(name, operationArguments);
 }
 
-/** Starts a vision engine on a new background thread. Start one at a time: Skia's bindings have no lock. */
+/** Starts a vision engine on a new background thread. Calls must not overlap: see `installEngine`. */
 export async function startDeviceVisionRuntime(threadName: string): Promise<VisionRuntime> {
   const runtime = createWorkletRuntime({ name: threadName });
   await runOnRuntimeAsync(runtime, installEngine, Skia);
