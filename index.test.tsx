@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Imports would not follow jest.resetModules. */
 import { readFileSync } from 'node:fs';
 
 import { openSqliteConnection } from '@/dev/testing/mock-native-modules';

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset for each static require. */
 import { Asset } from 'expo-asset';
 
 import type { OcrLanguage } from '@/lib/ocr/languages';
