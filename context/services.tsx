@@ -53,7 +53,8 @@ export function ServicesProvider({ services, children }: { services: Services; c
   useEffect(
     () =>
       services.database.subscribe((changedTables) => {
-        const predicate = ({ meta }: Query) => meta?.tables.some((table) => changedTables.has(table)) ?? false;
+        const predicate = ({ meta }: Query) =>
+          meta?.tables.some((table) => changedTables.has(table)) ?? false;
         // A screen that opens later must not start from outdated rows, which an edit could save back.
         queryClient.removeQueries({ predicate, type: 'inactive' });
         void queryClient.invalidateQueries({ predicate });
