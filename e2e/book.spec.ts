@@ -1,4 +1,5 @@
-import { chooseFromMenu, getButton, liftPage, pressButton } from './support/controls';
+import { liftPage } from './support/book';
+import { chooseFromMenu, getButton, pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
 const openBook = (page, scenario) => page.goto(`/books/book?scenario=${scenario},fake-pipeline`);

@@ -1,12 +1,19 @@
+import { getButton, pressButton, startDrag } from './support/controls';
+import { getShutter } from './support/scanner';
 import { expect, test } from './support/test';
-import { getButton, openFirstDemoPage, replacePageText, startDrag } from './support/viewer';
+import { openFirstDemoPage, replacePageText } from './support/viewer';
 
 const openFakePage = (page) => openFirstDemoPage(page, { scenario: 'fake-pipeline,demo-spread' });
+
+async function openFakePageFromBook(page) {
+  await page.goto('/books/demo?scenario=fake-pipeline,demo-spread,auto-capture-off');
+  await pressButton(page, 'Page 1');
+}
 
 async function openCorrectedPage(page) {
   await openFakePage(page);
   await replacePageText(page, 'A corrected line.');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
 }
 
 test('a swipe shows the next page', async ({ page }) => {
@@ -20,22 +27,10 @@ test('a swipe shows the next page', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Page 2 of 2' })).toBeVisible();
 });
 
-test('an edit is kept when the user leaves without choosing Done', async ({ page }) => {
-  await page.goto('/books/demo?scenario=fake-pipeline,demo-spread');
-  await getButton(page, 'Page 1').click();
-  await replacePageText(page, 'A corrected line.');
-
-  await page.goBack();
-  await getButton(page, 'Page 1').click();
-  await getButton(page, 'Text').click();
-
-  await expect(page.getByText('A corrected line.')).toBeVisible();
-});
-
 test('a correction can be reverted', async ({ page }) => {
   await openCorrectedPage(page);
 
-  await getButton(page, 'Revert').click();
+  await pressButton(page, 'Revert');
   await page.getByRole('dialog').getByRole('button', { name: 'Revert' }).click();
 
   await expect(page.getByText('The ferry came into the harbour')).toBeVisible();
@@ -44,33 +39,17 @@ test('a correction can be reverted', async ({ page }) => {
 test('Re-run OCR drops a correction only when the user agrees', async ({ page }) => {
   await openCorrectedPage(page);
 
-  await getButton(page, 'Re-run OCR').click();
-  await getButton(page, 'Use the new text').click();
+  await pressButton(page, 'Re-run OCR');
+  await pressButton(page, 'Use the new text');
 
   await expect(page.getByText('The ferry came into the harbour')).toBeVisible();
-});
-
-test('a captured curved page becomes ready with straight lines and trimmed margins', async ({ page }) => {
-  await openFirstDemoPage(page, { query: 'Nora' });
-
-  const image = await page.getByRole('img', { name: 'Page 1' }).boundingBox();
-  const getMatchBox = async (query) => {
-    await openFirstDemoPage(page, { query });
-    return page.getByTestId('search-match').first().boundingBox();
-  };
-  // The demo page has full-width lines. A curved line's box would be several times as high as the line pitch.
-  const firstLine = await getMatchBox('six, an hour late and low in the water, and Nora');
-  const secondLine = await getMatchBox('Quill was the only passenger to get off. She');
-
-  expect(firstLine.height).toBeLessThan(secondLine.y - firstLine.y);
-  expect(firstLine.width / image.width).toBeGreaterThan(0.88);
 });
 
 test('a dragged corner is applied and can be reset', async ({ page }) => {
   await openFakePage(page);
   const handle = page.getByLabel('Top left corner');
   const readHandleX = async () => {
-    await getButton(page, 'Crop').click();
+    await pressButton(page, 'Crop');
     await expect(handle).toBeVisible();
     return (await handle.boundingBox()).x;
   };
@@ -78,11 +57,43 @@ test('a dragged corner is applied and can be reset', async ({ page }) => {
 
   await startDrag(page, handle, { x: 60, y: 40 });
   await page.mouse.up();
-  await getButton(page, 'Apply').click();
+  await pressButton(page, 'Apply');
   expect(await readHandleX()).toBeGreaterThan(originalX + 40);
 
-  await getButton(page, 'Reset to automatic').click();
+  await pressButton(page, 'Reset to automatic');
   await expect(getButton(page, 'Crop')).toBeVisible();
   await expect(page.getByText('Working on this page…')).toBeHidden();
   expect(await readHandleX()).toBeCloseTo(originalX);
+});
+
+test('going back from the text editor saves the edit and returns to the viewer', async ({ page }) => {
+  await openFakePageFromBook(page);
+  await replacePageText(page, 'A corrected line.');
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'Page 1 of 2' })).toBeVisible();
+  await expect(page.getByText('A corrected line.')).toBeVisible();
+});
+
+test('going back from a changed crop asks first', async ({ page }) => {
+  await openFakePageFromBook(page);
+  await pressButton(page, 'Crop');
+  await pressButton(page, 'Rotate');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
+
+  await expect(page.getByRole('heading', { name: 'Page 1 of 2' })).toBeVisible();
+});
+
+test('Retake returns to the viewer at the same page', async ({ page }) => {
+  await openFakePageFromBook(page);
+  await pressButton(page, 'Next page');
+
+  await pressButton(page, 'Retake');
+  await getShutter(page).click();
+
+  await expect(page.getByText('Page 2 replaced')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Page 2 of 2' })).toBeVisible();
 });

@@ -1,5 +1,6 @@
-import { createTestPdf } from '../../dev/fixtures/test-pdf';
-import { choosePdf, getButton, getExportButton } from '../support/export';
+import { getButton, pressButton } from '../support/controls';
+import { getExportButton } from '../support/export';
+import { choosePdf } from '../support/import';
 import { expect, saveScreenshots, test } from '../support/test';
 
 test('export and epub states of the demo book', async ({ page }) => {
@@ -12,24 +13,24 @@ test('export and epub states of the demo book', async ({ page }) => {
   await saveScreenshots(page, 'export-progress');
 
   await page.goto('/books/demo?scenario=export-fails-once');
-  await getButton(page, 'Export PDF').click();
+  await pressButton(page, 'Export PDF');
   await expect(page.getByText('Flatleaf closed before the export finished')).toBeVisible();
   await saveScreenshots(page, 'export-interrupted');
   await getExportButton(page).click();
   await expect(page.getByRole('heading', { name: 'The file could not be created' })).toBeVisible();
   await saveScreenshots(page, 'export-failed');
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await expect(page.getByText('Your PDF is ready')).toBeVisible();
   await saveScreenshots(page, 'export-done');
 
   await page.goto('/convert-epub?scenario=sharing-unavailable');
-  const bookRow = page.getByRole('button', { name: 'The Harbour Light, 7 pages', exact: true });
+  const bookRow = getButton(page, 'The Harbour Light, 7 pages');
   await expect(bookRow).toBeVisible();
   await saveScreenshots(page, 'epub-source');
   await bookRow.click();
   await page.getByRole('textbox', { name: 'Author' }).fill('Elinor Marsh');
   await saveScreenshots(page, 'epub-details');
-  await getButton(page, 'Convert to EPUB').click();
+  await pressButton(page, 'Convert to EPUB');
   await expect(page.getByText('Sharing is not available')).toBeVisible();
   await saveScreenshots(page, 'epub-sharing-unavailable');
 });
@@ -51,13 +52,13 @@ test('export-small-screen', async ({ page }) => {
 
 test('epub states of an external PDF', async ({ page }) => {
   await page.goto('/convert-epub');
-  await choosePdf(page, 'Contract.pdf', createTestPdf({ pages: [{}], isProtected: true }));
+  await choosePdf(page, 'Contract.pdf', { pages: [{}], isProtected: true });
   await expect(page.getByText('This PDF is protected')).toBeVisible();
   await saveScreenshots(page, 'epub-protected');
-  await choosePdf(page, 'Sketches.pdf', createTestPdf({ pages: [{}, {}] }));
+  await choosePdf(page, 'Sketches.pdf', { pages: [{}, {}] });
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Sketches');
   await saveScreenshots(page, 'epub-pdf-details');
-  await getButton(page, 'Convert to EPUB').click();
+  await pressButton(page, 'Convert to EPUB');
   await expect(page.getByText('No readable text found')).toBeVisible();
   await saveScreenshots(page, 'epub-no-text');
 });

@@ -1,16 +1,15 @@
 import { readFileSync } from 'node:fs';
 
-import { chooseFiles, createFile, startPdfImport } from '../support/import';
+import { chooseFiles, createFile, getButton, pressButton } from '../support/controls';
+import { startPdfImport } from '../support/import';
 import { expect, saveScreenshots, test } from '../support/test';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('photos', async ({ page }) => {
   await page.goto('/import?scenario=import-photos,import-slow,demo-spread');
   await expect(page.getByText('Choose photos')).toBeVisible();
   await saveScreenshots(page, 'import-source');
 
-  await pressButton(page, 'Choose photos');
+  await pressButton(page, /^Choose photos/);
   await page.getByRole('switch', { name: 'Two pages per photo' }).click();
   await expect(page.getByText('Import 6 pages')).toBeVisible();
   await saveScreenshots(page, 'import-review');
@@ -29,7 +28,7 @@ test('progress', async ({ page }) => {
   await saveScreenshots(page, 'import-stopped');
 
   await pressButton(page, 'Open book');
-  await expect(page.getByRole('button', { name: 'Export PDF' })).toBeVisible();
+  await expect(getButton(page, 'Export PDF')).toBeVisible();
   await saveScreenshots(page, 'import-stopped-book');
 });
 
@@ -50,8 +49,8 @@ for (const [stateName, scenario] of [
 ]) {
   test(stateName, async ({ page }) => {
     await page.goto(`/import?scenario=${scenario}`);
-    await pressButton(page, 'Choose a PDF');
-    await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
+    await pressButton(page, /^Choose a PDF/);
+    await expect(getButton(page, 'Dismiss')).toBeVisible();
     await saveScreenshots(page, stateName);
   });
 }
@@ -60,7 +59,7 @@ test('a bad image and a long name on a small phone', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await page.goto('/import?scenario=storage-low');
   const photo = readFileSync('dev/demo-book/cover.jpg');
-  await chooseFiles(page, 'Choose photos', [
+  await chooseFiles(page, /^Choose photos/, [
     createFile(`${'The harbour light and other stories, '.repeat(3)}cover.jpg`, photo),
     createFile('IMG_2042.JPG', 'not an image'),
     createFile('IMG_2043.JPG', photo),

@@ -1,4 +1,5 @@
-import { chooseFromMenu, liftPage, pressButton } from '../support/controls';
+import { liftPage } from '../support/book';
+import { chooseFromMenu, getButton, pressButton } from '../support/controls';
 import { expect, saveScreenshots, test } from '../support/test';
 
 test('empty library', async ({ page }) => {
@@ -42,7 +43,7 @@ test('library', async ({ page }) => {
 
 test('book', async ({ page }) => {
   await page.goto('/books/demo?scenario=demo-book');
-  await expect(page.getByRole('button', { name: 'Options for page 1' })).toBeVisible({ timeout: 240_000 });
+  await expect(getButton(page, 'Options for page 1')).toBeVisible({ timeout: 240_000 });
   await saveScreenshots(page, 'book-pages');
 
   await pressButton(page, 'Book options');
@@ -76,12 +77,24 @@ test('failed start', async ({ page }) => {
   await saveScreenshots(page, 'start-failed');
 });
 
+test('crash', async ({ page }) => {
+  await page.goto('/?scenario=library-books,render-failed');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await saveScreenshots(page, 'crash');
+});
+
+test('unknown link', async ({ page }) => {
+  await page.goto('/unknown');
+  await expect(page.getByText('Nothing here')).toBeVisible();
+  await saveScreenshots(page, 'not-found');
+});
+
 test('small phone with a long title', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await page.goto('/?scenario=library-books');
   await page.getByRole('searchbox').fill('practical');
   await page.getByRole('button', { name: /Title matches/ }).click();
-  await expect(page.getByRole('button', { name: 'Options for page 1' })).toBeVisible();
+  await expect(getButton(page, 'Options for page 1')).toBeVisible();
   await saveScreenshots(page, 'small-book-pages');
 
   await pressButton(page, 'Book options');

@@ -1,4 +1,5 @@
-import { expectUtterance, finishUtterance, openBookRoute, pressButton, speakWord } from '../support/listen';
+import { pressButton } from '../support/controls';
+import { expectUtterance, finishUtterance, openBookRoute, speakWord } from '../support/listen';
 import { expect, saveScreenshots, test } from '../support/test';
 
 const SCROLL_DURATION_MS = 1000;

@@ -1,3 +1,4 @@
+import { chooseFromMenu, getButton, pressButton } from '../support/controls';
 import { getCounter, getHint, getShutter, openNewBookSheet, openScanner } from '../support/scanner';
 import { expect, saveScreenshots, test } from '../support/test';
 
@@ -5,9 +6,9 @@ const LONG_TITLE = 'The Harbour Light and Other Stories of the Northern Coast, '
 
 test('new-book and language-picker', async ({ page }) => {
   await openNewBookSheet(page);
-  await expect(page.getByRole('button', { name: 'Language, English' })).toBeVisible();
+  await expect(getButton(page, 'Language, English')).toBeVisible();
   await saveScreenshots(page, 'new-book');
-  await page.getByRole('button', { name: 'Language, English' }).click();
+  await pressButton(page, 'Language, English');
   await expect(page.getByRole('radio', { name: 'Deutsch' })).toBeVisible();
   await saveScreenshots(page, 'language-picker');
 });
@@ -48,8 +49,7 @@ test('scanner-small-screen', async ({ page }) => {
 
 test('scanner-retake', async ({ page }) => {
   await page.goto('/books/demo?scenario=demo-spread,fake-pipeline,auto-capture-off');
-  await page.getByRole('button', { name: 'Options for page 2' }).click();
-  await page.getByRole('menuitem', { name: 'Retake page' }).click();
+  await chooseFromMenu(page, 'Options for page 2', 'Retake page');
   await expect(getShutter(page)).toBeEnabled();
   await saveScreenshots(page, 'scanner-retake');
 });

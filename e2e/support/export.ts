@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
+import { getButton } from './controls';
+
 /** An export can include the wait for its pages to be flattened and recognized. */
 const EXPORT_TIMEOUT_MS = 240_000;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Book detail, beneath the sheet, has a button of the same name. */
 export const getExportButton = (page) => getButton(page, 'Export PDF').last();
@@ -18,14 +18,6 @@ export async function clickForSharedFile(page, button) {
     button.click(),
   ]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
-}
-
-export async function choosePdf(page, name, bytes) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: /^Choose a PDF/ }).click(),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) });
 }
 
 /** Returns the fraction of dark pixels in `box`, which is normalized to the first page image of `pdf`. */

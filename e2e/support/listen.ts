@@ -1,12 +1,11 @@
 import { expect } from './test';
-import { getButton } from './viewer';
 
 /** Opens a route of the demo book with an engine that the test controls. */
 export function openBookRoute(page, route, scenario = 'listen-book', query = '') {
   return page.goto(`/books/demo/${route}?scenario=${scenario},speech-manual${query}`);
 }
 
-export const pressButton = (page, name) => getButton(page, name).click();
+export const matchTextStart = (text) => ({ text: expect.stringMatching(new RegExp(`^${text}`)) });
 
 export const getActiveSentence = (page) => page.getByTestId('active-sentence');
 
