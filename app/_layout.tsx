@@ -12,6 +12,9 @@ void preventAutoHideAsync();
 /** A link straight to any screen still has the Library beneath it. */
 export const unstable_settings = { anchor: 'index' };
 
+/** From iOS 26, a swipe anywhere goes back by default, which would compete with sliders, handles and paging. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** These routes draw their own scrim and panel, with `RouteSheet`. */
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
@@ -23,7 +26,7 @@ export default function RootLayout() {
   return (
     <AppProviders>
       <StartupGate>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="index" />
           <Stack.Screen name="new-book" options={SHEET_OPTIONS} />
           <Stack.Screen name="books/[bookId]/export" options={SHEET_OPTIONS} />

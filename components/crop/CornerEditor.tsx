@@ -8,9 +8,9 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 import { usePhoto } from '@/hooks/use-photo';
 import { dragCorner, endCornerDrag, getViewCorners, startCornerDrag } from '@/lib/features/books/crop-draft';
 import { SPACING } from '@/lib/theme';
-import { centerInside } from '@/lib/vision/geometry/box';
+import { centerInside, getBoundingBox } from '@/lib/vision/geometry/box';
 import { rotateSize } from '@/lib/vision/geometry/rotation';
-import type { Size } from '@/lib/vision/geometry/types';
+import type { Box, Point, Size } from '@/lib/vision/geometry/types';
 
 import { CornerHandle } from './CornerHandle';
 import { CropOutline } from './CropOutline';
@@ -21,9 +21,26 @@ import { Magnifier } from './Magnifier';
 const PHOTO_INSET = 28;
 const CORNER_NAMES = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'] as const;
 
-function CornerCanvas({ photo, size, draft, updateDraft }: EditorProps & { photo: ImageRef; size: Size }) {
+/** Centres the photo in `canvas`, with room for any of the normalized `corners` that lie outside it. */
+function getPhotoFrame(photo: Size, corners: Point[], canvas: Size): Box {
+  const bounds = getBoundingBox([{ x: 0, y: 0 }, { x: 1, y: 1 }, ...corners]);
+  const boundsSize = { width: photo.width * bounds.width, height: photo.height * bounds.height };
+  const area = centerInside(boundsSize, canvas, PHOTO_INSET);
+  const width = area.width / bounds.width;
+  const height = area.height / bounds.height;
+  return { x: area.x - bounds.x * width, y: area.y - bounds.y * height, width, height };
+}
+
+function CornerCanvas({
+  page,
+  photo,
+  size,
+  draft,
+  updateDraft,
+}: EditorProps & { photo: ImageRef; size: Size }) {
   const { t } = useTranslation();
-  const frame = centerInside(rotateSize(photo, draft.quarterTurns), size, PHOTO_INSET);
+  const storedCorners = getViewCorners({ corners: page.corners, quarterTurns: draft.quarterTurns });
+  const frame = getPhotoFrame(rotateSize(photo, draft.quarterTurns), storedCorners, size);
   const corners = getViewCorners(draft).map(({ x, y }) => ({
     x: frame.x + x * frame.width,
     y: frame.y + y * frame.height,

@@ -108,7 +108,9 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
   action: { flexGrow: 1 },
 }));

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
-import type { IconName } from '@/components/ui/Icon';
+import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { createStylesHook } from '@/context/theme';
 import { SPACING } from '@/lib/theme';
 
