@@ -31,7 +31,7 @@ async function joinScreenshots(screenshots) {
   return canvas.encode('png');
 }
 
-// The README shows the result as docs/images/overview.png.
+// docs/images/overview.png is a compressed copy of the result.
 test('overview', async ({ page }) => {
   const screenshots = [];
   async function captureScreen() {
