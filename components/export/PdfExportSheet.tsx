@@ -1,8 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, RouteSheet, SettingsGroup, Spinner, SwitchRow } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  DiscardDialog,
+  RouteSheet,
+  SettingsGroup,
+  Spinner,
+  SwitchRow,
+} from '@/components/ui';
 import { useExportFlow } from '@/hooks/use-export-flow';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useBook, usePages } from '@/hooks/use-library-data';
 import { parsePageRange } from '@/lib/features/export/page-range';
 import { groupByReadiness, hasExportablePage } from '@/lib/features/export/page-readiness';
@@ -28,8 +37,10 @@ export function PdfExportSheet({ bookId }: { bookId: string }) {
   const [hasTextLayer, setHasTextLayer] = useState(true);
   const [policy, setPolicy] = useState<UnreadyPagePolicy>('wait');
   const header = { title: t('export.pdf.title'), subtitle: book?.title };
-
   const loadError = bookError ?? pagesError;
+  const isFormShown = !loadError && Boolean(pages?.length) && !flow.currentJob;
+  const { dialogProps } = useLeaveGuard(isFormShown && rangeText !== '');
+
   if (loadError || book === null) {
     return (
       <RouteSheet {...header}>
@@ -89,6 +100,7 @@ export function PdfExportSheet({ bookId }: { bookId: string }) {
           onValueChange={setHasTextLayer}
         />
       </SettingsGroup>
+      <DiscardDialog {...dialogProps} />
     </RouteSheet>
   );
 }

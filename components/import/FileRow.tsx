@@ -15,7 +15,7 @@ function FileTexts({ name, detail }: { name: string; detail: string }) {
   const styles = useStyles();
   return (
     <View style={styles.texts}>
-      <Text preset="smallStrong" numberOfLines={2}>
+      <Text preset="smallStrong" numberOfLines={1} ellipsizeMode="middle">
         {name}
       </Text>
       <Text preset="caption" color="textSecondary">

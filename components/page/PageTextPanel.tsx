@@ -106,7 +106,8 @@ const useStyles = createStylesHook((colors) => ({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   actions: {
     flexDirection: 'row',
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderTopWidth: 1,

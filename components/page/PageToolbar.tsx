@@ -33,6 +33,7 @@ export function PageToolbar({ tools }: { tools: Tool[] }) {
             preset={isActive ? 'captionStrong' : 'caption'}
             color={isActive ? 'primary' : 'textSecondary'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
           >
             {label}
           </Text>

@@ -24,7 +24,7 @@ function SkipButton({ icon, caption, ...props }: TouchableProps & { icon: IconNa
   return (
     <Touchable {...props} style={styles.skipButton}>
       <Icon name={icon} size={28} />
-      <Text preset="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1}>
+      <Text preset="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {caption}
       </Text>
     </Touchable>
@@ -115,8 +115,8 @@ const useStyles = createStylesHook((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.screen,
   },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
-  skipButton: { flex: 1, alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
+  skipButton: { flexGrow: 1, alignItems: 'center' },
   chips: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.sm },
   chip: { flex: 1 },
 }));

@@ -71,7 +71,6 @@ export function ReflowReader({ book, fontSize }: { book: ReadableBook; fontSize:
             label={t('listen.smallerText')}
             disabled={fontSize <= MIN_FONT_SIZE}
             onPress={() => changeFontSize(-FONT_SIZE_STEP)}
-            style={styles.sizeButton}
           />
           <View style={styles.divider} />
           <IconButton
@@ -79,7 +78,6 @@ export function ReflowReader({ book, fontSize }: { book: ReadableBook; fontSize:
             label={t('listen.largerText')}
             disabled={fontSize >= MAX_FONT_SIZE}
             onPress={() => changeFontSize(FONT_SIZE_STEP)}
-            style={styles.sizeButton}
           />
         </View>
         <Button
@@ -97,10 +95,10 @@ export function ReflowReader({ book, fontSize }: { book: ReadableBook; fontSize:
 const useStyles = createStylesHook((colors) => ({
   sizeButtons: {
     flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.border,
   },
-  sizeButton: { width: 52 },
-  divider: { width: 1, backgroundColor: colors.border },
+  divider: { width: 1, alignSelf: 'stretch', backgroundColor: colors.border },
 }));

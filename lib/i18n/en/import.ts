@@ -1,6 +1,6 @@
 export const importStrings = {
   title: 'Import',
-  subtitle: 'Make photos and PDFs searchable',
+  subtitle: 'From photos or PDFs',
   subtitleForBook: 'Add to {{title}}',
   untitled: 'Untitled',
   source: {
