@@ -48,6 +48,7 @@ test('"Insert pages after this" puts the new spread before the following page', 
   await getShutter(page).click();
   await pressButton(page, 'Done');
 
+  await expect(page.getByText('14 pages · English')).toBeVisible();
   await pressButton(page, 'Page 4');
   await pressButton(page, 'Text');
   await expect(page.getByText('Marker 2.')).toBeVisible();

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useIsAppActive } from './use-is-app-active';
 
@@ -10,13 +10,14 @@ const SAVE_DELAY_MS = 600;
  */
 export function useTextDraft(initialText: string, save: (text: string) => Promise<boolean>) {
   const [text, setText] = useState(initialText);
-  const [lastWrite, setLastWrite] = useState({ text: initialText, succeeded: Promise.resolve(true) });
+  const lastWriteRef = useRef({ text: initialText, succeeded: Promise.resolve(true) });
   const isAppActive = useIsAppActive();
 
   async function flush(): Promise<boolean> {
+    const lastWrite = lastWriteRef.current;
     if (text === lastWrite.text && (await lastWrite.succeeded)) return true;
     const succeeded = save(text);
-    setLastWrite({ text, succeeded });
+    lastWriteRef.current = { text, succeeded };
     return succeeded;
   }
 

@@ -67,7 +67,8 @@ export function PdfExportSheet({ bookId }: { bookId: string }) {
   const selectedPages = range.isValid ? range.pageIndexes.map((index) => pages[index]) : [];
   const readiness = groupByReadiness(selectedPages);
   const startExport = () => {
-    const pageIds = selectedPages.map(({ id }) => id);
+    // Null means the whole book, with the pages that a running import has yet to add.
+    const pageIds = rangeText.trim() === '' ? null : selectedPages.map(({ id }) => id);
     const unreadyPages = readiness.pending.length > 0 ? policy : 'omit';
     flow.start({ kind: 'pdf', bookId, options: { pageIds, quality, hasTextLayer, unreadyPages } });
   };

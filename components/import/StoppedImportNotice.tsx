@@ -38,10 +38,27 @@ export function StoppedImportNotice({ unfinished, addedPageCount, onDiscarded }:
     >
       <View style={styles.buttons}>
         {canSkipPage && (
-          <Button isCompact style={styles.button} label={t('import.status.skipPage')} onPress={() => importer.skipFailedPages(jobIds).catch(showErrorToast)} />
+          <Button
+            isCompact
+            style={styles.button}
+            label={t('import.status.skipPage')}
+            onPress={() => importer.skipFailedPages(jobIds).catch(showErrorToast)}
+          />
         )}
-        <Button isCompact style={styles.button} variant={canSkipPage ? 'bordered' : 'filled'} label={t(canSkipPage ? 'common.tryAgain' : 'import.status.resume')} onPress={() => importer.resume(jobIds).catch(showErrorToast)} />
-        <Button isCompact style={styles.button} variant="bordered" label={t('import.status.discard')} onPress={() => setIsConfirmingDiscard(true)} />
+        <Button
+          isCompact
+          style={styles.button}
+          variant={canSkipPage ? 'bordered' : 'filled'}
+          label={t(canSkipPage ? 'common.tryAgain' : 'import.status.resume')}
+          onPress={() => importer.resume(jobIds).catch(showErrorToast)}
+        />
+        <Button
+          isCompact
+          style={styles.button}
+          variant="bordered"
+          label={t('import.status.discard')}
+          onPress={() => setIsConfirmingDiscard(true)}
+        />
       </View>
       <ConfirmDialog
         isOpen={isConfirmingDiscard}
