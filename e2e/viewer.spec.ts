@@ -48,31 +48,30 @@ test('Re-run OCR drops a correction only when the user agrees', async ({ page })
 test('a dragged corner is applied and can be reset', async ({ page }) => {
   await openFakePage(page);
   const handle = page.getByLabel('Top left corner');
-  const readHandleX = async () => {
-    await pressButton(page, 'Crop');
-    await expect(handle).toBeVisible();
-    return (await handle.boundingBox()).x;
-  };
+  const readHandleX = async () => (await handle.boundingBox()).x;
+  await pressButton(page, 'Crop');
   const originalX = await readHandleX();
 
   await startDrag(page, handle, { x: 60, y: 40 });
   await page.mouse.up();
-  await pressButton(page, 'Apply');
   expect(await readHandleX()).toBeGreaterThan(originalX + 40);
+  await pressButton(page, 'Apply');
+  await pressButton(page, 'Crop');
+  await expect.poll(readHandleX).toBeGreaterThan(originalX + 40);
 
   await pressButton(page, 'Reset to automatic');
-  await expect(getButton(page, 'Crop')).toBeVisible();
-  await expect(page.getByText('Working on this page…')).toBeHidden();
-  expect(await readHandleX()).toBeCloseTo(originalX);
+  await pressButton(page, 'Crop');
+  await expect.poll(readHandleX).toBeCloseTo(originalX);
 });
 
-test('going back from the text editor saves the edit and returns to the viewer', async ({ page }) => {
+test('an edit is kept when the user leaves without choosing Done', async ({ page }) => {
   await openFakePageFromBook(page);
   await replacePageText(page, 'A corrected line.');
 
   await page.goBack();
+  await pressButton(page, 'Page 1');
+  await pressButton(page, 'Text');
 
-  await expect(page.getByRole('heading', { name: 'Page 1 of 2' })).toBeVisible();
   await expect(page.getByText('A corrected line.')).toBeVisible();
 });
 
