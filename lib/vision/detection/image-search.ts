@@ -22,7 +22,7 @@ function getFrameSize({ width, height }: Size): Size {
 export function searchImage(skia: SkiaApi, image: SkImage, mode: CaptureMode): PageEdges[] {
   const size = getFrameSize(getImageSize(image));
   return withResources((track) => {
-    const frame = track(renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size)));
+    const frame = track(renderImage(skia, size, (canvas) => drawScaledImage(canvas, image, size)));
     const pages = findPages(readScaledPixels(skia, frame, FRAME_SIDE), readCellImage(skia, frame), mode);
     const normalizedPages = pages.map((page) => normalizeOutline(page, size));
     return orientPages(normalizedPages, 0);

@@ -56,7 +56,7 @@ export function reducePhoto(skia: SkiaApi, photo: SkImage, corners: Quad, maxPag
   return renderImage(skia, size, (canvas) => {
     canvas.clear(skia.Color('transparent'));
     canvas.clipRect(bounds, ClipOp.Intersect, false);
-    drawScaledImage(skia, canvas, photo, size);
+    drawScaledImage(canvas, photo, size);
   });
 }
 

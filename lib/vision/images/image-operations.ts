@@ -23,7 +23,7 @@ export function createImageOperations({ skia, images }: EngineContext) {
         const size = fitSize(getImageSize(encodedImage), MAX_PHOTO_SIDE);
         const image = renderImage(skia, size, (canvas) => {
           canvas.clear(skia.Color('white'));
-          drawScaledImage(skia, canvas, encodedImage, size);
+          drawScaledImage(canvas, encodedImage, size);
         });
         return images.add(image);
       } finally {

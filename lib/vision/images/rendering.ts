@@ -86,7 +86,7 @@ export function fitSize({ width, height }: Size, maxSide: number): Size {
 }
 
 /** Draws all of `image` stretched to `size`. Mipmaps prevent aliasing below half of the original size. */
-export function drawScaledImage(skia: SkiaApi, canvas: SkCanvas, image: SkImage, size: Size): void {
+export function drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size): void {
   const needsMipmaps = size.width * 2 < image.width();
   canvas.save();
   canvas.scale(size.width / image.width(), size.height / image.height());
@@ -104,7 +104,7 @@ export function drawScaledImage(skia: SkiaApi, canvas: SkCanvas, image: SkImage,
 /** Returns the pixels of `image`, scaled down so that the longer side is at most `maxSide`. */
 export function readScaledPixels(skia: SkiaApi, image: SkImage, maxSide: number): RgbaImage {
   const size = fitSize(getImageSize(image), maxSide);
-  return renderPixels(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
+  return renderPixels(skia, size, (canvas) => drawScaledImage(canvas, image, size));
 }
 
 /** Encodes `image`, scaled down so that the longer side is at most `maxSide`. `quality` is from 0 to 1. */
@@ -115,9 +115,7 @@ export function encodeImage(
 ): Size & { bytes: Uint8Array } {
   const size = fitSize(getImageSize(image), maxSide);
   const isScaled = size.width !== image.width() || size.height !== image.height();
-  const source = isScaled
-    ? renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size))
-    : image;
+  const source = isScaled ? renderImage(skia, size, (canvas) => drawScaledImage(canvas, image, size)) : image;
   try {
     const imageFormat = format === 'jpeg' ? ImageFormat.JPEG : ImageFormat.PNG;
     return { ...size, bytes: source.encodeToBytes(imageFormat, Math.round(quality * 100)) };
