@@ -1,4 +1,4 @@
-import { getButton, pressButton, startDrag } from './support/controls';
+import { pressButton, startDrag } from './support/controls';
 import { getShutter } from './support/scanner';
 import { expect, test } from './support/test';
 import { openFirstDemoPage, replacePageText } from './support/viewer';
