@@ -4,7 +4,7 @@ import type { FileStore } from '@/lib/platform/file-store';
 import type { ImageConverter } from '@/lib/platform/image-converter';
 import type { VisionRuntime } from '@/lib/platform/vision-runtime';
 
-import { createSkiaImageConverter } from '../shared/skia-image-converter';
+import { createSkiaImageConverter } from '../common/skia-image-converter';
 import type { HeicTranscoder } from './workers/heic';
 
 /** Each image gets its own worker, because a WebAssembly heap never shrinks. */

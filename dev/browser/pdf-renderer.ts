@@ -1,7 +1,7 @@
 import type { FileStore } from '@/lib/platform/file-store';
 import type { PdfRenderer } from '@/lib/platform/pdf-renderer';
 
-import { createPdfjsRenderer, type Pdfjs } from '../shared/pdfjs-renderer';
+import { createPdfjsRenderer, type Pdfjs } from '../common/pdfjs-renderer';
 
 const PACKAGE_URL = '/vendor/pdfjs/';
 

@@ -2,7 +2,7 @@ import type { FileStore } from '@/lib/platform/file-store';
 import type { ImageConverter } from '@/lib/platform/image-converter';
 import type { VisionRuntime } from '@/lib/platform/vision-runtime';
 
-import { createSkiaImageConverter } from '../shared/skia-image-converter';
+import { createSkiaImageConverter } from '../common/skia-image-converter';
 import { loadCanvas, loadHeicDecoder } from './lazy-packages';
 
 async function transcodeHeic(bytes: Uint8Array): Promise<Uint8Array> {

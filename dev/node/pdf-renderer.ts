@@ -5,7 +5,7 @@ import type { Canvas } from '@napi-rs/canvas';
 import type { FileStore } from '@/lib/platform/file-store';
 import type { PdfRenderer } from '@/lib/platform/pdf-renderer';
 
-import { createPdfjsRenderer } from '../shared/pdfjs-renderer';
+import { createPdfjsRenderer } from '../common/pdfjs-renderer';
 import { loadCanvas, loadPdfjs } from './lazy-packages';
 
 export function createNodePdfRenderer(fileStore: FileStore): PdfRenderer {

@@ -7,7 +7,7 @@ import type { Services } from '@/lib/features/services';
 import { errorStrings } from '@/lib/i18n/en/errors';
 
 import { DEMO_PAGE_TEXTS } from '../demo-book/page-texts';
-import { addSyntheticBook, type SyntheticPage } from '../shared/synthetic-book';
+import { addSyntheticBook, type SyntheticPage } from '../common/synthetic-book';
 import { drawCover, drawTextPage } from './drawn-pages';
 import type { Scenarios } from './scenario';
 

@@ -2,7 +2,7 @@ import { createLongBookTexts } from '../demo-book/long-book';
 import { DEMO_PAGE_TEXTS } from '../demo-book/page-texts';
 import { createFakePageProcessor } from '../fakes/page-pipeline';
 import { createFakeSpeechSynthesizer } from '../fakes/speech-synthesizer';
-import { insertTextBook, type TextBook } from '../shared/text-book';
+import { insertTextBook, type TextBook } from '../common/text-book';
 import { addDemoBook, DEMO_BOOK_ID, getDemoPhotoUri } from './demo-book';
 import type { Scenario, Scenarios } from './scenario';
 
