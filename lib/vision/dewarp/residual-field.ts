@@ -13,6 +13,9 @@ const VERTICAL_DECAY = 0.45;
 const ZERO_SLOPE_WEIGHT = 1;
 /** Each round fits what the previous ones left. At these slopes a segment's weight is halved. */
 const OUTLIER_SLOPES = [0.3, 0.2, 0.1, 0.05];
+/** The range of distances, in page heights, at which two traced lines are consecutive lines of a text block. */
+const MIN_LINE_DISTANCE = 0.008;
+const MAX_LINE_DISTANCE = 0.065;
 
 interface SlopeSample extends Point {
   slope: number;
@@ -114,12 +117,24 @@ function fitOffsets(samples: SlopeSample[]): Float64Array {
   return offsets;
 }
 
+/** A line's centre rises and falls with its letters. That averages out in a block, but would bend a lone heading. */
+function removeIsolatedLines(lines: Point[][]): Point[][] {
+  const middleYValues = lines.map((line) => line[line.length >> 1].y);
+  return lines.filter((_, index) =>
+    middleYValues.some((y) => {
+      const distance = Math.abs(y - middleYValues[index]);
+      return distance > MIN_LINE_DISTANCE && distance < MAX_LINE_DISTANCE;
+    }),
+  );
+}
+
 /**
  * Real pages are not exact cylinders. Returns `page` with the smooth vertical offsets that make `lines`
  * (in photo coordinates) straight. The page coordinates of `page` run from 0 to 1.
  */
 export function correctResidual(page: PageMapping, lines: Point[][]): PageMapping {
-  const offsets = fitOffsets(measureSlopes(lines.map((line) => line.map(page.mapToPage))));
+  const blockLines = removeIsolatedLines(lines.map((line) => line.map(page.mapToPage)));
+  const offsets = fitOffsets(measureSlopes(blockLines));
   return {
     mapToPhoto: ({ x, y }) => page.mapToPhoto({ x, y: y + sampleField(offsets, x, y) }),
     mapToPage(photoPoint) {
