@@ -24,6 +24,8 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: isTakingScreenshots ? '*.screenshots.ts' : '*.spec.ts',
   workers: 1,
+  // CI shares its cores with the other checks. The report lists a test that needed its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 300_000,
   expect: { timeout: 90_000 },

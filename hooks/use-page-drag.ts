@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -15,7 +15,9 @@ import {
 import type { PageSummary } from '@/lib/features/books/page-queries';
 import type { Point } from '@/lib/vision/geometry/types';
 
-export const HOLD_DURATION_MS = 250;
+const HOLD_DURATION_MS = 250;
+/** The release that drops a page can also reach the cell as a press, just after the drag ends. */
+const PRESS_SUPPRESSION_MS = 300;
 
 export interface PageDrag extends PageMove {
   page: PageSummary;
@@ -30,6 +32,7 @@ interface PageDragOptions {
   getScrollOffset(): number;
   scrollTo(offset: number): void;
   onDrop(move: PageMove): void;
+  onPress(page: PageSummary): void;
 }
 
 /** Picks a page up after a hold, tracks the cell below the pointer, and scrolls near the viewport's edges. */
@@ -40,6 +43,7 @@ export function usePageDrag({
   getScrollOffset,
   scrollTo,
   onDrop,
+  onPress,
 }: PageDragOptions) {
   const [drag, setDrag] = useState<PageDrag | null>(null);
   /** In the viewport's coordinates. */
@@ -88,6 +92,22 @@ export function usePageDrag({
     return () => cancelAnimationFrame(frameId);
   }, [isDragging]);
 
+  const isPressSuppressedRef = useRef(false);
+  useEffect(() => {
+    if (isDragging) {
+      isPressSuppressedRef.current = true;
+      return;
+    }
+    const timer = setTimeout(() => (isPressSuppressedRef.current = false), PRESS_SUPPRESSION_MS);
+    return () => clearTimeout(timer);
+  }, [isDragging]);
+  const pressPage = useCallback(
+    (page: PageSummary) => {
+      if (!isPressSuppressedRef.current) onPress(page);
+    },
+    [onPress],
+  );
+
   const gesture = Gesture.Pan()
     .activateAfterLongPress(HOLD_DURATION_MS)
     .onStart(({ x, y }) => {
@@ -97,5 +117,5 @@ export function usePageDrag({
     .onUpdate(({ x, y }) => pointer.set({ x, y }))
     .onEnd(({ x, y }, isCompleted) => scheduleOnRN(endDrag, { x, y }, isCompleted));
 
-  return { drag, pointer, gesture };
+  return { drag, pointer, gesture, pressPage };
 }

@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { Text, Touchable } from '@/components/ui';
 import { createStylesHook } from '@/context/theme';
-import { HOLD_DURATION_MS } from '@/hooks/use-page-drag';
 import { CELL_PADDING, getCellOrigin, type GridLayout } from '@/lib/features/books/page-grid';
 import type { PageSummary } from '@/lib/features/books/page-queries';
 import { DURATIONS_MS, RADII } from '@/lib/theme';
@@ -39,13 +38,7 @@ export const ReorderCell = memo(function ReorderCell({
 
   return (
     <Animated.View style={[styles.cell, { width: layout.cellWidth }, positionStyle]}>
-      <Touchable
-        label={t('book.moveTitle', { number: index + 1 })}
-        onPress={() => onPress(page)}
-        // A hold belongs to the drag gesture. This handler keeps its release from counting as a press.
-        onLongPress={() => undefined}
-        delayLongPress={HOLD_DURATION_MS}
-      >
+      <Touchable label={t('book.moveTitle', { number: index + 1 })} onPress={() => onPress(page)}>
         <View style={isDragged && styles.hidden}>
           <PageThumbnail page={page} layout={layout} />
         </View>

@@ -67,13 +67,14 @@ export function ReorderGrid({ pages, initialIndex, viewportHeight, onPressPage }
     if (!isSaved) setUnsavedMove(null);
   }
 
-  const { drag, pointer, gesture } = usePageDrag({
+  const { drag, pointer, gesture, pressPage } = usePageDrag({
     pages,
     layout,
     viewportHeight,
     getScrollOffset,
     scrollTo,
     onDrop: saveMove,
+    onPress: onPressPage,
   });
 
   const { start, end } = getRenderedRange(layout, firstRow, viewportHeight);
@@ -102,7 +103,7 @@ export function ReorderGrid({ pages, initialIndex, viewportHeight, onPressPage }
               index={index}
               layout={layout}
               isDragged={page.id === drag?.pageId}
-              onPress={onPressPage}
+              onPress={pressPage}
             />
           ))}
         </ScrollView>
