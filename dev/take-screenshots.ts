@@ -1,5 +1,6 @@
 // Usage: npm run screenshots -- --output DIRECTORY [--grep TITLE] [AREA...]
 import { spawnSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -9,6 +10,7 @@ const { values, positionals } = parseArgs({
 });
 if (!values.output) throw new Error('--output DIRECTORY is required');
 
+mkdirSync(values.output, { recursive: true });
 const areaFilters = positionals.map((area) => `${area}.screenshots.ts`);
 const { status } = spawnSync(
   process.execPath,
