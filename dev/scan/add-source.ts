@@ -10,10 +10,13 @@ import { stageFile } from '@/lib/features/import/staging';
 import { MIN_COVERAGE } from '@/lib/features/scanning/steadiness';
 import type { Services } from '@/lib/features/services';
 import { describeError } from '@/lib/i18n/describe-error';
-import { PREVIEW_FRAME_SIZE } from '@/lib/platform/scanner-camera';
 import type { CaptureMode } from '@/lib/vision/geometry/types';
 
+import type { PhotoDecoder } from './photo-decoder';
+
 export const SCAN_MODES = ['spread', 'single', 'import'] as const;
+
+type ScanServices = Services & { photoDecoder: PhotoDecoder };
 
 interface SourceRequest {
   bookId: string;
@@ -33,13 +36,11 @@ type SourceOutcome = Pick<AddedSource, 'errorMessage' | 'detected'>;
 
 /** Shows the photo to the live detector as one preview frame. */
 async function detectInPreview(
-  { liveVision }: Services,
+  { liveVision, photoDecoder }: ScanServices,
   sourcePath: string,
   mode: CaptureMode,
 ): Promise<boolean> {
-  const photo = await liveVision.run('decodeImage', await readFile(sourcePath));
-  const frame = await liveVision.run('readPixels', photo, PREVIEW_FRAME_SIZE.height);
-  await liveVision.run('releaseImage', photo);
+  const frame = await photoDecoder.readPreviewFrame(await readFile(sourcePath));
   await liveVision.run('resetTracking');
   const { detection } = await liveVision.run(
     'analyzeFrame',
@@ -50,7 +51,7 @@ async function detectInPreview(
 }
 
 async function capturePhoto(
-  services: Services,
+  services: ScanServices,
   { bookId, sourcePath }: SourceRequest,
   mode: CaptureMode,
 ): Promise<SourceOutcome> {
@@ -85,7 +86,7 @@ async function importFile(services: Services, { bookId, sourcePath }: SourceRequ
 }
 
 /** Adds one file to the book, as a shutter tap or as an import. A refusal becomes `errorMessage`. */
-export async function addSource(services: Services, request: SourceRequest): Promise<AddedSource> {
+export async function addSource(services: ScanServices, request: SourceRequest): Promise<AddedSource> {
   const { bookId, mode, sourcePath } = request;
   const readPages = () => services.database.read((queries) => listPages(queries, bookId));
   const previousPageCount = (await readPages()).length;

@@ -10,6 +10,7 @@ import { createNodeAdapters } from '../node/adapters';
 import { withTemporaryDirectory } from '../node/temporary-directory';
 import { addSource, SCAN_MODES } from './add-source';
 import { exportBook } from './export-book';
+import { createPhotoDecoder } from './photo-decoder';
 import { reportSource } from './report';
 
 const USAGE =
@@ -49,12 +50,14 @@ function parseOptions() {
 async function scanFiles(documentDirectory: string): Promise<void> {
   const { outputDirectory, mode, language, quality, sourcePaths } = parseOptions();
   await mkdir(path.join(outputDirectory, 'pages'), { recursive: true });
-  const services = await startServices(await createNodeAdapters(documentDirectory));
+  const adapters = await createNodeAdapters(documentDirectory);
+  const photoDecoder = createPhotoDecoder(adapters.pageVision);
+  const services = await startServices({ ...adapters, pageVision: photoDecoder.pageVision });
   const bookId = await createBook(services, { title: BOOK_TITLE, language, source: 'scan' });
 
   const sources = [];
   for (const sourcePath of sourcePaths) {
-    const addedSource = await addSource(services, { bookId, mode, sourcePath });
+    const addedSource = await addSource({ ...services, photoDecoder }, { bookId, mode, sourcePath });
     await services.pageQueue.waitUntilIdle();
     sources.push(await reportSource(services, addedSource, outputDirectory));
   }

@@ -7,6 +7,7 @@ import { createEngineRecording } from '@/dev/hermes/engine-recording';
 import { createNodeAdapters } from '@/dev/node/adapters';
 import { loadSkia } from '@/dev/node/skia';
 import { addSource } from '@/dev/scan/add-source';
+import { createPhotoDecoder } from '@/dev/scan/photo-decoder';
 import { createBook } from '@/lib/features/books/book-changes';
 import { listPages } from '@/lib/features/books/page-queries';
 import { startServices } from '@/lib/features/services';
@@ -62,9 +63,17 @@ function assertEquivalent(actual: unknown, expected: unknown, valuePath: string)
 export async function checkVisionWorklet(documentDirectory: string): Promise<void> {
   const { vision, results, replayInHermes } = createEngineRecording(await loadSkia());
   const adapters = await createNodeAdapters(documentDirectory);
-  const services = await startServices({ ...adapters, liveVision: vision, pageVision: vision });
+  const photoDecoder = createPhotoDecoder(vision);
+  const services = await startServices({
+    ...adapters,
+    liveVision: vision,
+    pageVision: photoDecoder.pageVision,
+  });
   const bookId = await createBook(services, { title: 'Demo', language: 'en', source: 'scan' });
-  await addSource(services, { bookId, mode: 'spread', sourcePath: 'dev/demo-book/spread-1.jpg' });
+  await addSource(
+    { ...services, photoDecoder },
+    { bookId, mode: 'spread', sourcePath: 'dev/demo-book/spread-1.jpg' },
+  );
   await services.pageQueue.waitUntilIdle();
   const pages = await services.database.read((queries) => listPages(queries, bookId));
   assert.deepEqual(
