@@ -50,7 +50,7 @@ function decodeDemoPhoto(skia: SkiaApi, name: string): SkImage {
     const photo = skia.Image.MakeImageFromEncoded(data);
     if (!photo) throw new Error(`Cannot decode the demo photo name=${name}`);
     const size = fitSize(getImageSize(track(photo)), SOURCE_SIDE);
-    return renderImage(skia, size, (canvas) => drawScaledImage(canvas, photo, size));
+    return renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, photo, size));
   });
 }
 

@@ -43,7 +43,7 @@ export function createOcrOperations({ skia, images }: EngineContext) {
       const rotatedImage = renderImage(skia, { width: size.height, height: size.width }, (canvas) => {
         canvas.translate(size.height, 0);
         canvas.rotate(90, 0, 0);
-        drawScaledImage(canvas, images.get(image), size);
+        drawScaledImage(skia, canvas, images.get(image), size);
       });
       return images.add(rotatedImage);
     },

@@ -67,6 +67,7 @@ function readLevels({ width, height, pixels }, box, channel = 1) {
 }
 
 const getDarkestLevel = (page, box) => readLevels(page, box).reduce((a, b) => Math.min(a, b));
+const getLightestLevel = (page, box) => readLevels(page, box).reduce((a, b) => Math.max(a, b));
 const getLevelAt = (page, x, y, channel = 1) =>
   readLevels(page, { x, y, width: 0.01, height: 0.01 }, channel)[0];
 const findDarkRunStarts = (levels) =>
@@ -227,6 +228,30 @@ describe('enhancement', () => {
 
     expect(getLevelAt(page, 0.5, 0.7)).toBeLessThan(80);
     expect(getLevelAt(page, 0.5, 0.33)).toBeGreaterThan(230);
+  });
+
+  it('leaves no undrawn pixel in a dark cover', () => {
+    const page = scanMarks([{ x: 0.2, y: 0.3, width: 0.6, height: 0.06, color: '#e0e0e0' }], {
+      paperColor: '#303848',
+    });
+
+    expect(getLightestLevel(page, { x: 0, y: 0.4, width: 1, height: 0.6 })).toBeLessThan(128);
+  });
+
+  it('leaves no undrawn pixel in a stroke that crosses dark and faded text', () => {
+    const text = FULL_TEXT.map((mark) => (mark.x < 0.5 ? { ...mark, color: '#8c8678' } : mark));
+
+    const page = scanMarks([...text, { x: 0.1, y: 0.448, width: 0.8, height: 0.014 }]);
+
+    expect(getLightestLevel(page, { x: 0.12, y: 0.454, width: 0.76, height: 0.002 })).toBeLessThan(128);
+  });
+
+  it('turns white what lies outside the photo', () => {
+    const corners = FULL_FRAME_QUAD.map(({ x, y }) => ({ x: x * 1.2, y }));
+
+    const page = extractPixels(printPage(skia, [], '#303848'), { ...FLAT_GEOMETRY, corners }, {});
+
+    expect(getDarkestLevel(page, { x: 0.85, y: 0, width: 0.15, height: 1 })).toBe(255);
   });
 
   it('keeps the colour when enhancement is off', () => {

@@ -21,6 +21,7 @@ import {
   fitSize,
   getImageSize,
   renderImage,
+  renderOpaqueImage,
   type RgbaImage,
 } from './images/rendering';
 import { withResources } from './images/resources';
@@ -29,7 +30,7 @@ import type { SkiaApi, SkImage } from './images/skia';
 /** The smallest page, as a fraction of its photo. */
 const MIN_PAGE_AREA = 0.002;
 /** The page's length in pixels in the reduced photo that tracing and analysis read. */
-const REDUCED_PAGE_SIDE = 860;
+const REDUCED_PAGE_SIDE = 700;
 /** The page's length in pixels at the scale of `renderPageBand`: enough to recognize its text. */
 const BAND_PAGE_SIDE = 1600;
 
@@ -106,7 +107,7 @@ function getTrimmedViewport({ width, height }: Size, marginCrop: MarginCrop): Pa
 
 /** Draws `viewport` of the flat page in the photo's colours, on white. The caller disposes the result. */
 function renderColorPage(skia: SkiaApi, photo: SkImage, mesh: PageMesh, viewport: PageViewport): SkImage {
-  return renderImage(skia, viewport.size, (canvas) => {
+  return renderOpaqueImage(skia, viewport.size, (canvas) => {
     canvas.clear(skia.Color('white'));
     drawFlatPage(skia, canvas, photo, mesh, viewport);
   });

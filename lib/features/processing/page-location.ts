@@ -9,7 +9,7 @@ import type { OrientationDetector, RawImageKind } from './types';
 /** A page that covers more of an imported image than this has no background around it: it is a flat scan. */
 const MAX_PHOTOGRAPHED_COVERAGE = 0.96;
 /** The orientation check reads the middle of each page first, and whole pages only when that is blank. */
-const ORIENTATION_HEIGHT_FRACTIONS = [0.3, 1];
+const ORIENTATION_HEIGHT_FRACTIONS = [0.2, 1];
 
 export interface LocationRequest {
   photo: ImageHandle;

@@ -57,7 +57,7 @@ function renderRotatedSpread(quarterTurns) {
       canvas.translate(size.width / 2, size.height / 2);
       canvas.rotate(90 * quarterTurns, 0, 0);
       canvas.translate(-width / 2, -height / 2);
-      drawScaledImage(canvas, spread, SMALL_SIZE);
+      drawScaledImage(skia, canvas, spread, SMALL_SIZE);
     }),
   );
 }

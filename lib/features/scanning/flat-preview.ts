@@ -1,8 +1,15 @@
-import { drawMesh } from '@/lib/vision/dewarp/mesh-rendering';
+import { createMeshVertices } from '@/lib/vision/dewarp/mesh-rendering';
 import type { Box, Size } from '@/lib/vision/geometry/types';
 import { createImageFromPixels } from '@/lib/vision/images/rendering';
 import { withResources } from '@/lib/vision/images/resources';
-import { FilterMode, MipmapMode, type SkCanvas, type SkiaApi, TileMode } from '@/lib/vision/images/skia';
+import {
+  BlendMode,
+  FilterMode,
+  MipmapMode,
+  type SkCanvas,
+  type SkiaApi,
+  TileMode,
+} from '@/lib/vision/images/skia';
 import type { PreviewFrame, PreviewMesh } from '@/lib/vision/live/types';
 
 const PAGE_GAP = 4;
@@ -37,7 +44,7 @@ export function drawFlatPreview(
       canvas.save();
       canvas.translate(box.x, box.y);
       canvas.scale(box.width, box.height);
-      drawMesh(skia, canvas, meshes[index], frame, paint);
+      canvas.drawVertices(track(createMeshVertices(skia, meshes[index], frame)), BlendMode.Src, paint);
       canvas.restore();
     });
   });

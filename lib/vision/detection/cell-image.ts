@@ -56,7 +56,7 @@ export function readCellImage(skia: SkiaApi, frame: SkImage): CellImage {
   // A cell's brightest pixel is the paper between the strokes.
   const maxima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Lighten));
   const minima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Darken));
-  const means = readCells((canvas) => drawScaledImage(canvas, frame, size));
+  const means = readCells((canvas) => drawScaledImage(skia, canvas, frame, size));
 
   const cellCount = size.width * size.height;
   const lightness = new Float32Array(cellCount);

@@ -1,7 +1,7 @@
 import type { CaptureMode, PageEdges, Size } from '../geometry/types';
-import { drawScaledImage, getImageSize, readScaledPixels, renderImage } from '../images/rendering';
+import { createImageFromPixels, drawScaledImage, getImageSize, renderPixels } from '../images/rendering';
 import { withResources } from '../images/resources';
-import type { SkiaApi, SkImage } from '../images/skia';
+import { AlphaType, type SkiaApi, type SkImage } from '../images/skia';
 import { orientPages } from './book-detection';
 import { CELL_SIZE, readCellImage } from './cell-image';
 import { findPages } from './find-pages';
@@ -22,8 +22,9 @@ function getFrameSize({ width, height }: Size): Size {
 export function searchImage(skia: SkiaApi, image: SkImage, mode: CaptureMode): PageEdges[] {
   const size = getFrameSize(getImageSize(image));
   return withResources((track) => {
-    const frame = track(renderImage(skia, size, (canvas) => drawScaledImage(canvas, image, size)));
-    const pages = findPages(readScaledPixels(skia, frame, FRAME_SIDE), readCellImage(skia, frame), mode);
+    const frame = renderPixels(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
+    const cells = readCellImage(skia, track(createImageFromPixels(skia, frame, AlphaType.Opaque)));
+    const pages = findPages(frame, cells, mode);
     const normalizedPages = pages.map((page) => normalizeOutline(page, size));
     return orientPages(normalizedPages, 0);
   });

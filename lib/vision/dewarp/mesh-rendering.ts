@@ -19,7 +19,6 @@ import {
   type SkCanvas,
   type SkiaApi,
   type SkImage,
-  type SkPaint,
 } from '../images/skia';
 import { getGridPoints, getTriangleIndices } from './page-mesh';
 import { measureQuad } from './page-size';
@@ -56,7 +55,7 @@ export function reducePhoto(skia: SkiaApi, photo: SkImage, corners: Quad, maxPag
   return renderImage(skia, size, (canvas) => {
     canvas.clear(skia.Color('transparent'));
     canvas.clipRect(bounds, ClipOp.Intersect, false);
-    drawScaledImage(canvas, photo, size);
+    drawScaledImage(skia, canvas, photo, size);
   });
 }
 
@@ -66,28 +65,14 @@ export function applyViewport(canvas: SkCanvas, { size, region }: PageViewport):
   canvas.translate(-region.x, -region.y);
 }
 
-/** Draws the flat page into the unit square. The shader of `paint` is sampled in the pixels of the photo. */
-export function drawMesh(
-  skia: SkiaApi,
-  canvas: SkCanvas,
-  mesh: PageMesh,
-  photoSize: Size,
-  paint: SkPaint,
-): void {
+/** Returns the flat page as the unit square, textured in the pixels of the photo. The caller disposes it. */
+export function createMeshVertices(skia: SkiaApi, mesh: PageMesh, photoSize: Size) {
   const texturePoints = mesh.sourcePoints.map(({ x, y }) => ({
     x: x * photoSize.width,
     y: y * photoSize.height,
   }));
   const indices = getTriangleIndices(mesh);
-  const vertices = skia.MakeVertices(
-    VertexMode.Triangles,
-    getGridPoints(mesh),
-    texturePoints,
-    undefined,
-    indices,
-  );
-  canvas.drawVertices(vertices, BlendMode.Src, paint);
-  vertices.dispose();
+  return skia.MakeVertices(VertexMode.Triangles, getGridPoints(mesh), texturePoints, undefined, indices);
 }
 
 /** Returns `photo` as a shader that is transparent outside it. The caller disposes the shader. */
@@ -114,10 +99,9 @@ export function drawFlatPage(
 ): void {
   withResources((track) => {
     const paint = track(skia.Paint());
-
     paint.setShader(track(createPhotoShader(photo, mesh)));
     applyViewport(canvas, viewport);
-    drawMesh(skia, canvas, mesh, getImageSize(photo), paint);
+    canvas.drawVertices(track(createMeshVertices(skia, mesh, getImageSize(photo))), BlendMode.Src, paint);
   });
 }
 

@@ -9,6 +9,7 @@ import {
   readScaledPixels,
   renderImage,
 } from './rendering';
+import { BlendMode } from './skia';
 
 /** The limit in pixels for the longer side of a stored or decoded photo. */
 export const MAX_PHOTO_SIDE = 4096;
@@ -23,7 +24,7 @@ export function createImageOperations({ skia, images }: EngineContext) {
         const size = fitSize(getImageSize(encodedImage), MAX_PHOTO_SIDE);
         const image = renderImage(skia, size, (canvas) => {
           canvas.clear(skia.Color('white'));
-          drawScaledImage(canvas, encodedImage, size);
+          drawScaledImage(skia, canvas, encodedImage, size, BlendMode.SrcOver);
         });
         return images.add(image);
       } finally {

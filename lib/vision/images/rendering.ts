@@ -2,6 +2,7 @@ import { AppError } from '../../errors';
 import type { Size } from '../geometry/types';
 import {
   AlphaType,
+  BlendMode,
   ColorType,
   FilterMode,
   ImageFormat,
@@ -66,6 +67,14 @@ export function createImageFromPixels(
   return image;
 }
 
+/**
+ * As `renderImage`, for a `draw` that covers every pixel. Skia copies from an image that is declared opaque
+ * without blending. Declaring it costs a copy, so this does not suit a full-size photo.
+ */
+export function renderOpaqueImage(skia: SkiaApi, size: Size, draw: DrawCallback): SkImage {
+  return createImageFromPixels(skia, renderPixels(skia, size, draw), AlphaType.Opaque);
+}
+
 /** The result decodes JPEG, PNG or WebP `bytes` again on each draw. The caller disposes it. */
 export function createImageFromEncoded(skia: SkiaApi, bytes: Uint8Array): SkImage {
   const data = skia.Data.fromBytes(bytes);
@@ -85,9 +94,21 @@ export function fitSize({ width, height }: Size, maxSide: number): Size {
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
-/** Draws all of `image` stretched to `size`. Mipmaps prevent aliasing below half of the original size. */
-export function drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size): void {
+/**
+ * Draws all of `image` stretched to `size`. Mipmaps prevent aliasing below half of the original size.
+ * By default it replaces the canvas's pixels, which saves reading them.
+ */
+export function drawScaledImage(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  image: SkImage,
+  size: Size,
+  blendMode = BlendMode.Src,
+): void {
   const needsMipmaps = size.width * 2 < image.width();
+  const paint = skia.Paint();
+  paint.setAntiAlias(false);
+  paint.setBlendMode(blendMode);
   canvas.save();
   canvas.scale(size.width / image.width(), size.height / image.height());
   // drawImageRect would ignore the mipmap mode.
@@ -97,14 +118,16 @@ export function drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size): v
     0,
     size.width === image.width() ? FilterMode.Nearest : FilterMode.Linear,
     needsMipmaps ? MipmapMode.Nearest : MipmapMode.None,
+    paint,
   );
   canvas.restore();
+  paint.dispose();
 }
 
 /** Returns the pixels of `image`, scaled down so that the longer side is at most `maxSide`. */
 export function readScaledPixels(skia: SkiaApi, image: SkImage, maxSide: number): RgbaImage {
   const size = fitSize(getImageSize(image), maxSide);
-  return renderPixels(skia, size, (canvas) => drawScaledImage(canvas, image, size));
+  return renderPixels(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
 }
 
 /** Encodes `image`, scaled down so that the longer side is at most `maxSide`. `quality` is from 0 to 1. */
@@ -115,7 +138,9 @@ export function encodeImage(
 ): Size & { bytes: Uint8Array } {
   const size = fitSize(getImageSize(image), maxSide);
   const isScaled = size.width !== image.width() || size.height !== image.height();
-  const source = isScaled ? renderImage(skia, size, (canvas) => drawScaledImage(canvas, image, size)) : image;
+  const source = isScaled
+    ? renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size))
+    : image;
   try {
     const imageFormat = format === 'jpeg' ? ImageFormat.JPEG : ImageFormat.PNG;
     return { ...size, bytes: source.encodeToBytes(imageFormat, Math.round(quality * 100)) };

@@ -5,7 +5,7 @@ import { FULL_FRAME_QUAD } from '../geometry/quad';
 import type { DetectedPage } from '../geometry/types';
 import { createImageFromPixels } from '../images/rendering';
 import { withResources } from '../images/resources';
-import type { SkImage } from '../images/skia';
+import { AlphaType, type SkImage } from '../images/skia';
 import { trackBook, type TrackedBook } from './book-tracker';
 import { measureQuality } from './frame-quality';
 import { fitSurface, moveMesh, type SurfaceFit } from './preview-meshes';
@@ -76,7 +76,9 @@ export function createLiveOperations({ skia }: EngineContext) {
   return {
     /** Tracks the book from the previous frame, or searches for it when there is none. */
     analyzeFrame: (frame: PreviewFrame, options: LiveOptions): FrameAnalysis =>
-      withResources((track) => analyzeImage(track(createImageFromPixels(skia, frame)), frame, options)),
+      withResources((track) =>
+        analyzeImage(track(createImageFromPixels(skia, frame, AlphaType.Opaque)), frame, options),
+      ),
 
     resetTracking(): void {
       state = null;

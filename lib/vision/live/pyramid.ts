@@ -11,7 +11,7 @@ const BLUR_SIGMA_PIXELS = 1;
 
 function renderHalfSize(skia: SkiaApi, image: SkImage): SkImage {
   const size = { width: Math.ceil(image.width() / 2), height: Math.ceil(image.height() / 2) };
-  return renderImage(skia, size, (canvas) => drawScaledImage(canvas, image, size));
+  return renderImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
 }
 
 /** Returns small, blurred copies of `frame`, the finest first, each half the size of the one before. */
