@@ -60,6 +60,16 @@ describe('reading order', () => {
     expect(lines).toEqual([...LEFT_COLUMN, ...RIGHT_COLUMN]);
   });
 
+  it('keeps a short word after a wide space in its column', async () => {
+    const { lines } = await recognizePage((page) => {
+      page.printLines(LEFT_COLUMN.with(2, 'the lower meadow,'), { x: 70, y: 150, fontSize: 28 });
+      page.printLines(['', '', 'he'], { x: 385, y: 150, fontSize: 28 });
+      page.printLines(RIGHT_COLUMN, { x: 455, y: 150, fontSize: 28 });
+    });
+
+    expect(lines).toEqual([...LEFT_COLUMN.with(2, 'the lower meadow, he'), ...RIGHT_COLUMN]);
+  });
+
   it('reads a heading before the columns, and a footnote after them', async () => {
     const footnote = 'The parish records give the height of the flood as eleven feet above the ford.';
     const { lines } = await recognizePage((page) => {

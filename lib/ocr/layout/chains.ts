@@ -1,4 +1,4 @@
-import { getCenterY, indexGlyphs } from './glyph-index';
+import { getCenterY, indexGlyphs, type GlyphQuery } from './glyph-index';
 import { isGutter } from './gutters';
 import type { Glyph } from './types';
 
@@ -13,8 +13,10 @@ const GAP_PENALTY = 0.1;
 const SHORT_CHAIN_PENALTY = 0.5;
 /** The weight of a new glyph in a long chain's band. It lets the band follow a skewed or curved line. */
 const BAND_UPDATE_WEIGHT = 0.25;
-/** A chain up to this many letter heights wide is a list marker, which stays with the text after it. */
+/** In letter heights. A list marker stays with the text after it, although the gaps below it form a gutter. */
 const MAX_MARKER_WIDTH = 3.5;
+/** In letter heights: the widest word space in a narrow justified column. */
+const MAX_WORD_SPACE = 12;
 
 /** `top` and `bottom` are running means: the band in which the next glyph is expected. */
 interface Chain {
@@ -64,6 +66,23 @@ function extendChain(chain: Chain, glyph: Glyph): void {
   chain.right = Math.max(chain.right, glyph.right);
 }
 
+/** A marker is short and starts its row. A short word after a wide space in justified text is not one. */
+function isListMarker(queryLetters: GlyphQuery, chain: Chain): boolean {
+  const { top, bottom, right } = chain;
+  const { left } = chain.glyphs[0];
+  const bandHeight = bottom - top;
+  if (right - left > MAX_MARKER_WIDTH * bandHeight) return false;
+  const precedingLetters = queryLetters({
+    left: left - MAX_WORD_SPACE * bandHeight,
+    right: left,
+    top,
+    bottom,
+  });
+  if (precedingLetters.length === 0) return true;
+  const gap = { left: Math.max(...precedingLetters.map((letter) => letter.right)), right: left };
+  return isGutter(queryLetters, gap, (top + bottom) / 2, bandHeight);
+}
+
 /** Links `letters` from left to right into rows of similar height. No chain crosses a column gutter. */
 export function chainLetters(letters: Glyph[]): Glyph[][] {
   const queryLetters = indexGlyphs(letters);
@@ -71,9 +90,11 @@ export function chainLetters(letters: Glyph[]): Glyph[][] {
   let openChains: Chain[] = [];
 
   function crossesGutter(chain: Chain, glyph: Glyph): boolean {
-    const bandHeight = chain.bottom - chain.top;
-    if (chain.right - chain.glyphs[0].left <= MAX_MARKER_WIDTH * bandHeight) return false;
-    return isGutter(queryLetters, { left: chain.right, right: glyph.left }, getCenterY(glyph), bandHeight);
+    const gap = { left: chain.right, right: glyph.left };
+    return (
+      isGutter(queryLetters, gap, getCenterY(glyph), chain.bottom - chain.top) &&
+      !isListMarker(queryLetters, chain)
+    );
   }
 
   for (const glyph of [...letters].sort((a, b) => a.left - b.left)) {
