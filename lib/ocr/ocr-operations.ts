@@ -1,6 +1,7 @@
 import type { EngineContext } from '../vision/engine-context';
 import type { ImageHandle } from '../vision/images/image-registry';
 import {
+  createImageFromEncoded,
   drawScaledImage,
   fitSize,
   readScaledPixels,
@@ -11,7 +12,6 @@ import { findLines, scaleLine } from './layout/find-lines';
 import type { TextLine } from './layout/types';
 import type { LineCrop } from './line-crop';
 import { renderLine } from './line-rendering';
-import { decodeOpaqueImage } from './page-decoding';
 import type { ScriptShape } from './scripts';
 
 /** Layout analysis visits every pixel in JavaScript. At this size a footnote's letters are 4 to 5 px high. */
@@ -20,7 +20,8 @@ const MAX_ROTATED_SIDE = 1800;
 
 export function createOcrOperations({ skia, images }: EngineContext) {
   return {
-    decodePageImage: (bytes: Uint8Array): ImageHandle => images.add(decodeOpaqueImage(skia, bytes)),
+    /** `bytes` is the JPEG of a finished page, which has no transparency and fits Skia's cache. */
+    decodePageImage: (bytes: Uint8Array): ImageHandle => images.add(createImageFromEncoded(skia, bytes)),
 
     findTextLines(image: ImageHandle, scriptShape: ScriptShape): TextLine[] {
       const scale = Math.sqrt(ANALYSIS_PIXEL_COUNT / (image.width * image.height));

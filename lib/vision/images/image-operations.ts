@@ -20,7 +20,7 @@ export function createImageOperations({ skia, images }: EngineContext) {
     decodeImage(bytes: Uint8Array): ImageHandle {
       const encodedImage = createImageFromEncoded(skia, bytes);
       try {
-        // Skia decodes an encoded image again on each draw, so it is rasterized once here.
+        // A photo is too large for Skia's cache of decoded images, so it is rasterized once here.
         const size = fitSize(getImageSize(encodedImage), MAX_PHOTO_SIDE);
         const image = renderImage(skia, size, (canvas) => {
           canvas.clear(skia.Color('white'));

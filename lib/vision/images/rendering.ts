@@ -75,7 +75,10 @@ export function renderOpaqueImage(skia: SkiaApi, size: Size, draw: DrawCallback)
   return createImageFromPixels(skia, renderPixels(skia, size, draw), AlphaType.Opaque);
 }
 
-/** The result decodes JPEG, PNG or WebP `bytes` again on each draw. The caller disposes it. */
+/**
+ * On a phone, the result decodes JPEG, PNG or WebP `bytes` when it is drawn, into a cache of 32 MB. That holds a
+ * page, but a photo would be decoded again on each draw. The caller disposes it.
+ */
 export function createImageFromEncoded(skia: SkiaApi, bytes: Uint8Array): SkImage {
   const data = skia.Data.fromBytes(bytes);
   const image = skia.Image.MakeImageFromEncoded(data);
