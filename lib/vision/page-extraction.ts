@@ -1,21 +1,22 @@
 import { AppError } from '../errors';
 import { cropFlatPage, dewarpPage } from './dewarp/dewarp-page';
 import { fitFlatPage } from './dewarp/flat-page';
-import {
-  drawFlatPage,
-  readFlatPage,
-  reducePhoto,
-  WHOLE_PAGE,
-  type PageViewport,
-} from './dewarp/mesh-rendering';
+import { drawFlatPage, readFlatPage, reducePhoto, type PageViewport } from './dewarp/mesh-rendering';
 import { buildPageMesh, FULL_MESH_RESOLUTION } from './dewarp/page-mesh';
-import { choosePageSize, getSizeForAspect, MAX_PAGE_SIDE, measureQuad } from './dewarp/page-size';
+import {
+  choosePageSize,
+  getSizeForAspect,
+  MAX_PAGE_SIDE,
+  measureQuad,
+  snapToPdfSize,
+} from './dewarp/page-size';
 import type { PageMesh, PageOutline } from './dewarp/types';
 import { renderEnhancedPage } from './enhancement/enhanced-rendering';
 import { analyzeFlatPage, analyzePhotographedPage, getAnalysisSize } from './enhancement/page-analysis';
+import { WHOLE_PAGE } from './geometry/box';
 import { computeQuadArea, isConvexQuad, MAX_MARGIN_CROP } from './geometry/quad';
 import { clamp } from './geometry/statistics';
-import type { MarginCrop, PageGeometry, Point, Quad, Size } from './geometry/types';
+import type { Box, MarginCrop, PageGeometry, Point, Quad, Size } from './geometry/types';
 import {
   createImageFromPixels,
   fitSize,
@@ -31,8 +32,8 @@ import type { SkiaApi, SkImage } from './images/skia';
 const MIN_PAGE_AREA = 0.002;
 /** The page's length in pixels in the reduced photo that tracing and analysis read. */
 const REDUCED_PAGE_SIDE = 700;
-/** The page's length in pixels at the scale of `renderPageBand`: enough to recognize its text. */
-const BAND_PAGE_SIDE = 1600;
+/** The page's length in pixels at the scale of `renderPageRegion`: enough to recognize its text. */
+const READABLE_PAGE_SIDE = 1600;
 
 export interface FlattenedPage {
   mesh: PageMesh;
@@ -78,7 +79,7 @@ export function flattenPage(skia: SkiaApi, photo: SkImage, geometry: PageGeometr
           quadSize.height / quadSize.width,
           Math.min(MAX_PAGE_SIDE, Math.max(quadSize.width, quadSize.height)),
         )
-      : choosePageSize(quadSize, page.aspect);
+      : choosePageSize(quadSize, page.aspect, page.linePitch);
     const mesh = buildPageMesh(page, FULL_MESH_RESOLUTION);
     const previewViewport = { size: getAnalysisSize(size.height / size.width), region: WHOLE_PAGE };
     return {
@@ -125,7 +126,8 @@ export function extractPage(
     ? analyzeFlatPage(colorPreview, textLines)
     : analyzePhotographedPage(colorPreview, textLines);
   const marginCrop = options.marginCrop ?? analysis.marginCrop;
-  const viewport = getTrimmedViewport(size, marginCrop);
+  const trimmed = getTrimmedViewport(size, marginCrop);
+  const viewport = geometry.isFlat ? trimmed : { ...trimmed, size: snapToPdfSize(trimmed.size) };
   const image = options.enhance
     ? renderEnhancedPage(skia, { photo, mesh, analysis }, viewport)
     : renderColorPage(skia, photo, mesh, viewport);
@@ -146,23 +148,18 @@ export function renderPagePreview(
   });
 }
 
-/** Flattens the middle `heightFraction` of a page by its outline alone. The caller disposes the result. */
-export function renderPageBand(
-  skia: SkiaApi,
-  photo: SkImage,
-  outline: PageOutline,
-  heightFraction: number,
-): SkImage {
+/** Flattens `region` (0 to 1) of a page by its outline alone. The caller disposes the result. */
+export function renderPageRegion(skia: SkiaApi, photo: SkImage, outline: PageOutline, region: Box): SkImage {
   validateCorners(outline.corners);
   const photoSize = getImageSize(photo);
   const page = fitFlatPage(outline, photoSize);
   const { width, height } = fitSize(
-    choosePageSize(measureQuad(outline.corners, photoSize), page.aspect),
-    BAND_PAGE_SIDE,
+    choosePageSize(measureQuad(outline.corners, photoSize), page.aspect, null),
+    READABLE_PAGE_SIDE,
   );
   return renderColorPage(skia, photo, buildPageMesh(page, FULL_MESH_RESOLUTION), {
-    size: { width, height: Math.ceil(height * heightFraction) },
-    region: { x: 0, y: (1 - heightFraction) / 2, width: 1, height: heightFraction },
+    size: { width: Math.ceil(width * region.width), height: Math.ceil(height * region.height) },
+    region,
   });
 }
 

@@ -1,7 +1,7 @@
 import type { PageOutline } from './dewarp/types';
 import type { EngineContext } from './engine-context';
 import { hasWhiteBorder } from './flat-scan';
-import type { PageGeometry } from './geometry/types';
+import type { Box, PageGeometry } from './geometry/types';
 import type { ImageHandle } from './images/image-registry';
 import { encodeImage, getImageSize } from './images/rendering';
 import { withResources } from './images/resources';
@@ -9,7 +9,7 @@ import type { SkImage } from './images/skia';
 import {
   compositeOnWhite,
   extractPage,
-  renderPageBand,
+  renderPageRegion,
   renderPagePreview,
   type ExtractionOptions,
 } from './page-extraction';
@@ -33,7 +33,7 @@ export function createPageOperations({ skia, images }: EngineContext) {
           ...getImageSize(image),
           image: encodeJpeg(image, PAGE_JPEG_QUALITY, Infinity).bytes,
           thumbnail: encodeJpeg(image, PREVIEW_JPEG_QUALITY, THUMBNAIL_SIDE).bytes,
-          colorThumbnail: encodeJpeg(colorImage, PREVIEW_JPEG_QUALITY, THUMBNAIL_SIDE).bytes,
+          colorThumbnail: encodeJpeg(colorImage, PREVIEW_JPEG_QUALITY, Infinity).bytes,
           marginCrop,
         };
       }),
@@ -46,8 +46,8 @@ export function createPageOperations({ skia, images }: EngineContext) {
       }),
 
     /** The caller releases the result. */
-    renderPageBand: (photo: ImageHandle, outline: PageOutline, heightFraction: number): ImageHandle =>
-      images.add(renderPageBand(skia, images.get(photo), outline, heightFraction)),
+    renderPageRegion: (photo: ImageHandle, outline: PageOutline, region: Box): ImageHandle =>
+      images.add(renderPageRegion(skia, images.get(photo), outline, region)),
 
     hasWhiteBorder: (image: ImageHandle): boolean => hasWhiteBorder(skia, images.get(image)),
   };

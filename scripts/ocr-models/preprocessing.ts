@@ -1,4 +1,4 @@
-import { GREEN_OFFSET } from '../../lib/ocr/layout/thresholds';
+import { GREEN_OFFSET } from '../../lib/ocr/layout/sample-grid';
 import { ELEMENT_TYPES, type GraphBuilder } from './graph-builder';
 
 const HEIGHT_AXIS = 2;

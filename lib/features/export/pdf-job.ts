@@ -6,13 +6,14 @@ import { PdfWriter, type PdfPage } from '@/lib/pdf/pdf-writer';
 import type { ConversionOptions } from '@/lib/platform/image-converter';
 import { getEffectiveText } from '@/lib/text/effective-text';
 import { alignTextToBlocks } from '@/lib/text/word-alignment';
+import { PDF_PAGE_SIDE } from '@/lib/vision/dewarp/page-size';
 
 import { collectReadyPages } from './page-readiness';
 import type { JobContext, PdfOptions, PdfQuality, WrittenFile } from './types';
 
 /** A page of text takes about 210 KB at quality 0.6 and 1600 px, so `small` also has fewer pixels. */
 const IMAGE_OPTIONS: Record<PdfQuality, ConversionOptions> = {
-  standard: { format: 'jpeg', quality: 0.85, maxSide: 1600 },
+  standard: { format: 'jpeg', quality: 0.85, maxSide: PDF_PAGE_SIDE },
   small: { format: 'jpeg', quality: 0.6, maxSide: 1320 },
 };
 

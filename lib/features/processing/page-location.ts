@@ -1,6 +1,7 @@
 import type { VisionRuntime } from '@/lib/platform/vision-runtime';
+import { WHOLE_PAGE } from '@/lib/vision/geometry/box';
 import { FULL_FRAME_QUAD, getUprightQuarterTurns, rotateQuad } from '@/lib/vision/geometry/quad';
-import type { CaptureMode, PageGeometry, Quad, QuarterTurns } from '@/lib/vision/geometry/types';
+import type { Box, CaptureMode, PageGeometry, Quad, QuarterTurns } from '@/lib/vision/geometry/types';
 import { interpolatePoints } from '@/lib/vision/geometry/vector';
 import type { ImageHandle } from '@/lib/vision/images/image-registry';
 
@@ -9,7 +10,7 @@ import type { OrientationDetector, RawImageKind } from './types';
 /** A page that covers more of an imported image than this has no background around it: it is a flat scan. */
 const MAX_PHOTOGRAPHED_COVERAGE = 0.96;
 /** The orientation check reads the middle of each page first, and whole pages only when that is blank. */
-const ORIENTATION_HEIGHT_FRACTIONS = [0.2, 1];
+const ORIENTATION_REGIONS: Box[] = [{ x: 0.2, y: 0.35, width: 0.6, height: 0.3 }, WHOLE_PAGE];
 
 export interface LocationRequest {
   photo: ImageHandle;
@@ -65,14 +66,14 @@ export function createPageLocator(vision: VisionRuntime, orientationDetector: Or
 
   /** Returns 0 or 2, or null when no page has enough text to tell. */
   async function readQuarterTurns({ photo, language }: LocationRequest, pages: PageGeometry[]) {
-    for (const heightFraction of ORIENTATION_HEIGHT_FRACTIONS) {
+    for (const region of ORIENTATION_REGIONS) {
       for (const page of pages) {
-        const band = await vision.run('renderPageBand', photo, page, heightFraction);
+        const image = await vision.run('renderPageRegion', photo, page, region);
         try {
-          const quarterTurns = await orientationDetector.detectOrientation(band, language, [0, 2]);
+          const quarterTurns = await orientationDetector.detectOrientation(image, language, [0, 2]);
           if (quarterTurns !== null) return quarterTurns;
         } finally {
-          await vision.run('releaseImage', band);
+          await vision.run('releaseImage', image);
         }
       }
     }

@@ -1,4 +1,3 @@
-import type { RgbaImage } from '../../vision/images/rendering';
 import type { ScriptShape } from '../scripts';
 import { findComponents } from './components';
 import { extractDropCaps } from './drop-caps';
@@ -6,6 +5,7 @@ import { getCenterX } from './glyph-index';
 import { assembleLines, type GlyphLine } from './line-assembly';
 import { measureLine } from './line-measurements';
 import { findRuns } from './runs';
+import type { SampleGrid } from './sample-grid';
 import { mergeStackedParts, refitToWholeCharacters } from './square-glyphs';
 import { computeThresholds } from './thresholds';
 import type { Bounds, Glyph, Span, TextLine } from './types';
@@ -51,23 +51,8 @@ function createTextLines(glyphLines: GlyphLine[], pictures: Glyph[], isInverted:
   }));
 }
 
-/** Returns everything in `image` that may be a line of text. Recognition decides which ones are. */
-export function findLines(image: RgbaImage, scriptShape: ScriptShape): TextLine[] {
-  const thresholds = computeThresholds(image);
-  const pageBounds = { left: 0, top: 0, right: image.width, bottom: image.height };
-  const { components, glyphs } = findComponents(findRuns(image, thresholds, pageBounds, false));
-  const pictures = components.filter(isPicture);
-  const lightGlyphs = pictures
-    .filter((picture) => getFill(picture) >= MIN_PANEL_FILL)
-    .flatMap((panel) => findComponents(findRuns(image, thresholds, panel, true)).glyphs);
-  return [
-    ...createTextLines(buildLines(glyphs, scriptShape), pictures, false),
-    ...createTextLines(buildLines(lightGlyphs, scriptShape), pictures, true),
-  ];
-}
-
 /** Converts `line` to the pixels of an image that is `scale` times as large. */
-export function scaleLine(line: TextLine, scale: number): TextLine {
+function scaleLine(line: TextLine, scale: number): TextLine {
   const scaleSpan = ({ left, right }: Span) => ({ left: left * scale, right: right * scale });
   const { baseline, dropCap } = line;
   return {
@@ -84,4 +69,19 @@ export function scaleLine(line: TextLine, scale: number): TextLine {
       gap: dropCap.gap * scale,
     },
   };
+}
+
+/** Returns everything that may be a line of text, in the pixels of the page. Recognition decides which ones are. */
+export function findLines(grid: SampleGrid, scriptShape: ScriptShape): TextLine[] {
+  const thresholds = computeThresholds(grid);
+  const pageBounds = { left: 0, top: 0, right: grid.width * grid.sampleWidth, bottom: grid.height };
+  const { components, glyphs } = findComponents(findRuns(grid, thresholds, pageBounds, false));
+  const pictures = components.filter(isPicture);
+  const lightGlyphs = pictures
+    .filter((picture) => getFill(picture) >= MIN_PANEL_FILL)
+    .flatMap((panel) => findComponents(findRuns(grid, thresholds, panel, true)).glyphs);
+  return [
+    ...createTextLines(buildLines(glyphs, scriptShape), pictures, false),
+    ...createTextLines(buildLines(lightGlyphs, scriptShape), pictures, true),
+  ].map((line) => scaleLine(line, 1 / grid.scale));
 }

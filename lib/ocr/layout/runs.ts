@@ -1,5 +1,5 @@
-import type { RgbaImage } from '../../vision/images/rendering';
-import { GREEN_OFFSET, TILE_SIZE, type ThresholdMap } from './thresholds';
+import type { SampleGrid } from './sample-grid';
+import { TILE_SIZE, type ThresholdMap } from './thresholds';
 import type { Bounds } from './types';
 
 /** Horizontal runs of ink, in row order. Each array has one entry for each run. */
@@ -10,51 +10,67 @@ export interface Runs {
   rows: Uint16Array;
 }
 
-/** Finds the runs of dark pixels in `region`, or those of light pixels if `isInverted`. */
+function growArray(values: Uint16Array, length: number): Uint16Array<ArrayBuffer> {
+  const grownValues = new Uint16Array(length);
+  grownValues.set(values);
+  return grownValues;
+}
+
+/**
+ * Finds the runs of dark samples in `region`, or those of light samples if `isInverted`.
+ * `region` and the result are in pixels of the analysed image.
+ */
 export function findRuns(
-  { width, pixels }: RgbaImage,
+  { width, pixels, rowOffsets, stride, sampleWidth }: SampleGrid,
   { columnCount, thresholds }: ThresholdMap,
   region: Bounds,
   isInverted: boolean,
 ): Runs {
-  const capacity = Math.ceil((region.right - region.left + 1) / 2) * (region.bottom - region.top);
-  const lefts = new Uint16Array(capacity);
-  const rights = new Uint16Array(capacity);
-  const rows = new Uint16Array(capacity);
-  const firstColumn = Math.floor(region.left / TILE_SIZE);
+  const firstSample = Math.round(region.left / sampleWidth);
+  const endSample = Math.min(width, Math.round(region.right / sampleWidth));
+  const firstColumn = Math.floor(firstSample / TILE_SIZE);
+  const tileStride = TILE_SIZE * stride;
+  const pixelsPerByte = sampleWidth / stride;
+  let lefts = new Uint16Array(0);
+  let rights = new Uint16Array(0);
+  let rows = new Uint16Array(0);
   let count = 0;
 
   for (let y = region.top; y < region.bottom; y++) {
-    const rowStart = y * width * 4 + GREEN_OFFSET;
-    const rowEnd = rowStart + region.right * 4;
+    if (count + width > rows.length) {
+      const capacity = 2 * (count + width);
+      [lefts, rights, rows] = [lefts, rights, rows].map((values) => growArray(values, capacity));
+    }
+    const rowStart = rowOffsets[y];
+    const rowEnd = rowStart + endSample * stride;
     let tile = Math.floor(y / TILE_SIZE) * columnCount + firstColumn;
-    let tileEnd = rowStart + firstColumn * TILE_SIZE * 4;
-    let index = rowStart + region.left * 4;
+    let tileEnd = rowStart + firstColumn * tileStride;
+    let index = rowStart + firstSample * stride;
     let isInRun = false;
     while (index < rowEnd) {
       const threshold = thresholds[tile++];
-      tileEnd = tileEnd + TILE_SIZE * 4 < rowEnd ? tileEnd + TILE_SIZE * 4 : rowEnd;
+      tileEnd = tileEnd + tileStride < rowEnd ? tileEnd + tileStride : rowEnd;
       if (threshold === 0) {
-        if (isInRun) rights[count++] = (index - rowStart) >> 2;
+        if (isInRun) rights[count++] = (index - rowStart) * pixelsPerByte;
         isInRun = false;
         index = tileEnd;
       }
-      // Most of the analysis time is spent in the two inner loops, so each makes only one test a pixel.
+      // Most of the analysis time is spent in the two inner loops, so each makes only one test a sample.
       while (index < tileEnd) {
-        if (isInRun === isInverted) while (index < tileEnd && pixels[index] >= threshold) index += 4;
-        else while (index < tileEnd && pixels[index] < threshold) index += 4;
+        if (isInRun === isInverted) while (index < tileEnd && pixels[index] >= threshold) index += stride;
+        else while (index < tileEnd && pixels[index] < threshold) index += stride;
         if (index === tileEnd) break;
         if (isInRun) {
-          rights[count++] = (index - rowStart) >> 2;
+          rights[count++] = (index - rowStart) * pixelsPerByte;
         } else {
-          lefts[count] = (index - rowStart) >> 2;
+          lefts[count] = (index - rowStart) * pixelsPerByte;
           rows[count] = y;
         }
         isInRun = !isInRun;
-        index += 4;
+        index += stride;
       }
     }
-    if (isInRun) rights[count++] = region.right;
+    if (isInRun) rights[count++] = endSample * sampleWidth;
   }
   return { count, lefts, rights, rows };
 }

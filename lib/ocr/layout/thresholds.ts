@@ -1,10 +1,10 @@
-import type { RgbaImage } from '../../vision/images/rendering';
+import type { SampleGrid } from './sample-grid';
 
+/** In samples. */
 export const TILE_SIZE = 16;
-/** Layout analysis reads only the green channel, which is close to luminance and costs one array access. */
-export const GREEN_OFFSET = 1;
 
-const SAMPLE_STEP = 3;
+/** A tile's levels are measured in every third row, at every third sample. */
+const MEASUREMENT_STEP = 3;
 /** A tile holds ink only if its range of levels exceeds both limits. Show-through and shadows stay under them. */
 const MIN_CONTRAST = 28;
 const MIN_RELATIVE_CONTRAST = 0.22;
@@ -17,17 +17,22 @@ export interface ThresholdMap {
   thresholds: Uint8Array;
 }
 
-function measureTileLevels({ width, height, pixels }: RgbaImage, columnCount: number, rowCount: number) {
+function measureTileLevels(grid: SampleGrid, columnCount: number, rowCount: number) {
+  const { width, height, pixels, rowOffsets, stride } = grid;
   const minima = new Uint8Array(columnCount * rowCount).fill(255);
   const maxima = new Uint8Array(columnCount * rowCount);
-  for (let y = 0; y < height; y += SAMPLE_STEP) {
-    const rowEnd = (y + 1) * width * 4;
+  const tileStride = TILE_SIZE * stride;
+  const step = MEASUREMENT_STEP * stride;
+  for (let y = 0; y < height; y += MEASUREMENT_STEP) {
+    const rowEnd = rowOffsets[y] + width * stride;
+    // The measured samples shift from row to row, so that a thin vertical stroke cannot lie between them.
+    const shift = ((y / MEASUREMENT_STEP) % MEASUREMENT_STEP) * stride;
     let tile = Math.floor(y / TILE_SIZE) * columnCount;
-    for (let tileStart = y * width * 4; tileStart < rowEnd; tileStart += TILE_SIZE * 4, tile++) {
-      const tileEnd = Math.min(rowEnd, tileStart + TILE_SIZE * 4);
+    for (let tileStart = rowOffsets[y]; tileStart < rowEnd; tileStart += tileStride, tile++) {
+      const tileEnd = Math.min(rowEnd, tileStart + tileStride);
       let minimum = minima[tile];
       let maximum = maxima[tile];
-      for (let index = tileStart + GREEN_OFFSET; index < tileEnd; index += SAMPLE_STEP * 4) {
+      for (let index = tileStart + shift; index < tileEnd; index += step) {
         const level = pixels[index];
         if (level < minimum) minimum = level;
         if (level > maximum) maximum = level;
@@ -40,10 +45,10 @@ function measureTileLevels({ width, height, pixels }: RgbaImage, columnCount: nu
 }
 
 /** Derives each tile's threshold from the levels in it and in its eight neighbors. */
-export function computeThresholds(image: RgbaImage): ThresholdMap {
-  const columnCount = Math.ceil(image.width / TILE_SIZE);
-  const rowCount = Math.ceil(image.height / TILE_SIZE);
-  const { minima, maxima } = measureTileLevels(image, columnCount, rowCount);
+export function computeThresholds(grid: SampleGrid): ThresholdMap {
+  const columnCount = Math.ceil(grid.width / TILE_SIZE);
+  const rowCount = Math.ceil(grid.height / TILE_SIZE);
+  const { minima, maxima } = measureTileLevels(grid, columnCount, rowCount);
   const thresholds = new Uint8Array(columnCount * rowCount);
   for (let row = 0; row < rowCount; row++) {
     const lastRow = Math.min(rowCount - 1, row + 1);

@@ -1,3 +1,4 @@
+import { WHOLE_PAGE } from '../geometry/box';
 import { computeQuantile } from '../geometry/statistics';
 import type { Point, Quad } from '../geometry/types';
 import { getImageSize } from '../images/rendering';
@@ -5,7 +6,7 @@ import type { SkiaApi, SkImage } from '../images/skia';
 import { createPlainCrop, fitFlatPage } from './flat-page';
 import { estimateLinePitch, readProfiles } from './line-profiles';
 import { getLinePolyline, traceLines } from './line-tracing';
-import { readFlatPage, WHOLE_PAGE } from './mesh-rendering';
+import { readFlatPage } from './mesh-rendering';
 import { buildPageMesh } from './page-mesh';
 import { measureSlopes } from './residual-field';
 import { findTextMargins } from './text-margins';
@@ -24,10 +25,19 @@ const STEEPEST_SEGMENT_QUANTILE = 0.95;
 export interface DewarpedPage extends FlatPage {
   /** The centres of the text lines, in page coordinates (0 to 1). Empty on a page with hardly any. */
   textLines: Point[][];
+  /** The distance between those lines as a fraction of the page's height, or null without them. */
+  linePitch: number | null;
 }
 
-/** Traces the text on a small rendering of `page`. `slopes` are the absolute slopes of its segments there. */
-function measureText(skia: SkiaApi, photo: SkImage, page: FlatPage): TextEvidence & { slopes: number[] } {
+interface TracedText extends TextEvidence {
+  /** The absolute slopes of the lines' segments. */
+  slopes: number[];
+  /** As a fraction of the page's height. */
+  linePitch: number;
+}
+
+/** Traces the text on a small rendering of `page`. */
+function measureText(skia: SkiaApi, photo: SkImage, page: FlatPage): TracedText {
   const mesh = buildPageMesh(page, TRACING_MESH_RESOLUTION);
   const image = readFlatPage(skia, photo, mesh, { size: TRACING_SIZE, region: WHOLE_PAGE });
   const profiles = readProfiles(image);
@@ -42,6 +52,15 @@ function measureText(skia: SkiaApi, photo: SkImage, page: FlatPage): TextEvidenc
       mapToPhoto(bottom),
     ]),
     slopes: measureSlopes(polylines).map(({ slope }) => Math.abs(slope)),
+    linePitch: linePitch / image.height,
+  };
+}
+
+function attachText(page: FlatPage, text: TracedText | null): DewarpedPage {
+  return {
+    ...page,
+    textLines: text?.lines.map((line) => line.map(page.mapToPage)) ?? [],
+    linePitch: text?.linePitch ?? null,
   };
 }
 
@@ -49,21 +68,20 @@ function measureText(skia: SkiaApi, photo: SkImage, page: FlatPage): TextEvidenc
 export function dewarpPage(skia: SkiaApi, photo: SkImage, outline: PageOutline): DewarpedPage {
   const photoSize = getImageSize(photo);
   let page = fitFlatPage(outline, photoSize);
-  let lines: Point[][] = [];
+  let fittedText: TracedText | null = null;
   for (let pass = 0; pass < MAX_TRACING_PASS_COUNT; pass++) {
     const text = measureText(skia, photo, page);
     if (text.slopes.length < MIN_TEXT_SEGMENT_COUNT) break;
-    lines = text.lines;
+    fittedText = text;
     page = fitFlatPage(outline, photoSize, { text });
     if (computeQuantile(text.slopes, STEEPEST_SEGMENT_QUANTILE) <= MAX_CONVERGED_SLOPE) break;
   }
-  return { ...page, textLines: lines.map((line) => line.map(page.mapToPage)) };
+  return attachText(page, fittedText);
 }
 
 /** Crops a page that is already flat. Its text is traced only for the enhancement. */
 export function cropFlatPage(skia: SkiaApi, photo: SkImage, corners: Quad): DewarpedPage {
   const page = createPlainCrop(corners, getImageSize(photo));
-  const { lines, slopes } = measureText(skia, photo, page);
-  const hasText = slopes.length >= MIN_TEXT_SEGMENT_COUNT;
-  return { ...page, textLines: hasText ? lines.map((line) => line.map(page.mapToPage)) : [] };
+  const text = measureText(skia, photo, page);
+  return attachText(page, text.slopes.length >= MIN_TEXT_SEGMENT_COUNT ? text : null);
 }

@@ -147,10 +147,10 @@ describe('page size', () => {
   });
 
   it("keeps the photo's resolution", () => {
-    expect(choosePageSize({ width: 1500, height: 2121 }, 1.414)).toEqual({ width: 1500, height: 2121 });
+    expect(choosePageSize({ width: 1500, height: 2121 }, 1.414, null)).toEqual({ width: 1500, height: 2121 });
   });
 
   it('limits the longer side', () => {
-    expect(choosePageSize({ width: 3000, height: 4000 }, 1.414).height).toBe(MAX_PAGE_SIDE);
+    expect(choosePageSize({ width: 3000, height: 4000 }, 1.414, null).height).toBe(MAX_PAGE_SIDE);
   });
 });

@@ -29,8 +29,6 @@ const SURROUNDINGS_FRACTION = 0.12;
 /** Up to this fraction beyond the photo, repeating its border pixels is not visible. */
 const OVERHANG_TOLERANCE = 0.002;
 
-export const WHOLE_PAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
-
 /** An image of `size` pixels that shows `region` (0 to 1) of the flat page. */
 export interface PageViewport {
   size: Size;

@@ -3,10 +3,10 @@ import {
   createMeshVertices,
   createPhotoShader,
   readFlatPage,
-  WHOLE_PAGE,
   type PageViewport,
 } from '../dewarp/mesh-rendering';
 import type { PageMesh } from '../dewarp/types';
+import { WHOLE_PAGE } from '../geometry/box';
 import type { Box, Size } from '../geometry/types';
 import { getImageSize, renderImage } from '../images/rendering';
 import { withResources } from '../images/resources';

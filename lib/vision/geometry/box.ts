@@ -1,5 +1,8 @@
 import type { Box, Point, Size } from './types';
 
+/** In page coordinates (0 to 1). */
+export const WHOLE_PAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
+
 /** Scales `size` up or down to the largest size inside `bounds`. */
 export function scaleToFit(size: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
