@@ -70,7 +70,7 @@ export async function detectOrientation(
     if (quarterTurns === 1) rotatedImage = await pageVision.run('rotateImageClockwise', image);
     const viewImage = rotatedImage ?? image;
     const lines = await pageVision.run('findTextLines', viewImage, getScriptShape(bookLanguage));
-    return { image: viewImage, quarterTurns, samples: selectOrientationSamples(lines) };
+    return { image: viewImage, quarterTurns, samples: selectOrientationSamples(lines, viewImage.height) };
   }
 
   try {

@@ -9,8 +9,12 @@ import type { OrientationDetector, RawImageKind } from './types';
 
 /** A page that covers more of an imported image than this has no background around it: it is a flat scan. */
 const MAX_PHOTOGRAPHED_COVERAGE = 0.96;
-/** The orientation check reads the middle of each page first, and whole pages only when that is blank. */
-const ORIENTATION_REGIONS: Box[] = [{ x: 0.2, y: 0.35, width: 0.6, height: 0.3 }, WHOLE_PAGE];
+/** The orientation check reads a few words in the middle of each page, and more only while it cannot tell. */
+const ORIENTATION_REGIONS: Box[] = [
+  { x: 0.28, y: 0.42, width: 0.44, height: 0.16 },
+  { x: 0.1, y: 0.35, width: 0.8, height: 0.3 },
+  WHOLE_PAGE,
+];
 
 export interface LocationRequest {
   photo: ImageHandle;
