@@ -17,14 +17,7 @@ import { WHOLE_PAGE } from './geometry/box';
 import { computeQuadArea, isConvexQuad, MAX_MARGIN_CROP } from './geometry/quad';
 import { clamp } from './geometry/statistics';
 import type { Box, MarginCrop, PageGeometry, Point, Quad, Size } from './geometry/types';
-import {
-  createImageFromPixels,
-  fitSize,
-  getImageSize,
-  renderImage,
-  renderOpaqueImage,
-  type RgbaImage,
-} from './images/rendering';
+import { fitSize, getImageSize, renderOpaqueImage, type RgbaImage } from './images/rendering';
 import { withResources } from './images/resources';
 import type { SkiaApi, SkImage } from './images/skia';
 
@@ -161,14 +154,4 @@ export function renderPageRegion(skia: SkiaApi, photo: SkImage, outline: PageOut
     size: { width: Math.ceil(width * region.width), height: Math.ceil(height * region.height) },
     region,
   });
-}
-
-/** Returns `image` on white, since JPEG has no transparency. The caller disposes the result. */
-export function compositeOnWhite(skia: SkiaApi, image: RgbaImage): SkImage {
-  return withResources((track) =>
-    renderImage(skia, image, (canvas) => {
-      canvas.clear(skia.Color('white'));
-      canvas.drawImage(track(createImageFromPixels(skia, image)), 0, 0);
-    }),
-  );
 }

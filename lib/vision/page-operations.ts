@@ -2,17 +2,12 @@ import type { PageOutline } from './dewarp/types';
 import type { EngineContext } from './engine-context';
 import { hasWhiteBorder } from './flat-scan';
 import type { Box, PageGeometry } from './geometry/types';
+import { compositeOnWhite } from './images/compositing';
 import type { ImageHandle } from './images/image-registry';
 import { encodeImage, getImageSize } from './images/rendering';
 import { withResources } from './images/resources';
 import type { SkImage } from './images/skia';
-import {
-  compositeOnWhite,
-  extractPage,
-  renderPageRegion,
-  renderPagePreview,
-  type ExtractionOptions,
-} from './page-extraction';
+import { extractPage, renderPageRegion, renderPagePreview, type ExtractionOptions } from './page-extraction';
 
 const PAGE_JPEG_QUALITY = 0.9;
 const PREVIEW_JPEG_QUALITY = 0.8;

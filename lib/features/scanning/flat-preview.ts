@@ -2,14 +2,8 @@ import { createMeshVertices } from '@/lib/vision/dewarp/mesh-rendering';
 import type { Box, Size } from '@/lib/vision/geometry/types';
 import { createImageFromPixels } from '@/lib/vision/images/rendering';
 import { withResources } from '@/lib/vision/images/resources';
-import {
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  type SkCanvas,
-  type SkiaApi,
-  TileMode,
-} from '@/lib/vision/images/skia';
+import { createImageShader } from '@/lib/vision/images/shaders';
+import { BlendMode, FilterMode, type SkCanvas, type SkiaApi } from '@/lib/vision/images/skia';
 import type { PreviewFrame, PreviewMesh } from '@/lib/vision/live/types';
 
 const PAGE_GAP = 4;
@@ -37,9 +31,7 @@ export function drawFlatPreview(
   withResources((track) => {
     const image = track(createImageFromPixels(skia, frame));
     const paint = track(skia.Paint());
-    paint.setShader(
-      track(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)),
-    );
+    paint.setShader(track(createImageShader(image, FilterMode.Linear)));
     layoutPreviewPages(meshes, size).forEach((box, index) => {
       canvas.save();
       canvas.translate(box.x, box.y);

@@ -1,8 +1,16 @@
 import type { Size } from '../geometry/types';
 import { renderBlurredImage } from '../images/blur';
 import { drawScaledImage, readScaledPixels, renderImage } from '../images/rendering';
-import { withResources } from '../images/resources';
-import { BlendMode, FilterMode, MipmapMode, type SkCanvas, type SkiaApi, type SkImage } from '../images/skia';
+import { withResources, type TrackResource } from '../images/resources';
+import { createImageShader } from '../images/shaders';
+import {
+  BlendMode,
+  FilterMode,
+  type SkCanvas,
+  type SkiaApi,
+  type SkImage,
+  type SkShader,
+} from '../images/skia';
 
 /** The side of a cell in frame pixels: wider than a printed stroke, narrower than a page margin. */
 export const CELL_SIZE = 4;
@@ -25,38 +33,55 @@ export interface CellImage extends Size {
   ink: Float32Array;
 }
 
-/** Combines the pixels of each cell with `blendMode`, which is `Lighten` or `Darken`. */
-function drawCellExtremes(skia: SkiaApi, canvas: SkCanvas, frame: SkImage, blendMode: BlendMode): void {
-  const paint = skia.Paint();
-  paint.setBlendMode(blendMode);
-  const source = skia.XYWHRect(0, 0, frame.width(), frame.height());
+/** Returns a shader for each position in a cell. It shows the pixel at that position of every cell. */
+function createCellPixelShaders(skia: SkiaApi, frame: SkImage, track: TrackResource): SkShader[] {
   const getShift = (pixelIndex: number) => (pixelIndex + 0.5) / CELL_SIZE - 0.5;
-  for (let row = 0; row < CELL_SIZE; row++) {
-    for (let column = 0; column < CELL_SIZE; column++) {
-      const target = skia.XYWHRect(
-        getShift(column),
-        getShift(row),
-        frame.width() / CELL_SIZE,
-        frame.height() / CELL_SIZE,
-      );
-      canvas.drawImageRectOptions(frame, source, target, FilterMode.Nearest, MipmapMode.None, paint);
-    }
-  }
-  paint.dispose();
+  return Array.from({ length: CELL_SIZE * CELL_SIZE }, (_, index) => {
+    const toCells = track(skia.Matrix());
+    toCells.translate(getShift(index % CELL_SIZE), getShift(Math.floor(index / CELL_SIZE)));
+    toCells.scale(1 / CELL_SIZE, 1 / CELL_SIZE);
+    return track(createImageShader(frame, FilterMode.Nearest, toCells));
+  });
+}
+
+/** Fills `canvas` in one pass with all `shaders`, combined by `blendMode`. */
+function drawCombinedShaders(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  shaders: SkShader[],
+  blendMode: BlendMode,
+): void {
+  withResources((track) => {
+    const paint = track(skia.Paint());
+    paint.setShader(
+      shaders.reduce((first, second) => track(skia.Shader.MakeBlend(blendMode, first, second))),
+    );
+    paint.setBlendMode(BlendMode.Src);
+    canvas.drawPaint(paint);
+  });
+}
+
+/** Returns the blurred RGBA maximum, minimum and mean of each cell. */
+function readCellStatistics(skia: SkiaApi, frame: SkImage, size: Size) {
+  return withResources((track) => {
+    const readCells = (draw: (canvas: SkCanvas) => void) => {
+      const blurred = track(renderBlurredImage(skia, track(renderImage(skia, size, draw)), BLUR_SIGMA_CELLS));
+      return readScaledPixels(skia, blurred, Infinity).pixels;
+    };
+    const shaders = createCellPixelShaders(skia, frame, track);
+    return {
+      // A cell's brightest pixel is the paper between the strokes.
+      maxima: readCells((canvas) => drawCombinedShaders(skia, canvas, shaders, BlendMode.Lighten)),
+      minima: readCells((canvas) => drawCombinedShaders(skia, canvas, shaders, BlendMode.Darken)),
+      means: readCells((canvas) => drawScaledImage(skia, canvas, frame, size)),
+    };
+  });
 }
 
 /** Both sides of `frame` must be multiples of `CELL_SIZE`. */
 export function readCellImage(skia: SkiaApi, frame: SkImage): CellImage {
   const size = { width: frame.width() / CELL_SIZE, height: frame.height() / CELL_SIZE };
-  const readCells = (draw: (canvas: SkCanvas) => void) =>
-    withResources((track) => {
-      const blurred = track(renderBlurredImage(skia, track(renderImage(skia, size, draw)), BLUR_SIGMA_CELLS));
-      return readScaledPixels(skia, blurred, Infinity).pixels;
-    });
-  // A cell's brightest pixel is the paper between the strokes.
-  const maxima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Lighten));
-  const minima = readCells((canvas) => drawCellExtremes(skia, canvas, frame, BlendMode.Darken));
-  const means = readCells((canvas) => drawScaledImage(skia, canvas, frame, size));
+  const { maxima, minima, means } = readCellStatistics(skia, frame, size);
 
   const cellCount = size.width * size.height;
   const lightness = new Float32Array(cellCount);

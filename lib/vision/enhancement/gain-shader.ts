@@ -3,27 +3,13 @@ import type { PageMesh } from '../dewarp/types';
 import type { Size } from '../geometry/types';
 import { createImageFromPixels, renderOpaqueImage, type RgbaImage } from '../images/rendering';
 import { withResources } from '../images/resources';
-import {
-  AlphaType,
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  TileMode,
-  VertexMode,
-  type SkiaApi,
-  type SkImage,
-  type SkMatrix,
-  type SkShader,
-} from '../images/skia';
+import { createImageShader } from '../images/shaders';
+import { AlphaType, BlendMode, FilterMode, VertexMode, type SkiaApi, type SkShader } from '../images/skia';
 
 /** The side in pixels of the warped gains, which cover the page's bounding box in the photo. */
 const WARPED_SIDE = 200;
 /** The gains are also drawn this much larger underneath, so that no gap is left at the page's border. */
 const OVERSCAN = 1.05;
-
-function createImageShader(image: SkImage, filterMode: FilterMode, localMatrix?: SkMatrix): SkShader {
-  return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, localMatrix);
-}
 
 /**
  * Returns `gains`, an image of the flat page, as a shader in the photo's pixels. A mesh has one set of texture
