@@ -6,15 +6,12 @@ import { readSampleGrid } from './layout/sample-grid';
 import type { TextLine } from './layout/types';
 import type { LineCrop } from './line-crop';
 import { renderLine } from './line-rendering';
-import { decodePage } from './page-decoding';
 import type { ScriptShape } from './scripts';
 
 const MAX_ROTATED_SIDE = 1800;
 
 export function createOcrOperations({ skia, images }: EngineContext) {
   return {
-    decodePageImage: (bytes: Uint8Array): ImageHandle => images.add(decodePage(skia, bytes)),
-
     findTextLines: (image: ImageHandle, scriptShape: ScriptShape): TextLine[] =>
       findLines(readSampleGrid(skia, images.get(image)), scriptShape),
 

@@ -36,7 +36,7 @@ export function createTextRecognizer(
 
   return {
     async recognize(imagePath, languageTag) {
-      const image = await pageVision.run('decodePageImage', await fileStore.read(imagePath));
+      const image = await pageVision.run('decodeImage', await fileStore.read(imagePath));
       try {
         return assemblePage(await readPage(image, resolveOcrLanguage(languageTag)), image);
       } finally {

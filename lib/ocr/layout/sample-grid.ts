@@ -1,6 +1,6 @@
 import type { Size } from '../../vision/geometry/types';
-import { getImageSize, readScaledPixels, type RgbaImage } from '../../vision/images/rendering';
-import { AlphaType, type SkiaApi, type SkImage } from '../../vision/images/skia';
+import { getImageSize, isOpaque, readScaledPixels, type RgbaImage } from '../../vision/images/rendering';
+import type { SkiaApi, SkImage } from '../../vision/images/skia';
 
 /** Layout analysis reads only the green channel, which is close to luminance and costs one array access. */
 export const GREEN_OFFSET = 1;
@@ -48,8 +48,7 @@ function selectSamples({ width, height, pixels }: RgbaImage, columnStep: number,
 export function readSampleGrid(skia: SkiaApi, page: SkImage): SampleGrid {
   const { width, height } = getImageSize(page);
   const scale = Math.sqrt(ANALYSIS_PIXEL_COUNT / (width * height));
-  const isOpaque = page.getImageInfo().alphaType === AlphaType.Opaque;
-  if (isOpaque && scale >= SKIPPING_SCALE_RANGE.min && scale <= SKIPPING_SCALE_RANGE.max)
+  if (isOpaque(page) && scale >= SKIPPING_SCALE_RANGE.min && scale <= SKIPPING_SCALE_RANGE.max)
     return { ...selectSamples(readScaledPixels(skia, page, Infinity), 2, scale), scale };
   const longSide = Math.max(width, height);
   const copy = readScaledPixels(skia, page, scale * longSide);

@@ -6,29 +6,42 @@ import {
   encodeImage,
   fitSize,
   getImageSize,
+  isOpaque,
   readScaledPixels,
   renderImage,
 } from './rendering';
-import { BlendMode } from './skia';
+import { BlendMode, ColorType, type SkiaApi, type SkImage } from './skia';
 
 /** The limit in pixels for the longer side of a stored or decoded photo. */
 export const MAX_PHOTO_SIDE = 4096;
+/** Half of Skia's cache of decoded images: a finished page, or an A4 page at 200 dpi. */
+const MAX_CACHED_PIXEL_COUNT = 4_200_000;
+
+/** Skia samples gray pixels more slowly than colour ones, so such an image is converted too. */
+function isReadyToDraw(encodedImage: SkImage): boolean {
+  const { width, height, colorType } = encodedImage.getImageInfo();
+  const isSmall = width * height <= MAX_CACHED_PIXEL_COUNT && Math.max(width, height) <= MAX_PHOTO_SIDE;
+  return isSmall && isOpaque(encodedImage) && colorType !== ColorType.Gray_8;
+}
+
+function rasterizeOnWhite(skia: SkiaApi, image: SkImage): SkImage {
+  const size = fitSize(getImageSize(image), MAX_PHOTO_SIDE);
+  return renderImage(skia, size, (canvas) => {
+    canvas.clear(skia.Color('white'));
+    drawScaledImage(skia, canvas, image, size, BlendMode.SrcOver);
+  });
+}
 
 export function createImageOperations({ skia, images }: EngineContext) {
   return {
     /** Decodes JPEG, PNG or WebP `bytes`, applies EXIF orientation and composites transparency on white. */
     decodeImage(bytes: Uint8Array): ImageHandle {
-      const encodedImage = createImageFromEncoded(skia, bytes);
+      const image = createImageFromEncoded(skia, bytes);
+      if (isReadyToDraw(image)) return images.add(image);
       try {
-        // A photo is too large for Skia's cache of decoded images, so it is rasterized once here.
-        const size = fitSize(getImageSize(encodedImage), MAX_PHOTO_SIDE);
-        const image = renderImage(skia, size, (canvas) => {
-          canvas.clear(skia.Color('white'));
-          drawScaledImage(skia, canvas, encodedImage, size, BlendMode.SrcOver);
-        });
-        return images.add(image);
+        return images.add(rasterizeOnWhite(skia, image));
       } finally {
-        encodedImage.dispose();
+        image.dispose();
       }
     },
 

@@ -91,6 +91,10 @@ export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
+export function isOpaque(image: SkImage): boolean {
+  return image.getImageInfo().alphaType === AlphaType.Opaque;
+}
+
 /** Scales `size` down, never up, so that its longer side is at most `maxSide`. */
 export function fitSize({ width, height }: Size, maxSide: number): Size {
   const scale = Math.min(1, maxSide / Math.max(width, height));
