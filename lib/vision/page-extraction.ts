@@ -63,7 +63,7 @@ export function flattenPage(skia: SkiaApi, photo: SkImage, geometry: PageGeometr
   validateCorners(corners);
   const quadSize = measureQuad(corners, getImageSize(photo));
   return withResources((track) => {
-    const reducedPhoto = track(reducePhoto(skia, photo, corners, REDUCED_PAGE_SIDE));
+    const reducedPhoto = track(reducePhoto(skia, photo, geometry, REDUCED_PAGE_SIDE));
     const page = isFlat
       ? cropFlatPage(skia, reducedPhoto, corners)
       : dewarpPage(skia, reducedPhoto, geometry);
@@ -136,7 +136,7 @@ export function renderPagePreview(
 ): SkImage {
   const { mesh, size } = flattenPage(skia, photo, geometry);
   return withResources((track) => {
-    const reducedPhoto = track(reducePhoto(skia, photo, geometry.corners, maxSide));
+    const reducedPhoto = track(reducePhoto(skia, photo, geometry, maxSide));
     return renderColorPage(skia, reducedPhoto, mesh, { size: fitSize(size, maxSide), region: WHOLE_PAGE });
   });
 }

@@ -1,5 +1,5 @@
 import { getBoundingBox } from '../geometry/box';
-import type { Box, Quad, Size } from '../geometry/types';
+import type { Box, Size } from '../geometry/types';
 import {
   drawScaledImage,
   fitSize,
@@ -22,10 +22,10 @@ import {
 } from '../images/skia';
 import { getGridPoints, getTriangleIndices } from './page-mesh';
 import { measureQuad } from './page-size';
-import type { PageMesh } from './types';
+import type { PageMesh, PageOutline } from './types';
 
-/** How far a curved page may bulge beyond its corners, as a fraction of its length. */
-const SURROUNDINGS_FRACTION = 0.12;
+/** How far a fitted page may reach beyond its detected edges, or else its corners, as a fraction of its length. */
+const SURROUNDINGS_FRACTIONS = { edges: 0.05, corners: 0.12 };
 /** Up to this fraction beyond the photo, repeating its border pixels is not visible. */
 const OVERHANG_TOLERANCE = 0.002;
 
@@ -36,18 +36,25 @@ export interface PageViewport {
 }
 
 /**
- * Returns `photo` scaled down until the page at `corners` is at most `maxPageSide` pixels long. Skia uses no
+ * Returns `photo` scaled down until the page at `outline` is at most `maxPageSide` pixels long. Skia uses no
  * mipmaps on a mesh, so small renderings of the page would alias without it. Only the page and its surroundings
  * are drawn. The caller disposes the result.
  */
-export function reducePhoto(skia: SkiaApi, photo: SkImage, corners: Quad, maxPageSide: number): SkImage {
+export function reducePhoto(
+  skia: SkiaApi,
+  photo: SkImage,
+  outline: PageOutline,
+  maxPageSide: number,
+): SkImage {
+  const { corners, edges } = outline;
   const photoSize = getImageSize(photo);
   const quadSize = measureQuad(corners, photoSize);
   const scale = maxPageSide / Math.max(quadSize.width, quadSize.height);
   const size = fitSize(photoSize, scale * Math.max(photoSize.width, photoSize.height));
-  const padding = SURROUNDINGS_FRACTION * maxPageSide;
+  const padding = SURROUNDINGS_FRACTIONS[edges ? 'edges' : 'corners'] * maxPageSide;
+  const points = edges ? [...corners, ...edges.top, ...edges.bottom] : corners;
   const { x, y, width, height } = getBoundingBox(
-    corners.map((corner) => ({ x: corner.x * size.width, y: corner.y * size.height })),
+    points.map((point) => ({ x: point.x * size.width, y: point.y * size.height })),
   );
   const bounds = skia.XYWHRect(x - padding, y - padding, width + 2 * padding, height + 2 * padding);
   return renderImage(skia, size, (canvas) => {
