@@ -24,7 +24,7 @@ import type { SkiaApi, SkImage } from './images/skia';
 /** The smallest page, as a fraction of its photo. */
 const MIN_PAGE_AREA = 0.002;
 /** The page's length in pixels in the reduced photo that tracing and analysis read. */
-const REDUCED_PAGE_SIDE = 700;
+const REDUCED_PAGE_SIDE = 860;
 /** The page's length in pixels at the scale of `renderPageRegion`: enough to recognize its text. */
 const READABLE_PAGE_SIDE = 1600;
 
