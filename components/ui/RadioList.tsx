@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/context/theme';
-import { SPACING } from '@/lib/theme';
 
 import { Icon } from './Icon';
+import { GROUP_ROW_STYLE } from './row-style';
 import { SettingsGroup } from './SettingsGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -71,13 +71,6 @@ export function RadioList<Value extends string | number | null>({
 
 const useStyles = createStylesHook((colors) => ({
   rule: { borderTopWidth: 1, borderTopColor: colors.border },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 50,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
+  row: { ...GROUP_ROW_STYLE, minHeight: 50 },
   texts: { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import { SPACING, type Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { GROUP_ROW_STYLE } from './row-style';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -106,14 +107,7 @@ export function SwitchRow({ value, onValueChange, disabled, ...content }: Switch
 
 const useStyles = createStylesHook((colors) => ({
   rule: { borderTopWidth: 1, borderTopColor: colors.border },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 64,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
+  row: { ...GROUP_ROW_STYLE, minHeight: 64 },
   texts: { flex: 1 },
   value: { maxWidth: '40%' },
   chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
