@@ -34,6 +34,7 @@ export function createPrintedPage({ width, height }: Size = { width: 1000, heigh
       context.fillStyle = color;
       lines.forEach((line, index) => context.fillText(line, x, y + index * LINE_PITCH_EM * fontSize));
     },
+    encodeJpeg: (): Uint8Array => new Uint8Array(canvas.toBuffer('image/jpeg', 90)),
     encodePng: (): Uint8Array => new Uint8Array(canvas.toBuffer('image/png')),
   };
 }

@@ -196,6 +196,48 @@ describe('lines', () => {
   });
 });
 
+describe('a JPEG of the size of a scanned page', () => {
+  function recognizeScannedPage(print) {
+    const page = createPrintedPage({ width: 1131, height: 1600 });
+    print(page);
+    return fixture.recognize(page.encodeJpeg());
+  }
+
+  it.each([0, 1, 2, 3, 4, 5])('has its thin page number read %i px from the centre', async (offset) => {
+    const { lines } = await recognizeScannedPage((page) => {
+      page.printLines(BODY, { x: 70, y: 100 });
+      page.printLines(['1'], { x: 565 + offset, y: 1500, fontSize: 26 });
+    });
+
+    expect(lines).toEqual([...BODY, '1']);
+  });
+
+  it('has its footnote read', async () => {
+    const { lines } = await recognizeScannedPage((page) => {
+      page.printLines(BODY, { x: 70, y: 100 });
+      page.printLines(BODY, { x: 70, y: 1400, fontSize: 18 });
+    });
+
+    expect(lines).toEqual([...BODY, ...BODY]);
+  });
+
+  it('has its light text on a dark panel read', async () => {
+    const { lines } = await recognizeScannedPage((page) => {
+      page.context.fillStyle = 'black';
+      page.context.fillRect(280, 1260, 800, 200);
+      page.printLines(BODY, { x: 300, y: 1320, color: 'white' });
+    });
+
+    expect(lines).toEqual(BODY);
+  });
+
+  it('has a line located within 3 px of its print', async () => {
+    const { blocks } = await recognizeScannedPage((page) => page.printLines(BODY, { x: 300, y: 1320 }));
+
+    expect(Math.abs(1131 * blocks[0].words[0].x - 300)).toBeLessThan(3);
+  });
+});
+
 describe('pages without text', () => {
   it('reads only the caption of a picture', async () => {
     const { lines } = await recognizePage((page) => {

@@ -6,7 +6,7 @@ import { computeQuadArea, FULL_FRAME_QUAD, isConvexQuad } from '../geometry/quad
 import { computeDistance } from '../geometry/vector';
 import { fitFlatPage } from './flat-page';
 import { buildPageMesh, getGridPoints } from './page-mesh';
-import { applyAspectRule, choosePageSize, MAX_PAGE_SIDE } from './page-size';
+import { applyAspectRule, choosePageSize, MAX_PAGE_SIDE, snapToPdfSize } from './page-size';
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 100 };
 const RESOLUTION = { columnCount: 11, rowCount: 7 };
@@ -146,8 +146,28 @@ describe('page size', () => {
     expect(applyAspectRule(measuredAspect)).toBe(expectedAspect);
   });
 
-  it("keeps the photo's resolution", () => {
+  it("keeps the photo's resolution on a page without text", () => {
     expect(choosePageSize({ width: 1500, height: 2121 }, 1.414, null)).toEqual({ width: 1500, height: 2121 });
+  });
+
+  it.each([
+    [35, 1800],
+    [45, 1890],
+    [70, 2121],
+  ])('makes a page with room for %i lines %i px high', (lineCount, expectedHeight) => {
+    expect(choosePageSize({ width: 1500, height: 2121 }, 1.414, 1 / lineCount).height).toBe(expectedHeight);
+  });
+
+  it("keeps 70% of a close photo's resolution for large type", () => {
+    expect(choosePageSize({ width: 2122, height: 3000 }, 1.414, 1 / 20).height).toBe(2100);
+  });
+
+  it.each([
+    [1590, 1590],
+    [1650, 1600],
+    [1750, 1750],
+  ])('stores a trimmed page of %i px at %i px', (height, expectedHeight) => {
+    expect(snapToPdfSize({ width: 1100, height }).height).toBe(expectedHeight);
   });
 
   it('limits the longer side', () => {
