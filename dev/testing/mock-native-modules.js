@@ -17,7 +17,7 @@ jest.mock(
 );
 
 jest.mock('@shopify/react-native-skia', () => ({
-  Skia: { Data: {}, Image: {}, ImageFilter: {}, RuntimeEffect: {}, Surface: {} },
+  Skia: { ColorFilter: {}, Data: {}, Image: {}, ImageFilter: {}, PathBuilder: {}, Shader: {}, Surface: {} },
 }));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

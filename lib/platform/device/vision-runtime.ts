@@ -14,12 +14,16 @@ declare global {
 
 function installEngine(skia: SkiaApi): void {
   'worklet';
-  // All runtimes share Skia's factories. A runtime's first read of a method writes to a cache that has no lock.
+  // All runtimes share Skia's factories. A runtime's first read of a method writes to a cache that has no lock,
+  // so every factory method that the engine calls is read here first.
   void [
+    skia.ColorFilter.MakeMatrix,
     skia.Data.fromBytes,
     skia.Image.MakeImage,
+    skia.Image.MakeImageFromEncoded,
     skia.ImageFilter.MakeBlur,
-    skia.RuntimeEffect.Make,
+    skia.PathBuilder.Make,
+    skia.Shader.MakeBlend,
     skia.Surface.Make,
   ];
   globalThis.visionEngine = loadVisionModule().createVisionEngine(skia);
