@@ -17,12 +17,13 @@ function isWholeLine({ baseline, ascent }: TextLine, imageHeight: number): boole
 
 /** Returns the middle of the longest of `lines`: enough text to tell which way up it is. */
 export function selectOrientationSamples(lines: TextLine[], imageHeight: number): TextLine[] {
-  return lines
-    .filter(
-      ({ letterCount, alignment }) =>
-        letterCount >= MIN_SAMPLE_LETTER_COUNT && alignment >= MIN_SAMPLE_ALIGNMENT,
-    )
-    .filter((line) => isWholeLine(line, imageHeight))
+  const printedLines = lines.filter(
+    ({ letterCount, alignment }) =>
+      letterCount >= MIN_SAMPLE_LETTER_COUNT && alignment >= MIN_SAMPLE_ALIGNMENT,
+  );
+  const wholeLines = printedLines.filter((line) => isWholeLine(line, imageHeight));
+  // In a tightly cropped image, every line may touch the border.
+  return (wholeLines.length > 0 ? wholeLines : printedLines)
     .sort((a, b) => b.letterCount - a.letterCount)
     .slice(0, SAMPLE_LINE_COUNT)
     .map((line) => {

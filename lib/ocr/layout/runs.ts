@@ -26,8 +26,8 @@ export function findRuns(
   region: Bounds,
   isInverted: boolean,
 ): Runs {
-  const firstSample = Math.round(region.left / sampleWidth);
-  const endSample = Math.min(width, Math.round(region.right / sampleWidth));
+  const firstSample = Math.ceil(region.left / sampleWidth);
+  const endSample = Math.min(width, Math.ceil(region.right / sampleWidth));
   const firstColumn = Math.floor(firstSample / TILE_SIZE);
   const tileStride = TILE_SIZE * stride;
   const pixelsPerByte = sampleWidth / stride;

@@ -44,7 +44,7 @@ function selectSamples({ width, height, pixels }: RgbaImage, columnStep: number,
   };
 }
 
-/** Samples a finished page of the usual size in place, which saves Skia a pass. Any other image is scaled first. */
+/** Samples an opaque image of about a page's size in place, which saves Skia a pass. Others are scaled first. */
 export function readSampleGrid(skia: SkiaApi, page: SkImage): SampleGrid {
   const { width, height } = getImageSize(page);
   const scale = Math.sqrt(ANALYSIS_PIXEL_COUNT / (width * height));

@@ -20,7 +20,7 @@ const MIN_SAMPLING_SCALE = 0.7;
 
 /** The limit in pixels for the longer side of a page in a PDF. */
 export const PDF_PAGE_SIDE = 1600;
-/** Scaling an image by so little blurs it most. */
+/** As a fraction of `PDF_PAGE_SIDE`. Resampling by so little would blur the page and gain nothing. */
 const MAX_SNAPPED_EXCESS = 0.06;
 
 /** Returns 1.414 unless `measuredAspect` (height over width) differs from it by more than 15%. */

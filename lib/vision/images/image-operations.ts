@@ -27,7 +27,7 @@ function isReadyToDraw(encodedImage: SkImage): boolean {
 function rasterizeOnWhite(skia: SkiaApi, image: SkImage): SkImage {
   const size = fitSize(getImageSize(image), MAX_PHOTO_SIDE);
   return renderImage(skia, size, (canvas) => {
-    if (!isOpaque(image)) canvas.clear(skia.Color('white'));
+    canvas.clear(skia.Color('white'));
     drawScaledImage(skia, canvas, image, size, BlendMode.SrcOver);
   });
 }
