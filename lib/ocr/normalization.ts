@@ -34,13 +34,15 @@ const REPLACEMENTS: Partial<Record<OcrLanguage, Replacement[]>> = {
 const MISREAD_BULLET = /^[¢©®°]$/;
 /** The networks read a wide space as an underscore. */
 const MISREAD_SPACE = /^_+|_+$/g;
+/** A network that wavers between the straight and the curly form of one quotation mark emits both. */
+const DOUBLED_QUOTE = /([‘’])'|'([‘’])|([“”])"|"([“”])/g;
 
 /** Returns a recognized word as a user would type it, so that search and speech match it. It may be empty. */
 export function normalizeWord(text: string, language: OcrLanguage, startsLine: boolean): string {
   if (startsLine && MISREAD_BULLET.test(text)) return BULLET;
   return (REPLACEMENTS[language] ?? []).reduce(
     (result, [pattern, replace]) => result.replace(pattern, replace),
-    text.replace(MISREAD_SPACE, ''),
+    text.replace(MISREAD_SPACE, '').replace(DOUBLED_QUOTE, '$1$2$3$4'),
   );
 }
 
