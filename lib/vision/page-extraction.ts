@@ -19,7 +19,7 @@ import { clamp } from './geometry/statistics';
 import type { Box, MarginCrop, PageGeometry, Point, Quad, Size } from './geometry/types';
 import { fitSize, getImageSize, renderImage, renderOpaqueImage, type RgbaImage } from './images/rendering';
 import { withResources } from './images/resources';
-import type { SkCanvas, SkiaApi, SkImage } from './images/skia';
+import type { SkiaApi, SkImage } from './images/skia';
 
 /** The smallest page, as a fraction of its photo. */
 const MIN_PAGE_AREA = 0.002;
@@ -99,21 +99,12 @@ function getTrimmedViewport({ width, height }: Size, marginCrop: MarginCrop): Pa
   };
 }
 
-/** Draws `viewport` of the flat page in the photo's colours, on white. */
-function drawColorPage(
-  skia: SkiaApi,
-  canvas: SkCanvas,
-  photo: SkImage,
-  mesh: PageMesh,
-  viewport: PageViewport,
-): void {
-  canvas.clear(skia.Color('white'));
-  drawFlatPage(skia, canvas, photo, mesh, viewport);
-}
-
-/** The caller disposes the result. */
+/** Draws `viewport` of the flat page in the photo's colours, on white. The caller disposes the result. */
 function renderColorPage(skia: SkiaApi, photo: SkImage, mesh: PageMesh, viewport: PageViewport): SkImage {
-  return renderImage(skia, viewport.size, (canvas) => drawColorPage(skia, canvas, photo, mesh, viewport));
+  return renderImage(skia, viewport.size, (canvas) => {
+    canvas.clear(skia.Color('white'));
+    drawFlatPage(skia, canvas, photo, mesh, viewport);
+  });
 }
 
 /** Dewarps, analyzes, trims and enhances the page at `geometry`. */
@@ -161,7 +152,8 @@ export function renderPageRegion(skia: SkiaApi, photo: SkImage, outline: PageOut
   );
   const mesh = buildPageMesh(page, FULL_MESH_RESOLUTION);
   const size = { width: Math.ceil(width * region.width), height: Math.ceil(height * region.height) };
-  return renderOpaqueImage(skia, size, (canvas) =>
-    drawColorPage(skia, canvas, photo, mesh, { size, region }),
-  );
+  return renderOpaqueImage(skia, size, (canvas) => {
+    canvas.clear(skia.Color('white'));
+    drawFlatPage(skia, canvas, photo, mesh, { size, region });
+  });
 }
