@@ -17,6 +17,7 @@ import {
   TileMode,
   VertexMode,
   type SkCanvas,
+  type SkColor,
   type SkiaApi,
   type SkImage,
 } from '../images/skia';
@@ -70,14 +71,17 @@ export function applyViewport(canvas: SkCanvas, { size, region }: PageViewport):
   canvas.translate(-region.x, -region.y);
 }
 
-/** Returns the flat page as the unit square, textured in the pixels of the photo. The caller disposes it. */
-export function createMeshVertices(skia: SkiaApi, mesh: PageMesh, photoSize: Size) {
+/**
+ * Returns the flat page as the unit square, textured in the pixels of the photo. `colors` has one for each vertex.
+ * The caller disposes the result.
+ */
+export function createMeshVertices(skia: SkiaApi, mesh: PageMesh, photoSize: Size, colors?: SkColor[]) {
   const texturePoints = mesh.sourcePoints.map(({ x, y }) => ({
     x: x * photoSize.width,
     y: y * photoSize.height,
   }));
   const indices = getTriangleIndices(mesh);
-  return skia.MakeVertices(VertexMode.Triangles, getGridPoints(mesh), texturePoints, undefined, indices);
+  return skia.MakeVertices(VertexMode.Triangles, getGridPoints(mesh), texturePoints, colors, indices);
 }
 
 /** Returns `photo` as a shader that is transparent outside it. The caller disposes the shader. */

@@ -5,16 +5,24 @@ import {
   readFlatPage,
   type PageViewport,
 } from '../dewarp/mesh-rendering';
+import { createMeshTiles, findOverlappedTiles } from '../dewarp/mesh-tiles';
 import type { PageMesh } from '../dewarp/types';
 import { WHOLE_PAGE } from '../geometry/box';
 import type { Box, Size } from '../geometry/types';
 import { getImageSize, renderImage } from '../images/rendering';
 import { withResources } from '../images/resources';
-import { BlendMode, ClipOp, type SkCanvas, type SkiaApi, type SkImage } from '../images/skia';
+import {
+  BlendMode,
+  ClipOp,
+  type SkCanvas,
+  type SkiaApi,
+  type SkImage,
+  type SkVertices,
+} from '../images/skia';
 import { LUMINANCE_WEIGHTS } from './cell-grid';
-import { createGainShader } from './gain-shader';
-import { findMaskRuns } from './masks';
-import { computeToneLevels, type ToneZone } from './tone-levels';
+import { computePictureZone } from './picture-gains';
+import { computeToneLevels } from './tone-levels';
+import { groupIntoZones, type ToneZone } from './tone-zones';
 import type { PageAnalysis } from './types';
 
 interface AnalyzedPage {
@@ -23,8 +31,8 @@ interface AnalyzedPage {
   analysis: PageAnalysis;
 }
 
-/** Converts to gray on a linear ramp between two luminances (0 to 1). Transparency counts as white. */
-function createRampFilter(skia: SkiaApi, blackLuminance: number, whiteLuminance: number) {
+/** Converts to gray on a zone's linear ramp. Transparency counts as white. */
+function createRampFilter(skia: SkiaApi, { blackLuminance, whiteLuminance }: ToneZone) {
   const slope = 1 / (whiteLuminance - blackLuminance);
   const { red, green, blue } = LUMINANCE_WEIGHTS;
   const grayRow = [slope * red, slope * green, slope * blue, -slope * blackLuminance - 1, 1];
@@ -32,13 +40,13 @@ function createRampFilter(skia: SkiaApi, blackLuminance: number, whiteLuminance:
   return skia.ColorFilter.MakeMatrix([...grayRow, ...grayRow, ...grayRow, ...opaqueRow]);
 }
 
-/** Clips `canvas`, which is in page coordinates (0 to 1), by `boxes` in cells of `gridSize`. */
-function clipByCells(skia: SkiaApi, canvas: SkCanvas, boxes: Box[], gridSize: Size, operation: ClipOp): void {
+/** Clips `canvas`, which is in page coordinates (0 to 1), to `boxes` in cells of `gridSize`. */
+function clipToCells(skia: SkiaApi, canvas: SkCanvas, boxes: Box[], gridSize: Size): void {
   withResources((track) => {
     const builder = track(skia.PathBuilder.Make());
     for (const box of boxes) builder.addRect(box);
     builder.transform(track(skia.Matrix()).scale(1 / gridSize.width, 1 / gridSize.height));
-    canvas.clipPath(track(builder.detach()), operation, false);
+    canvas.clipPath(track(builder.detach()), ClipOp.Intersect, false);
   });
 }
 
@@ -51,35 +59,37 @@ export function renderEnhancedPage(
   { photo, mesh, analysis }: AnalyzedPage,
   viewport: PageViewport,
 ): SkImage {
-  const { gridSize, erasures } = analysis;
+  const { gridSize } = analysis;
   const photoSize = getImageSize(photo);
   // From the full-size photo, each pixel is a point sample with the ink's full contrast.
   const inkSamples = readFlatPage(skia, photo, mesh, { size: gridSize, region: WHOLE_PAGE });
-  const { gains, whiteLevel, pictureZone, printZones } = computeToneLevels(analysis, inkSamples);
+  const printZones = groupIntoZones(analysis, computeToneLevels(analysis, inkSamples));
+  const pictureZone = computePictureZone(analysis, mesh);
 
   return withResources((track) => {
-    const vertices = track(createMeshVertices(skia, mesh, photoSize));
-    const photoShader = track(createPhotoShader(photo, mesh));
-    const gainShader = track(createGainShader(skia, gains, mesh, photoSize));
     const paint = track(skia.Paint());
-    paint.setShader(track(skia.Shader.MakeBlend(BlendMode.Modulate, photoShader, gainShader)));
+    paint.setShader(track(createPhotoShader(photo, mesh)));
     paint.setBlendMode(BlendMode.Src);
 
-    function drawZone(canvas: SkCanvas, { boxes, blackLevel }: ToneZone): void {
-      paint.setColorFilter(track(createRampFilter(skia, blackLevel * whiteLevel, whiteLevel)));
+    function drawZone(canvas: SkCanvas, zone: ToneZone, meshParts: SkVertices[]): void {
+      paint.setColorFilter(track(createRampFilter(skia, zone)));
       canvas.save();
-      clipByCells(skia, canvas, boxes, gridSize, ClipOp.Intersect);
-      canvas.drawVertices(vertices, BlendMode.Src, paint);
+      clipToCells(skia, canvas, zone.boxes, gridSize);
+      // The blend mode multiplies the photo by the vertices' colours, if they have any.
+      for (const vertices of meshParts) canvas.drawVertices(vertices, BlendMode.Modulate, paint);
       canvas.restore();
     }
 
     return renderImage(skia, viewport.size, (canvas) => {
       canvas.clear(skia.Color('white'));
       applyViewport(canvas, viewport);
-      clipByCells(skia, canvas, findMaskRuns(erasures, gridSize), gridSize, ClipOp.Difference);
-      drawZone(canvas, pictureZone);
-      clipByCells(skia, canvas, pictureZone.boxes, gridSize, ClipOp.Difference);
-      for (const zone of printZones) drawZone(canvas, zone);
+      const tiles = createMeshTiles(skia, mesh, photoSize).map(track);
+      for (const zone of printZones) {
+        const zoneTiles = findOverlappedTiles(zone.boxes, gridSize).map((tileIndex) => tiles[tileIndex]);
+        drawZone(canvas, zone, zoneTiles);
+      }
+      if (pictureZone)
+        drawZone(canvas, pictureZone, [track(createMeshVertices(skia, mesh, photoSize, pictureZone.gains))]);
     });
   });
 }

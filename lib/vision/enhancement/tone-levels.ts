@@ -1,14 +1,13 @@
 import { clamp, computeQuantile } from '../geometry/statistics';
-import type { Box, Size } from '../geometry/types';
+import type { Size } from '../geometry/types';
 import type { RgbaImage } from '../images/rendering';
 import { readLuminance } from './cell-grid';
 import { fillGaps } from './interpolation';
-import { findMaskRuns } from './masks';
 import type { PageAnalysis } from './types';
 
 /** The cells that share one ink level. Glare and blur follow the page's curve, so they vary most across it. */
-const BLOCK_WIDTH = 5;
-const BLOCK_HEIGHT = 12;
+export const BLOCK_WIDTH = 5;
+export const BLOCK_HEIGHT = 12;
 /** A block needs this much print. Print too faint for the analysis image still has dark samples. */
 const MIN_PRINT_CELL_COUNT = 20;
 const MIN_DARK_SAMPLE_COUNT = 6;
@@ -20,7 +19,7 @@ const MAX_DARK_SAMPLE_LEVEL = 0.83;
 
 const BLANK_PAGE_BLACK_POINT = 0.3;
 const MAX_WHITE_POINT = 0.9;
-const PICTURE_BLACK_POINT = 0.03;
+export const PICTURE_BLACK_POINT = 0.03;
 export const PICTURE_WHITE_POINT = 0.96;
 /** Marks with less than this share of the ink's contrast turn white: grain, show-through, leftover shading. */
 const WHITE_CONTRAST_FRACTION = 0.2;
@@ -32,27 +31,10 @@ const NOISE_MARGIN = 4;
 const NOISE_QUANTILES = [0.6, 0.9];
 const NOISE_SAMPLE_STRIDE = 23;
 
-/** Black levels are rounded to multiples of this, so that a page has few zones. A step is invisible in print. */
-const BLACK_LEVEL_STEP = 0.04;
-/** An 8-bit gain is precise enough for white levels down to this fraction of the page's highest. */
-const MIN_WHITE_LEVEL_FRACTION = 0.125;
-
-/** A part of the page with one ramp from black to white. */
-export interface ToneZone {
-  /** In cells. */
-  boxes: Box[];
-  /** The level that becomes black, as a fraction of the level that becomes white. */
-  blackLevel: number;
-}
-
-export interface ToneLevels {
-  /** A gray pixel a cell. The photo multiplied by it is evenly lit. */
-  gains: RgbaImage;
-  /** The luminance of the evenly lit photo that becomes white, from 0 to 1. */
-  whiteLevel: number;
-  pictureZone: ToneZone;
-  /** They cover the whole page, and apply where `pictureZone` does not. */
-  printZones: ToneZone[];
+/** The levels that become black and white in each row-major block, as fractions of the paper's luminance. */
+export interface ToneLevels extends Size {
+  blackPoints: Float32Array;
+  whitePoints: Float32Array;
 }
 
 /** Returns the highest white point that still turns the paper's noise white. */
@@ -143,61 +125,9 @@ function measureInkLevels(inkSamples: RgbaImage, analysis: PageAnalysis, blocks:
   return blurBlocks(levels, blocks);
 }
 
-/** Returns the luminance that becomes white in each cell, from 0 to 255. */
-function computeWhiteLevels(
-  { gridSize, paperLuminance, pictures }: PageAnalysis,
-  whitePoints: Float32Array,
-  blocks: Size,
-): Float32Array {
-  const whiteLevels = new Float32Array(pictures.length);
-  for (let row = 0, cell = 0; row < gridSize.height; row++) {
-    const rowStart = Math.floor(row / BLOCK_HEIGHT) * blocks.width;
-    for (let column = 0; column < gridSize.width; column++, cell++) {
-      const block = rowStart + ((column / BLOCK_WIDTH) | 0);
-      whiteLevels[cell] = paperLuminance[cell] * (pictures[cell] ? PICTURE_WHITE_POINT : whitePoints[block]);
-    }
-  }
-  return whiteLevels;
-}
-
-/** Returns the gains that dim every cell's white level to the lowest on the page. */
-function computeGains(whiteLevels: Float32Array, { gridSize, erasures }: PageAnalysis) {
-  let lowestLevel = 255;
-  let highestLevel = 1;
-  for (let cell = whiteLevels.length - 1; cell >= 0; cell--) {
-    if (erasures[cell]) continue;
-    const level = whiteLevels[cell];
-    if (level < lowestLevel) lowestLevel = level;
-    if (level > highestLevel) highestLevel = level;
-  }
-  const whiteLevel = Math.max(lowestLevel, MIN_WHITE_LEVEL_FRACTION * highestLevel);
-  const pixels = new Uint8ClampedArray(whiteLevels.length * 4).fill(255);
-  for (let cell = whiteLevels.length - 1, offset = cell * 4; cell >= 0; cell--, offset -= 4) {
-    pixels[offset] = pixels[offset + 1] = pixels[offset + 2] = (255 * whiteLevel) / whiteLevels[cell];
-  }
-  return { gains: { ...gridSize, pixels: new Uint8Array(pixels.buffer) }, whiteLevel: whiteLevel / 255 };
-}
-
-/** Groups the blocks whose black levels round to the same value. */
-function groupIntoZones(blackLevels: Float32Array, blocks: Size): ToneZone[] {
-  const steps = new Uint8Array(blackLevels.map((level) => Math.round(level / BLACK_LEVEL_STEP)));
-  return [...new Set(steps)].map((step) => ({
-    blackLevel: step * BLACK_LEVEL_STEP,
-    boxes: findMaskRuns(
-      steps.map((blockStep) => Number(blockStep === step)),
-      blocks,
-    ).map(({ x, y, width }) => ({
-      x: x * BLOCK_WIDTH,
-      y: y * BLOCK_HEIGHT,
-      width: width * BLOCK_WIDTH,
-      height: BLOCK_HEIGHT,
-    })),
-  }));
-}
-
 /** `inkSamples` has one point sample of the photo a cell. */
 export function computeToneLevels(analysis: PageAnalysis, inkSamples: RgbaImage): ToneLevels {
-  const { gridSize, pictures } = analysis;
+  const { gridSize } = analysis;
   const blocks = {
     width: Math.ceil(gridSize.width / BLOCK_WIDTH),
     height: Math.ceil(gridSize.height / BLOCK_HEIGHT),
@@ -205,13 +135,5 @@ export function computeToneLevels(analysis: PageAnalysis, inkSamples: RgbaImage)
   const inkLevels = measureInkLevels(inkSamples, analysis, blocks);
   const maxWhitePoint = measureMaxWhitePoint(inkSamples, analysis);
   const whitePoints = inkLevels.map((inkLevel) => chooseWhitePoint(inkLevel, maxWhitePoint));
-  const blackLevels = inkLevels.map((inkLevel, block) => inkLevel / whitePoints[block]);
-  return {
-    ...computeGains(computeWhiteLevels(analysis, whitePoints, blocks), analysis),
-    pictureZone: {
-      boxes: findMaskRuns(pictures, gridSize),
-      blackLevel: PICTURE_BLACK_POINT / PICTURE_WHITE_POINT,
-    },
-    printZones: groupIntoZones(blackLevels, blocks),
-  };
+  return { ...blocks, blackPoints: inkLevels, whitePoints };
 }

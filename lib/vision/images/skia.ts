@@ -3,7 +3,7 @@ import type { Skia } from '@shopify/react-native-skia';
 
 export type SkiaApi = typeof Skia;
 
-export type { SkCanvas, SkImage, SkMatrix, SkShader } from '@shopify/react-native-skia';
+export type { SkCanvas, SkColor, SkImage, SkMatrix, SkShader, SkVertices } from '@shopify/react-native-skia';
 export {
   AlphaType,
   BlendMode,
