@@ -1,3 +1,6 @@
+/** A network reads this many lines at once. For one line, most of its time would go to loading the weights. */
+export const NETWORK_BATCH_SIZE = 4;
+
 /** A network's reading of one line image. Its time steps divide the image's width evenly. */
 export interface NetworkOutput {
   /** The most probable code at each time step. */

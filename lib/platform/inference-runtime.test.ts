@@ -1,6 +1,24 @@
+import { NETWORK_BATCH_SIZE } from '@/lib/ocr/network';
+
 import { createInferenceRuntime } from './inference-runtime';
 
 const LINE_IMAGE = { width: 1, height: 1, pixels: new Uint8Array(4) };
+
+/** Answers each line with its width as the only code. */
+function readWidths(inputs) {
+  return Object.fromEntries(
+    Object.values(inputs).flatMap(({ dimensions }, line) => [
+      [`codes${line}`, { data: [dimensions[1]] }],
+      [`probabilities${line}`, { data: [1] }],
+    ]),
+  );
+}
+
+class FakeTensor {
+  constructor(type, data, dimensions) {
+    this.dimensions = dimensions;
+  }
+}
 
 /** The fake ONNX Runtime logs each call, and rejects with a string, as the phone's does, for a missing model. */
 function createRuntimeFixture({ missingLanguage = null } = {}) {
@@ -10,15 +28,27 @@ function createRuntimeFixture({ missingLanguage = null } = {}) {
     events.push(`load ${language}`);
     return {
       release: async () => void events.push(`release ${language}`),
-      async run() {
+      async run(inputs) {
         events.push(`run ${language}`);
-        return { codes: { data: [] }, probabilities: { data: [] } };
+        return readWidths(inputs);
       },
     };
   };
-  const onnxRuntime = { InferenceSession: { create: createSession }, Tensor: class {} };
+  const onnxRuntime = { InferenceSession: { create: createSession }, Tensor: FakeTensor };
   return { events, runtime: createInferenceRuntime(onnxRuntime, async (language) => language) };
 }
+
+it('returns the outputs in the order of the lines, whatever their lengths', async () => {
+  const { runtime } = createRuntimeFixture();
+  const widths = [30, 900, 5, 400, 901, 30];
+
+  const outputs = await runtime.runNetwork(
+    'en',
+    widths.map((width) => ({ ...LINE_IMAGE, width })),
+  );
+
+  expect(outputs.map(({ codes }) => codes[0])).toEqual(widths);
+});
 
 it('loads a language once for successive calls', async () => {
   const { events, runtime } = createRuntimeFixture();
@@ -33,7 +63,7 @@ it('finishes a call before an overlapping one replaces its model', async () => {
   const { events, runtime } = createRuntimeFixture();
 
   await Promise.all([
-    runtime.runNetwork('en', [LINE_IMAGE, LINE_IMAGE]),
+    runtime.runNetwork('en', Array(NETWORK_BATCH_SIZE + 1).fill(LINE_IMAGE)),
     runtime.runNetwork('fr', [LINE_IMAGE]),
   ]);
 

@@ -3,7 +3,7 @@ import type { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
 import { toAppError } from '@/lib/errors';
 import type { OcrLanguage } from '@/lib/ocr/languages';
-import type { NetworkOutput } from '@/lib/ocr/network';
+import { NETWORK_BATCH_SIZE, type NetworkOutput } from '@/lib/ocr/network';
 import type { RgbaImage } from '@/lib/vision/images/rendering';
 
 /** Runs the bundled OCR networks. */
@@ -24,6 +24,18 @@ interface OnnxRuntime {
 /** The networks are too small to gain from a thread pool, whose idle threads spin. */
 const SESSION_OPTIONS = { intraOpNumThreads: 1, interOpNumThreads: 1 };
 
+/** Fills the inputs of a batch that has too few lines. */
+const FILLER_IMAGE: RgbaImage = { width: 1, height: 1, pixels: new Uint8Array(4) };
+
+/** Returns the indexes of each batch's lines. They are of similar length, as a batch takes as long as its longest. */
+function groupIntoBatches(lineImages: RgbaImage[]): number[][] {
+  const lengths = lineImages.map(({ width, height }) => width / height);
+  const sortedIndexes = [...lengths.keys()].sort((a, b) => lengths[b] - lengths[a]);
+  const batches: number[][] = [];
+  while (sortedIndexes.length > 0) batches.push(sortedIndexes.splice(0, NETWORK_BATCH_SIZE));
+  return batches;
+}
+
 /** Builds an InferenceRuntime that keeps one language's model loaded. `getModelUri` locates its file. */
 export function createInferenceRuntime(
   onnxRuntime: OnnxRuntime,
@@ -42,10 +54,17 @@ export function createInferenceRuntime(
     return session;
   }
 
-  async function runSession(session: InferenceSession, image: RgbaImage): Promise<NetworkOutput> {
-    const pixels = new onnxRuntime.Tensor('uint8', image.pixels, [image.height, image.width, 4]);
-    const { codes, probabilities } = await session.run({ pixels });
-    return { codes: codes.data as Int32Array, probabilities: probabilities.data as Float32Array };
+  async function runBatch(session: InferenceSession, batch: RgbaImage[]): Promise<NetworkOutput[]> {
+    const inputs: Record<string, Tensor> = {};
+    for (let line = 0; line < NETWORK_BATCH_SIZE; line++) {
+      const { width, height, pixels } = batch[line] ?? FILLER_IMAGE;
+      inputs[`pixels${line}`] = new onnxRuntime.Tensor('uint8', pixels, [height, width, 4]);
+    }
+    const outputs = await session.run(inputs);
+    return batch.map((_, line) => ({
+      codes: outputs[`codes${line}`].data as Int32Array,
+      probabilities: outputs[`probabilities${line}`].data as Float32Array,
+    }));
   }
 
   return {
@@ -54,7 +73,13 @@ export function createInferenceRuntime(
         try {
           const session = await loadSession(language);
           const outputs: NetworkOutput[] = [];
-          for (const image of lineImages) outputs.push(await runSession(session, image));
+          for (const indexes of groupIntoBatches(lineImages)) {
+            const batchOutputs = await runBatch(
+              session,
+              indexes.map((index) => lineImages[index]),
+            );
+            indexes.forEach((index, line) => (outputs[index] = batchOutputs[line]));
+          }
           return outputs;
         } catch (error) {
           throw toAppError(error, 'recognitionFailed');

@@ -36,6 +36,7 @@ function describeValue(name: string, elementType: ElementType) {
 export function createGraphBuilder() {
   const nodes: object[] = [];
   const initializers: object[] = [];
+  const constantNamesByContent = new Map<string, string>();
   const inputs: object[] = [];
   const outputs: object[] = [];
 
@@ -45,8 +46,13 @@ export function createGraphBuilder() {
       return name;
     },
 
+    /** Equal constants are stored once. */
     addConstant(elementType: ElementType, values: number[], dimensions = [values.length]): string {
+      const content = JSON.stringify([elementType, values, dimensions]);
+      const existingName = constantNamesByContent.get(content);
+      if (existingName) return existingName;
       const name = `constant${initializers.length}`;
+      constantNamesByContent.set(content, name);
       const data = new Uint8Array(ARRAY_FACTORIES[elementType](values).buffer);
       initializers.push({ name, elementType: ELEMENT_TYPES[elementType], dimensions, data });
       return name;

@@ -1,3 +1,5 @@
+import { NETWORK_BATCH_SIZE } from '../../lib/ocr/network';
+import { addBatch, addLineSequence, type Batch } from './batching';
 import { createGraphBuilder, ELEMENT_TYPES, MICROSOFT_DOMAIN, type GraphBuilder } from './graph-builder';
 import type { Layer, LstmLayer, Neuron } from './layers';
 import { addPreprocessing } from './preprocessing';
@@ -27,8 +29,12 @@ function addConvolution(graph: GraphBuilder, image: string, neurons: Neuron[]): 
   return graph.addNode('Conv', [image, kernelTensor, biases], { pads: [1, 1, 1, 1] });
 }
 
-/** Maps [time, batch, features] to the same layout. The `down` direction returns only its last step. */
-function addLstm(graph: GraphBuilder, sequence: string, { direction, inputSize, gates }: LstmLayer): string {
+/**
+ * Maps `sequences` [time, batch, features] to [time, 1, batch, features]. The `down` direction returns only its
+ * last step. Empty `lengths` mean that no sequence is padded.
+ */
+function addLstm(graph: GraphBuilder, { sequences, lengths }: Batch, layer: LstmLayer): string {
+  const { direction, inputSize, gates } = layer;
   const neurons = [...gates.input, ...gates.output, ...gates.forget, ...gates.cell];
   const hiddenSize = gates.cell.length;
   const addWeights = (start: number, end: number) => {
@@ -42,30 +48,37 @@ function addLstm(graph: GraphBuilder, sequence: string, { direction, inputSize, 
     graph.addConstant('uint8', zeroPoints, [1, neurons.length]),
   ];
   const inputs = [
-    sequence,
+    sequences,
     addWeights(0, inputSize),
     addWeights(inputSize, inputSize + hiddenSize),
     graph.addConstant('float32', [...getBiases(neurons), ...recurrentBiases], [1, 2 * neurons.length]),
-    ...['', '', '', ''], // No sequence lengths, initial states or peepholes.
+    lengths,
+    ...['', '', ''], // No initial states or peepholes.
     ...quantization,
     ...quantization,
   ];
-  const output = graph.addNode(
+  return graph.addNode(
     'DynamicQuantizeLSTM',
     inputs,
     { hidden_size: hiddenSize, direction: direction === 'reverse' ? 'reverse' : 'forward' },
     { domain: MICROSOFT_DOMAIN, outputIndex: direction === 'down' ? 1 : 0 },
   );
-  return graph.addNode('Reshape', [output, graph.addConstant('int64', [-1, 1, hiddenSize])]);
 }
 
-/** Maps [1, features, height, width] to [height, width, features]: each column becomes one sequence. */
-function addColumnSequences(graph: GraphBuilder, image: string): string {
+/** Maps [1, features, height, width] to [width, 1, features], by running `layer` down each column. */
+function addColumnLstm(graph: GraphBuilder, image: string, layer: LstmLayer): string {
   const features = graph.addNode('Squeeze', [image, graph.addConstant('int64', [0])]);
-  return graph.addNode('Transpose', [features], { perm: [1, 2, 0] });
+  const sequences = graph.addNode('Transpose', [features], { perm: [1, 2, 0] });
+  const output = addLstm(graph, { sequences, lengths: '' }, layer);
+  return graph.addNode('Reshape', [output, graph.addConstant('int64', [-1, 1, layer.gates.cell.length])]);
 }
 
-function addSoftmax(graph: GraphBuilder, sequence: string, neurons: Neuron[]): string {
+function addRowLstm(graph: GraphBuilder, batch: Batch, layer: LstmLayer): Batch {
+  const output = addLstm(graph, batch, layer);
+  return { ...batch, sequences: graph.addNode('Squeeze', [output, graph.addConstant('int64', [1])]) };
+}
+
+function addSoftmax(graph: GraphBuilder, features: string, neurons: Neuron[]): string {
   const inputSize = neurons[0].weights.length;
   // ONNX Runtime folds the cast and the scaling into one constant when it loads the model.
   const storedWeights = graph.addConstant('int8', getWeightMatrix(neurons, 0, inputSize), [
@@ -76,12 +89,12 @@ function addSoftmax(graph: GraphBuilder, sequence: string, neurons: Neuron[]): s
     graph.addNode('Cast', [storedWeights], { to: ELEMENT_TYPES.float32 }),
     graph.addConstant('float32', getScales(neurons)),
   ]);
-  const features = graph.addNode('Flatten', [sequence]);
   const logits = graph.addNode('Gemm', [features, weights, graph.addConstant('float32', getBiases(neurons))]);
   return graph.addNode('Softmax', [logits]);
 }
 
-function addLayer(graph: GraphBuilder, input: string, layer: Layer): string {
+/** Adds a layer that takes one line at a time. */
+function addLineLayer(graph: GraphBuilder, input: string, layer: Layer): string {
   switch (layer.type) {
     case 'input':
       return addPreprocessing(graph, input, layer.height);
@@ -95,22 +108,43 @@ function addLayer(graph: GraphBuilder, input: string, layer: Layer): string {
       ]);
     }
     case 'lstm':
-      return addLstm(graph, layer.direction === 'down' ? addColumnSequences(graph, input) : input, layer);
+      return addColumnLstm(graph, input, layer);
     case 'softmax':
       return addSoftmax(graph, input, layer.neurons);
   }
 }
 
-/** Returns an ONNX model that maps the RGBA `pixels` of a line to a `NetworkOutput`. */
-export function buildModel(name: string, layers: Layer[]): Uint8Array {
-  const graph = createGraphBuilder();
-  const pixels = graph.addInput('pixels', 'uint8');
-  const distributions = layers.reduce((input, layer) => addLayer(graph, input, layer), pixels);
+function addOutputs(graph: GraphBuilder, distributions: string, line: number): void {
   const codes = graph.addNode('ArgMax', [distributions], { axis: 1, keepdims: 0 });
   const probabilities = graph.addNode('ReduceMax', [distributions, graph.addConstant('int64', [1])], {
     keepdims: 0,
   });
-  graph.setOutput('codes', 'int32', graph.addNode('Cast', [codes], { to: ELEMENT_TYPES.int32 }));
-  graph.setOutput('probabilities', 'float32', probabilities);
+  graph.setOutput(`codes${line}`, 'int32', graph.addNode('Cast', [codes], { to: ELEMENT_TYPES.int32 }));
+  graph.setOutput(`probabilities${line}`, 'float32', probabilities);
+}
+
+function isRowLstm(layer: Layer): layer is LstmLayer {
+  return layer.type === 'lstm' && layer.direction !== 'down';
+}
+
+/** Returns an ONNX model that maps the RGBA pixels of `NETWORK_BATCH_SIZE` lines to their `NetworkOutput`s. */
+export function buildModel(name: string, layers: Layer[]): Uint8Array {
+  const graph = createGraphBuilder();
+  const addLineLayers = (input: string, lineLayers: Layer[]) =>
+    lineLayers.reduce((value, layer) => addLineLayer(graph, value, layer), input);
+  const leadingLayers = layers.slice(0, layers.findIndex(isRowLstm));
+  const rowLstms = layers.filter(isRowLstm);
+  const trailingLayers = layers.slice(leadingLayers.length + rowLstms.length);
+  const lines = [...Array(NETWORK_BATCH_SIZE).keys()];
+
+  const sequences = lines.map((line) =>
+    addLineLayers(graph.addInput(`pixels${line}`, 'uint8'), leadingLayers),
+  );
+  const batch = rowLstms.reduce(
+    (input, layer) => addRowLstm(graph, input, layer),
+    addBatch(graph, sequences),
+  );
+  for (const line of lines)
+    addOutputs(graph, addLineLayers(addLineSequence(graph, batch, line), trailingLayers), line);
   return graph.encodeModel(name);
 }

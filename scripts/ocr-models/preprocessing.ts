@@ -15,9 +15,9 @@ const BLACK_COVERAGE = 0.8;
 
 /** Converts RGBA bytes [height, width, 4] to their green channel [1, 1, targetHeight, scaled width]. */
 function addScaledImage(graph: GraphBuilder, pixels: string, targetHeight: number): string {
-  const green = graph.addNode('Gather', [pixels, graph.addConstant('int64', [GREEN_OFFSET], [])], {
-    axis: 2,
-  });
+  // Gathering along the last axis would copy one byte at a time.
+  const channels = graph.addNode('Transpose', [pixels], { perm: [2, 0, 1] });
+  const green = graph.addNode('Gather', [channels, graph.addConstant('int64', [GREEN_OFFSET], [])]);
   const levels = graph.addNode('Cast', [green], { to: ELEMENT_TYPES.float32 });
   const image = graph.addNode('Unsqueeze', [levels, graph.addConstant('int64', [0, 1])]);
   return graph.addNode(
@@ -51,9 +51,11 @@ export function addPreprocessing(graph: GraphBuilder, pixels: string, targetHeig
   const ink = addUpperEnvelope(graph, darkness, Math.round(INK_RADIUS * targetHeight));
   const coverage = graph.addNode('Div', [darkness, graph.addNode('Max', [ink, addScalar(MIN_CONTRAST)])]);
   const scaledCoverage = graph.addNode('Mul', [coverage, addScalar(2 / BLACK_COVERAGE)]);
-  return graph.addNode('Clip', [
+  const levels = graph.addNode('Clip', [
     graph.addNode('Sub', [addScalar(1), scaledCoverage]),
     addScalar(-1),
     addScalar(1),
   ]);
+  // The shape is unchanged. Stating it lets ONNX Runtime choose faster kernels for the next layers.
+  return graph.addNode('Reshape', [levels, graph.addConstant('int64', [1, 1, targetHeight, -1])]);
 }
