@@ -1,4 +1,4 @@
-import { normalizeWord, restoreHyphen } from './normalization';
+import { curlApostrophes, isSetInCurlyQuotes, normalizeWord, restoreHyphen } from './normalization';
 
 it.each([
   ['el', 'ψω\u00b5ί', 'ψω\u03bcί'],
@@ -29,4 +29,20 @@ it.each([
   ['then—', 'then—'],
 ])('restores the hyphen of %s as %s', (text, expectedText) => {
   expect(restoreHyphen(text)).toBe(expectedText);
+});
+
+it.each([
+  ["“You'll see,” she said.", true],
+  ['"You’ll see," she said.', false],
+  ["It's late.", false],
+])('tells whether %s is set in curly quotes', (pageText, expected) => {
+  expect(isSetInCurlyQuotes(pageText)).toBe(expected);
+});
+
+it.each([
+  ["shouldn't've", 'shouldn’t’ve'],
+  ["l'été", 'l’été'],
+  ["5'10", "5'10"],
+])('curls the apostrophes of %s as %s', (text, expectedText) => {
+  expect(curlApostrophes(text)).toBe(expectedText);
 });

@@ -50,3 +50,18 @@ export function normalizeWord(text: string, language: OcrLanguage, startsLine: b
 export function restoreHyphen(text: string): string {
   return text.replace(/([a-zß-ÿĀ-žά-ώа-џ])[.:]?$/, '$1-');
 }
+
+const CURLY_QUOTES = /[‘’“”]/g;
+const STRAIGHT_QUOTES = /['"]/g;
+/** Between two Latin, Greek or Cyrillic letters. */
+const STRAIGHT_APOSTROPHE = /([A-Za-zÀ-ӿ])'(?=[A-Za-zÀ-ӿ])/g;
+
+/** A page is set in one style of quotation marks, but the networks read some curly ones as straight. */
+export function isSetInCurlyQuotes(pageText: string): boolean {
+  const countMatches = (pattern: RegExp) => pageText.match(pattern)?.length ?? 0;
+  return countMatches(CURLY_QUOTES) > countMatches(STRAIGHT_QUOTES);
+}
+
+export function curlApostrophes(text: string): string {
+  return text.replace(STRAIGHT_APOSTROPHE, '$1’');
+}

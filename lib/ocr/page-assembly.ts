@@ -2,6 +2,7 @@ import { clamp } from '../vision/geometry/statistics';
 import type { Size } from '../vision/geometry/types';
 import { computePageConfidence } from './confidence';
 import { selectTextLines } from './line-filter';
+import { curlApostrophes, isSetInCurlyQuotes } from './normalization';
 import { findParagraphStarts } from './paragraphs';
 import { orderLines } from './reading-order';
 import type { Row } from './rows';
@@ -33,10 +34,20 @@ function buildBlock(
   };
 }
 
+function unifyApostrophes(lines: RecognizedLine[]): RecognizedLine[] {
+  if (!isSetInCurlyQuotes(lines.map(({ words }) => joinWords(words)).join('\n'))) return lines;
+  return lines.map((line) => ({
+    ...line,
+    words: line.words.map((word) =>
+      word.text.includes("'") ? { ...word, text: curlApostrophes(word.text) } : word,
+    ),
+  }));
+}
+
 /** Drops the `lines` that are not text, and returns the rest as blocks in reading order. */
 export function assemblePage(lines: RecognizedLine[], page: Size): RecognitionResult {
   const textLines = selectTextLines(lines);
-  const columns = orderLines(textLines);
+  const columns = orderLines(unifyApostrophes(textLines));
   const paragraphStarts = findParagraphStarts(columns);
   return {
     blocks: columns.flat().map((row, index) => buildBlock(row, paragraphStarts[index], page)),
