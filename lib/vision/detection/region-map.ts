@@ -42,43 +42,58 @@ export function getRegionIndex({ width, height }: Size, x: number, y: number): n
   return clamp((y / REGION_STRIDE) | 0, 0, height - 1) * width + clamp((x / REGION_STRIDE) | 0, 0, width - 1);
 }
 
-function subsampleCells(cells: CellImage): CellImage {
-  const width = Math.ceil(cells.width / REGION_STRIDE);
-  const height = Math.ceil(cells.height / REGION_STRIDE);
-  const [lightness, redness, blueness, roughness, ink] = [
-    cells.lightness,
-    cells.redness,
-    cells.blueness,
-    cells.roughness,
-    cells.ink,
-  ].map((channel) => {
-    const values = new Float32Array(width * height);
-    for (let y = 0, index = 0; y < height; y++) {
-      const rowStart = y * cells.width * REGION_STRIDE;
-      for (let x = 0; x < width; x++) values[index++] = channel[rowStart + x * REGION_STRIDE];
-    }
-    return values;
-  });
-  return { width, height, lightness, redness, blueness, roughness, ink };
+function subsampleChannel(
+  channel: Float32Array,
+  cellColumnCount: number,
+  { width, height }: Size,
+): Float32Array {
+  const values = new Float32Array(width * height);
+  for (let y = 0, index = 0; y < height; y++) {
+    const rowStart = y * cellColumnCount * REGION_STRIDE;
+    for (let x = 0; x < width; x++) values[index++] = channel[rowStart + x * REGION_STRIDE];
+  }
+  return values;
 }
 
-function computeStepCosts({ width, height, lightness, redness, blueness, roughness }: CellImage): StepCosts {
-  const [fromLeft, fromAbove] = [1, width].map((stride) => {
-    const costs = new Float32Array(width * height);
-    for (let index = stride; index < width * height; index++) {
-      const lightnessStep = lightness[index] - lightness[index - stride];
-      const rednessStep = redness[index] - redness[index - stride];
-      const bluenessStep = blueness[index] - blueness[index - stride];
-      const contrast = Math.sqrt(
-        lightnessStep * lightnessStep + rednessStep * rednessStep + bluenessStep * bluenessStep,
-      );
-      const cost = contrast - FREE_CONTRAST - FREE_ROUGHNESS_SHARE * roughness[index];
-      if (cost > 0) costs[index] = cost < MAX_STEP_COST ? cost : MAX_STEP_COST;
-    }
-    return costs;
-  });
+function subsampleCells(cells: CellImage): CellImage {
+  const size = {
+    width: Math.ceil(cells.width / REGION_STRIDE),
+    height: Math.ceil(cells.height / REGION_STRIDE),
+  };
+  return {
+    ...size,
+    lightness: subsampleChannel(cells.lightness, cells.width, size),
+    redness: subsampleChannel(cells.redness, cells.width, size),
+    blueness: subsampleChannel(cells.blueness, cells.width, size),
+    roughness: subsampleChannel(cells.roughness, cells.width, size),
+    ink: subsampleChannel(cells.ink, cells.width, size),
+  };
+}
+
+/** Returns the cost of the step to each entry from the one `stride` before it. */
+function computeAxisCosts(
+  { lightness, redness, blueness, roughness }: CellImage,
+  stride: number,
+): Float32Array {
+  const costs = new Float32Array(lightness.length);
+  for (let index = stride, end = costs.length; index < end; index++) {
+    const lightnessStep = lightness[index] - lightness[index - stride];
+    const rednessStep = redness[index] - redness[index - stride];
+    const bluenessStep = blueness[index] - blueness[index - stride];
+    const contrast = Math.sqrt(
+      lightnessStep * lightnessStep + rednessStep * rednessStep + bluenessStep * bluenessStep,
+    );
+    const cost = contrast - FREE_CONTRAST - FREE_ROUGHNESS_SHARE * roughness[index];
+    if (cost > 0) costs[index] = cost < MAX_STEP_COST ? cost : MAX_STEP_COST;
+  }
+  return costs;
+}
+
+function computeStepCosts(entries: CellImage): StepCosts {
+  const { width, height } = entries;
+  const fromLeft = computeAxisCosts(entries, 1);
   for (let rowStart = 0; rowStart < width * height; rowStart += width) fromLeft[rowStart] = Infinity;
-  return { width, height, fromLeft, fromAbove };
+  return { width, height, fromLeft, fromAbove: computeAxisCosts(entries, width) };
 }
 
 /** Returns the cost of the cheapest path to each entry from one where `isSource` is 1, by raster sweeps. */

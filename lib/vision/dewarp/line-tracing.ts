@@ -71,6 +71,10 @@ function findLineCenters(profile: Int32Array, linePitch: number): number[] {
   return centers;
 }
 
+function startLine(center: number, strip: number): TracedLine {
+  return { firstStrip: strip, centers: [center], slope: 0 };
+}
+
 /** Appends `center`, `stepCount` strips after the last one, and interpolates the strips between. */
 function extendLine(line: TracedLine, center: number, stepCount: number): void {
   const last = line.centers[line.centers.length - 1];
@@ -79,32 +83,40 @@ function extendLine(line: TracedLine, center: number, stepCount: number): void {
   line.slope += (step - line.slope) * SLOPE_UPDATE_RATE;
 }
 
-/** Links the centres of neighbouring strips. Both the open lines and the centres are ordered from the top. */
+/**
+ * Extends `openLines` with the `centers` of `strip`, and starts a line at each other centre. Returns the lines
+ * that the next strip may extend. All three lists are ordered from the top.
+ */
+function linkStrip(
+  openLines: TracedLine[],
+  centers: number[],
+  strip: number,
+  maxLinkError: number,
+): TracedLine[] {
+  const nextOpenLines: TracedLine[] = [];
+  let centerIndex = 0;
+  for (let index = 0; index < openLines.length; index++) {
+    const line = openLines[index];
+    const stepCount = strip + 1 - line.firstStrip - line.centers.length;
+    const expectedCenter = line.centers[line.centers.length - 1] + line.slope * stepCount;
+    while (centerIndex < centers.length && centers[centerIndex] < expectedCenter - maxLinkError)
+      nextOpenLines.push(startLine(centers[centerIndex++], strip));
+    const isLinked = centerIndex < centers.length && centers[centerIndex] <= expectedCenter + maxLinkError;
+    if (isLinked) extendLine(line, centers[centerIndex++], stepCount);
+    if (isLinked || stepCount <= MAX_SKIPPED_STRIP_COUNT) nextOpenLines.push(line);
+  }
+  while (centerIndex < centers.length) nextOpenLines.push(startLine(centers[centerIndex++], strip));
+  return nextOpenLines;
+}
+
 function linkCenters(centersByStrip: number[][], maxLinkError: number): TracedLine[] {
   const lines: TracedLine[] = [];
   let openLines: TracedLine[] = [];
-  centersByStrip.forEach((centers, strip) => {
-    const nextOpenLines: TracedLine[] = [];
-    let centerIndex = 0;
-    const startLinesAbove = (limit: number) => {
-      for (; centerIndex < centers.length && centers[centerIndex] < limit; centerIndex++) {
-        const line = { firstStrip: strip, centers: [centers[centerIndex]], slope: 0 };
-        lines.push(line);
-        nextOpenLines.push(line);
-      }
-    };
-    for (let index = 0; index < openLines.length; index++) {
-      const line = openLines[index];
-      const stepCount = strip + 1 - line.firstStrip - line.centers.length;
-      const expectedCenter = line.centers[line.centers.length - 1] + line.slope * stepCount;
-      startLinesAbove(expectedCenter - maxLinkError);
-      const isLinked = centerIndex < centers.length && centers[centerIndex] <= expectedCenter + maxLinkError;
-      if (isLinked) extendLine(line, centers[centerIndex++], stepCount);
-      if (isLinked || stepCount <= MAX_SKIPPED_STRIP_COUNT) nextOpenLines.push(line);
-    }
-    startLinesAbove(Infinity);
-    openLines = nextOpenLines;
-  });
+  for (let strip = 0; strip < centersByStrip.length; strip++) {
+    openLines = linkStrip(openLines, centersByStrip[strip], strip, maxLinkError);
+    for (let index = 0; index < openLines.length; index++)
+      if (openLines[index].firstStrip === strip) lines.push(openLines[index]);
+  }
   return lines;
 }
 

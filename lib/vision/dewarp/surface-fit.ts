@@ -16,6 +16,11 @@ const WARM_ITERATION_COUNT = 2;
 /** The largest change of one pose parameter in one iteration. */
 const MAX_POSE_STEP = 0.3;
 const DERIVATIVE_STEP = 1e-4;
+const PROBE_STEPS = [
+  [DERIVATIVE_STEP, 0, 0],
+  [0, DERIVATIVE_STEP, 0],
+  [0, 0, DERIVATIVE_STEP],
+];
 /** The residuals, in deviations, at which a constraint's weight is halved in the last iteration. */
 const HORIZONTAL_OUTLIER_SCALE = 1;
 const VERTICAL_OUTLIER_SCALE = 3;
@@ -121,21 +126,27 @@ function computeWeightedDot(first: Float64Array, second: Float64Array, weights: 
   return sum;
 }
 
-/** Takes one Gauss-Newton step with numerical derivatives.  */
-function applyGaussNewtonStep(problem: FitProblem, pose: CameraPose, weights: Float64Array): CameraPose {
-  const axes = [0, 1, 2];
-  const { residuals } = evaluatePose(problem, pose, weights);
-  const derivatives = axes.map((axis) => {
-    const probe = offsetPose(
-      pose,
-      axes.map((other) => (other === axis ? DERIVATIVE_STEP : 0)),
-    );
-    const derivative = evaluatePose(problem, probe, weights).residuals;
-    for (let index = 0; index < derivative.length; index++) {
+/** Returns the derivatives of the residuals by each of the pose's three parameters. */
+function computeDerivatives(
+  problem: FitProblem,
+  pose: CameraPose,
+  weights: Float64Array,
+  residuals: Float64Array,
+) {
+  const derivatives: Float64Array[] = [];
+  for (const probeStep of PROBE_STEPS) {
+    const derivative = evaluatePose(problem, offsetPose(pose, probeStep), weights).residuals;
+    for (let index = 0; index < derivative.length; index++)
       derivative[index] = (derivative[index] - residuals[index]) / DERIVATIVE_STEP;
-    }
-    return derivative;
-  });
+    derivatives.push(derivative);
+  }
+  return derivatives;
+}
+
+/** Takes one Gauss-Newton step with numerical derivatives. */
+function applyGaussNewtonStep(problem: FitProblem, pose: CameraPose, weights: Float64Array): CameraPose {
+  const { residuals } = evaluatePose(problem, pose, weights);
+  const derivatives = computeDerivatives(problem, pose, weights, residuals);
   const normalMatrix = derivatives.map((first) =>
     derivatives.map((second) => computeWeightedDot(first, second, weights)),
   );

@@ -124,12 +124,13 @@ function drawPrintArea(lines: Point[][], size: Size): Mask {
 
 /** Returns the region that reflects the most light. Squaring favours a white margin over a larger picture. */
 function findMainRegion(regions: Region[], { background }: CellGrid): Region {
-  const scores = regions.map(({ cells }) => {
+  const scores: number[] = [];
+  for (const { cells } of regions) {
     let score = 0;
     for (let index = 0; index < cells.length; index++)
       score += background[cells[index]] * background[cells[index]];
-    return score;
-  });
+    scores.push(score);
+  }
   return regions[scores.indexOf(Math.max(...scores))];
 }
 
