@@ -85,7 +85,7 @@ export function createMeshVertices(skia: SkiaApi, mesh: PageMesh, photoSize: Siz
 }
 
 /** Returns `photo` as a shader that is transparent outside it. The caller disposes the shader. */
-export function createPhotoShader(photo: SkImage, { sourcePoints }: PageMesh) {
+export function createPhotoShader(photo: SkImage, { sourcePoints }: PageMesh, filterMode: FilterMode) {
   // Decal doubles the cost of a pixel, so it is used only when the mesh leaves the photo.
   const leavesPhoto = sourcePoints.some(
     ({ x, y }) =>
@@ -95,20 +95,22 @@ export function createPhotoShader(photo: SkImage, { sourcePoints }: PageMesh) {
       y > 1 + OVERHANG_TOLERANCE,
   );
   const tileMode = leavesPhoto ? TileMode.Decal : TileMode.Clamp;
-  return photo.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.None);
+  return photo.makeShaderOptions(tileMode, tileMode, filterMode, MipmapMode.None);
 }
 
-/** Draws `viewport` of the flat page in the photo's colours. What lies outside the photo is left undrawn. */
+/** Draws `viewport` of the flat page in the photo's colours. It is transparent outside the photo. */
 export function drawFlatPage(
   skia: SkiaApi,
   canvas: SkCanvas,
   photo: SkImage,
   mesh: PageMesh,
   viewport: PageViewport,
+  { blendMode = BlendMode.SrcOver, filterMode = FilterMode.Linear } = {},
 ): void {
   withResources((track) => {
     const paint = track(skia.Paint());
-    paint.setShader(track(createPhotoShader(photo, mesh)));
+    paint.setShader(track(createPhotoShader(photo, mesh, filterMode)));
+    paint.setBlendMode(blendMode);
     applyViewport(canvas, viewport);
     canvas.drawVertices(track(createMeshVertices(skia, mesh, getImageSize(photo))), BlendMode.Src, paint);
   });
@@ -120,9 +122,10 @@ export function readFlatPage(
   photo: SkImage,
   mesh: PageMesh,
   viewport: PageViewport,
+  filterMode = FilterMode.Linear,
 ): RgbaImage {
   return renderPixels(skia, viewport.size, (canvas) => {
     canvas.clear(skia.Color('transparent'));
-    drawFlatPage(skia, canvas, photo, mesh, viewport);
+    drawFlatPage(skia, canvas, photo, mesh, viewport, { blendMode: BlendMode.Src, filterMode });
   });
 }

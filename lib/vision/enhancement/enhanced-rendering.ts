@@ -14,6 +14,7 @@ import { withResources } from '../images/resources';
 import {
   BlendMode,
   ClipOp,
+  FilterMode,
   type SkCanvas,
   type SkiaApi,
   type SkImage,
@@ -68,7 +69,7 @@ export function renderEnhancedPage(
 
   return withResources((track) => {
     const paint = track(skia.Paint());
-    paint.setShader(track(createPhotoShader(photo, mesh)));
+    paint.setShader(track(createPhotoShader(photo, mesh, FilterMode.Linear)));
     paint.setBlendMode(BlendMode.Src);
 
     function drawZone(canvas: SkCanvas, zone: ToneZone, meshParts: SkVertices[]): void {
