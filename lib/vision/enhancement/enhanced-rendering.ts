@@ -5,7 +5,7 @@ import {
   readFlatPage,
   type PageViewport,
 } from '../dewarp/mesh-rendering';
-import { createMeshTiles, findOverlappedTiles } from '../dewarp/mesh-tiles';
+import { createMeshTiles, findTouchedTiles } from '../dewarp/mesh-tiles';
 import type { PageMesh } from '../dewarp/types';
 import { WHOLE_PAGE } from '../geometry/box';
 import type { Box, Size } from '../geometry/types';
@@ -86,7 +86,7 @@ export function renderEnhancedPage(
       applyViewport(canvas, viewport);
       const tiles = createMeshTiles(skia, mesh, photoSize).map(track);
       for (const zone of printZones) {
-        const zoneTiles = findOverlappedTiles(zone.boxes, gridSize).map((tileIndex) => tiles[tileIndex]);
+        const zoneTiles = findTouchedTiles(zone.boxes, gridSize).map((tileIndex) => tiles[tileIndex]);
         drawZone(canvas, zone, zoneTiles);
       }
       if (pictureZone)
