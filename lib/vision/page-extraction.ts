@@ -19,12 +19,12 @@ import { clamp } from './geometry/statistics';
 import type { Box, MarginCrop, PageGeometry, Point, Quad, Size } from './geometry/types';
 import { fitSize, getImageSize, renderImage, renderOpaqueImage, type RgbaImage } from './images/rendering';
 import { withResources } from './images/resources';
-import { FilterMode, type SkiaApi, type SkImage } from './images/skia';
+import type { SkiaApi, SkImage } from './images/skia';
 
 /** The smallest page, as a fraction of its photo. */
 const MIN_PAGE_AREA = 0.002;
-/** The page's length in pixels in the reduced photo that tracing and analysis read. */
-const REDUCED_PAGE_SIDE = 640;
+/** The page's length in pixels in the reduced photo that tracing and analysis read. With fewer, thin rules alias. */
+const REDUCED_PAGE_SIDE = 720;
 /** The page's length in pixels at the scale of `renderPageRegion`: enough to recognize its text. */
 const READABLE_PAGE_SIDE = 1600;
 
@@ -79,7 +79,7 @@ export function flattenPage(skia: SkiaApi, photo: SkImage, geometry: PageGeometr
       mesh,
       size,
       textLines: page.textLines,
-      colorPreview: readFlatPage(skia, reducedPhoto, mesh, previewViewport, FilterMode.Nearest),
+      colorPreview: readFlatPage(skia, reducedPhoto, mesh, previewViewport),
     };
   });
 }

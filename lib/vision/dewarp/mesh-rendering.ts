@@ -85,7 +85,7 @@ export function createMeshVertices(skia: SkiaApi, mesh: PageMesh, photoSize: Siz
 }
 
 /** Returns `photo` as a shader that is transparent outside it. The caller disposes the shader. */
-export function createPhotoShader(photo: SkImage, { sourcePoints }: PageMesh, filterMode: FilterMode) {
+export function createPhotoShader(photo: SkImage, { sourcePoints }: PageMesh) {
   // Decal doubles the cost of a pixel, so it is used only when the mesh leaves the photo.
   const leavesPhoto = sourcePoints.some(
     ({ x, y }) =>
@@ -95,7 +95,7 @@ export function createPhotoShader(photo: SkImage, { sourcePoints }: PageMesh, fi
       y > 1 + OVERHANG_TOLERANCE,
   );
   const tileMode = leavesPhoto ? TileMode.Decal : TileMode.Clamp;
-  return photo.makeShaderOptions(tileMode, tileMode, filterMode, MipmapMode.None);
+  return photo.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.None);
 }
 
 /** Draws `viewport` of the flat page in the photo's colours. It is transparent outside the photo. */
@@ -105,11 +105,11 @@ export function drawFlatPage(
   photo: SkImage,
   mesh: PageMesh,
   viewport: PageViewport,
-  { blendMode = BlendMode.SrcOver, filterMode = FilterMode.Linear } = {},
+  blendMode = BlendMode.SrcOver,
 ): void {
   withResources((track) => {
     const paint = track(skia.Paint());
-    paint.setShader(track(createPhotoShader(photo, mesh, filterMode)));
+    paint.setShader(track(createPhotoShader(photo, mesh)));
     paint.setBlendMode(blendMode);
     applyViewport(canvas, viewport);
     canvas.drawVertices(track(createMeshVertices(skia, mesh, getImageSize(photo))), BlendMode.Src, paint);
@@ -122,10 +122,9 @@ export function readFlatPage(
   photo: SkImage,
   mesh: PageMesh,
   viewport: PageViewport,
-  filterMode = FilterMode.Linear,
 ): RgbaImage {
   return renderPixels(skia, viewport.size, (canvas) => {
     canvas.clear(skia.Color('transparent'));
-    drawFlatPage(skia, canvas, photo, mesh, viewport, { blendMode: BlendMode.Src, filterMode });
+    drawFlatPage(skia, canvas, photo, mesh, viewport, BlendMode.Src);
   });
 }

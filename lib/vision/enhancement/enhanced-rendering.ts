@@ -14,7 +14,6 @@ import { withResources } from '../images/resources';
 import {
   BlendMode,
   ClipOp,
-  FilterMode,
   type SkCanvas,
   type SkiaApi,
   type SkImage,
@@ -69,7 +68,7 @@ export function renderEnhancedPage(
 
   return withResources((track) => {
     const paint = track(skia.Paint());
-    paint.setShader(track(createPhotoShader(photo, mesh, FilterMode.Linear)));
+    paint.setShader(track(createPhotoShader(photo, mesh)));
     paint.setBlendMode(BlendMode.Src);
 
     function drawZone(canvas: SkCanvas, zone: ToneZone, meshParts: SkVertices[]): void {
