@@ -178,6 +178,35 @@ describe('enhancement', () => {
     expect(getDarkestLevel(page, { x: 0, y: 0.8, width: 1, height: 0.2 })).toBe(255);
   });
 
+  it('keeps the part of a picture that a pale stripe cuts off at the border', () => {
+    const picture = { x: 0.2, y: 0.5, width: 0.7, height: 0.3, color: '#505050' };
+    const borderPart = { ...picture, x: 0, y: 0.55, width: 0.175, height: 0.12 };
+
+    const page = scanMarks([...createTextMarks(10), picture, borderPart]);
+
+    expect(getLevelAt(page, 0.08, 0.6)).toBeLessThan(128);
+  });
+
+  it('keeps the ends of a dark band with light text', () => {
+    const band = { x: 0, y: 0.405, width: 1, height: 0.07 };
+    const lightText = createTextMarks(12)
+      .filter(({ x, y }) => y > band.y && x > 0.18 && x < 0.82)
+      .map((mark) => ({ ...mark, color: '#e0d6c0' }));
+
+    const page = scanMarks([...createTextMarks(8), band, ...lightText]);
+
+    expect(Math.max(getLevelAt(page, 0.05, 0.44), getLevelAt(page, 0.94, 0.44))).toBeLessThan(128);
+  });
+
+  it('erases a finger in the margin beside a picture', () => {
+    const picture = { x: 0.2, y: 0.5, width: 0.6, height: 0.3, color: '#505050' };
+    const finger = { x: 0.88, y: 0.6, width: 0.12, height: 0.08, color: '#a07050' };
+
+    const page = scanMarks([...createTextMarks(10), picture, finger]);
+
+    expect(getDarkestLevel(page, finger)).toBe(255);
+  });
+
   it('keeps a page of faint text legible', () => {
     const page = scanMarks(FULL_TEXT.map((mark) => ({ ...mark, color: '#a09888' })));
 

@@ -10,6 +10,7 @@ import {
   fillRegion,
   findRegions,
   findSolidAreas,
+  growBox,
   invertMask,
   subtractMask,
   uniteMasks,
@@ -110,12 +111,30 @@ function isOcclusion(region: Region, grid: CellGrid, paper: Mask): boolean {
   return measureDetail(region, grid, paper) <= MAX_OCCLUSION_DETAIL_FRACTION;
 }
 
+/** Returns whether `box` is one end of a band that is printed across the page, clear of its top and bottom. */
+function isEndOfBand(box: Box, darkCells: Mask, { width, height }: Size): boolean {
+  if (box.y <= BORDER_BAND_WIDTH || box.y + box.height >= height - BORDER_BAND_WIDTH) return false;
+  const middleRow = box.y + (box.height >> 1);
+  return !darkCells.subarray(middleRow * width, (middleRow + 1) * width).includes(0);
+}
+
+/** Returns whether `box` touches `picture` and continues it to one side, as a part cut off by a pale stripe does. */
+function continuesPicture(box: Box, picture: Box): boolean {
+  const { x, y, width, height } = growBox(picture, 1);
+  const touches =
+    box.x <= x + width && box.x + box.width >= x && box.y <= y + height && box.y + box.height >= y;
+  const isWithinRows = box.y >= y && box.y + box.height <= y + height;
+  const isWithinColumns = box.x >= x && box.x + box.width <= x + width;
+  return touches && (isWithinRows || isWithinColumns);
+}
+
 /** Sorts what is not paper into pictures, which are kept, and occlusions, which are erased. */
 export function classifyNonPaperRegions(
   grid: CellGrid,
   { paper, text, printArea, paperBrightness }: PaperEstimate,
 ): NonPaperRegions {
-  const marks = subtractMask(findDarkCells(grid.darkest, paperBrightness), text);
+  const darkCells = findDarkCells(grid.darkest, paperBrightness);
+  const marks = subtractMask(darkCells, text);
   const band = uniteMasks(
     drawBorderBand(grid, BORDER_BAND_WIDTH),
     dilateMask(grid.outside, grid, BORDER_BAND_WIDTH),
@@ -136,13 +155,22 @@ export function classifyNonPaperRegions(
   const texturedPictures = findSolidAreas(subtractMask(marks, invertMask(printArea)), grid, MIN_SOLID_SIDE);
   const objects = uniteMasks(subtractMask(marks, paper), texturedPictures);
   // Without the band, a finger and a picture are separate regions even when a sliver of desk joins them.
-  const pictureBoxes: Box[] = [];
-  for (const region of findRegions(subtractMask(objects, band), grid)) {
-    const { box, cells } = region;
-    if (cells.length < MIN_OBJECT_CELL_COUNT || Math.min(box.width, box.height) < MIN_OBJECT_SIDE) continue;
-    if (countCellsInMask(region, bandEdge) > 0 && isOcclusion(region, grid, paper))
-      fillRegion(occlusions, region, 1);
-    else pictureBoxes.push(extendToBorder(growPictureBox(box, marks, grid), grid));
+  const regions = findRegions(subtractMask(objects, band), grid).filter(
+    ({ box, cells }) =>
+      cells.length >= MIN_OBJECT_CELL_COUNT && Math.min(box.width, box.height) >= MIN_OBJECT_SIDE,
+  );
+  const candidates = regions.filter(
+    (region) => countCellsInMask(region, bandEdge) > 0 && isOcclusion(region, grid, paper),
+  );
+  const getPictureBox = ({ box }: Region) => extendToBorder(growPictureBox(box, marks, grid), grid);
+  const certainBoxes = regions.filter((region) => !candidates.includes(region)).map(getPictureBox);
+  const pictureBoxes = [...certainBoxes];
+  for (const region of candidates) {
+    const { box } = region;
+    if (isEndOfBand(box, darkCells, grid)) pictureBoxes.push({ ...box, x: 0, width: grid.width });
+    else if (certainBoxes.some((picture) => continuesPicture(box, picture)))
+      pictureBoxes.push(getPictureBox(region));
+    else fillRegion(occlusions, region, 1);
   }
   const keptCells = uniteMasks(text, drawBoxes(pictureBoxes, grid));
   return { pictureBoxes, occlusions: subtractMask(dilateMask(occlusions, grid, ERASURE_PADDING), keptCells) };
