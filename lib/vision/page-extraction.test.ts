@@ -207,6 +207,29 @@ describe('enhancement', () => {
     expect(getDarkestLevel(page, finger)).toBe(255);
   });
 
+  it.each([0.6, 0.63])('does not take a finger at y=%d on ruled paper for a printed band', (y) => {
+    const rules = Array.from({ length: 28 }, (_, index) => ({
+      x: 0,
+      y: 0.105 + 0.03 * index,
+      width: 1,
+      height: 0.002,
+      color: '#7080a0',
+    }));
+    const finger = { x: 0.88, y, width: 0.12, height: 0.08, color: '#a07050' };
+
+    const page = scanMarks([...rules, ...createTextMarks(10), finger]);
+
+    expect(getLevelAt(page, 0.96, y + 0.04)).toBe(255);
+  });
+
+  it('keeps the text in a white box on reddish paper', () => {
+    const box = { x: 0.25, y: 0.35, width: 0.5, height: 0.2, color: 'white' };
+
+    const page = scanMarks([box, ...FULL_TEXT], { paperColor: 'rgb(255,140,190)' });
+
+    expect(getDarkestLevel(page, { x: 0.4, y: 0.42, width: 0.2, height: 0.06 })).toBeLessThan(100);
+  });
+
   it('keeps a page of faint text legible', () => {
     const page = scanMarks(FULL_TEXT.map((mark) => ({ ...mark, color: '#a09888' })));
 

@@ -136,6 +136,10 @@ export function convertToLuminance(
   }
   const ratio = luminanceSum / greenSum;
   const luminance = new Float32Array(brightness.length);
-  for (let cell = 0, end = luminance.length; cell < end; cell++) luminance[cell] = brightness[cell] * ratio;
+  for (let cell = 0, end = luminance.length; cell < end; cell++) {
+    const level = brightness[cell] * ratio;
+    // A white area on reddish paper would exceed the range.
+    luminance[cell] = level < 255 ? level : 255;
+  }
   return luminance;
 }

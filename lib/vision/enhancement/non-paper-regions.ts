@@ -114,8 +114,9 @@ function isOcclusion(region: Region, grid: CellGrid, paper: Mask): boolean {
 /** Returns whether `box` is one end of a band that is printed across the page, clear of its top and bottom. */
 function isEndOfBand(box: Box, darkCells: Mask, { width, height }: Size): boolean {
   if (box.y <= BORDER_BAND_WIDTH || box.y + box.height >= height - BORDER_BAND_WIDTH) return false;
-  const middleRow = box.y + (box.height >> 1);
-  return !darkCells.subarray(middleRow * width, (middleRow + 1) * width).includes(0);
+  // The middle half of the rows: a rule is dark across the page too, but only in one row.
+  const inset = box.height >> 2;
+  return !darkCells.subarray((box.y + inset) * width, (box.y + box.height - inset) * width).includes(0);
 }
 
 /** Returns whether `box` touches `picture` and continues it to one side, as a part cut off by a pale stripe does. */
@@ -159,16 +160,18 @@ export function classifyNonPaperRegions(
     ({ box, cells }) =>
       cells.length >= MIN_OBJECT_CELL_COUNT && Math.min(box.width, box.height) >= MIN_OBJECT_SIDE,
   );
-  const candidates = regions.filter(
+  const occlusionCandidates = regions.filter(
     (region) => countCellsInMask(region, bandEdge) > 0 && isOcclusion(region, grid, paper),
   );
   const getPictureBox = ({ box }: Region) => extendToBorder(growPictureBox(box, marks, grid), grid);
-  const certainBoxes = regions.filter((region) => !candidates.includes(region)).map(getPictureBox);
-  const pictureBoxes = [...certainBoxes];
-  for (const region of candidates) {
+  const confirmedPictureBoxes = regions
+    .filter((region) => !occlusionCandidates.includes(region))
+    .map(getPictureBox);
+  const pictureBoxes = [...confirmedPictureBoxes];
+  for (const region of occlusionCandidates) {
     const { box } = region;
     if (isEndOfBand(box, darkCells, grid)) pictureBoxes.push({ ...box, x: 0, width: grid.width });
-    else if (certainBoxes.some((picture) => continuesPicture(box, picture)))
+    else if (confirmedPictureBoxes.some((picture) => continuesPicture(box, picture)))
       pictureBoxes.push(getPictureBox(region));
     else fillRegion(occlusions, region, 1);
   }

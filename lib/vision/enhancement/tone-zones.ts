@@ -7,8 +7,8 @@ import type { PageAnalysis } from './types';
  * ones. Paper is white in every zone, so no border shows.
  */
 const LEVEL_STEP = 0.07;
-/** Enough for a ramp of a tenth of the white level. */
-const WIDTH_STEP_COUNT = 34;
+/** The radix of a zone's key, so it exceeds every width step. `MAX_BLACK_POINT` limits those to 21. */
+const WIDTH_STEP_COUNT = 32;
 /** Limits how much noise is amplified in the deepest shadow. */
 const MIN_WHITE_LUMINANCE = 16;
 const NO_ZONE = -1;
