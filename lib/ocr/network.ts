@@ -1,4 +1,7 @@
-/** A network reads this many lines at once. For one line, most of its time would go to loading the weights. */
+/**
+ * A network reads this many lines at once: for one line, most of its time would go to loading the weights.
+ * The lines share one quantization scale, so a doubtful character's probability can vary with its batch.
+ */
 export const NETWORK_BATCH_SIZE = 4;
 
 /** A network's reading of one line image. Its time steps divide the image's width evenly. */

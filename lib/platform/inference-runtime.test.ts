@@ -7,9 +7,9 @@ const LINE_IMAGE = { width: 1, height: 1, pixels: new Uint8Array(4) };
 /** Answers each line with its width as the only code. */
 function readWidths(inputs) {
   return Object.fromEntries(
-    Object.values(inputs).flatMap(({ dimensions }, line) => [
-      [`codes${line}`, { data: [dimensions[1]] }],
-      [`probabilities${line}`, { data: [1] }],
+    Object.values(inputs).flatMap(({ dimensions }, batchIndex) => [
+      [`codes${batchIndex}`, { data: [dimensions[1]] }],
+      [`probabilities${batchIndex}`, { data: [1] }],
     ]),
   );
 }

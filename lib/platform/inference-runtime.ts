@@ -29,8 +29,8 @@ const FILLER_IMAGE: RgbaImage = { width: 1, height: 1, pixels: new Uint8Array(4)
 
 /** Returns the indexes of each batch's lines. They are of similar length, as a batch takes as long as its longest. */
 function groupIntoBatches(lineImages: RgbaImage[]): number[][] {
-  const lengths = lineImages.map(({ width, height }) => width / height);
-  const sortedIndexes = [...lengths.keys()].sort((a, b) => lengths[b] - lengths[a]);
+  const aspectRatios = lineImages.map(({ width, height }) => width / height);
+  const sortedIndexes = [...aspectRatios.keys()].sort((a, b) => aspectRatios[b] - aspectRatios[a]);
   const batches: number[][] = [];
   while (sortedIndexes.length > 0) batches.push(sortedIndexes.splice(0, NETWORK_BATCH_SIZE));
   return batches;
@@ -56,14 +56,14 @@ export function createInferenceRuntime(
 
   async function runBatch(session: InferenceSession, batch: RgbaImage[]): Promise<NetworkOutput[]> {
     const inputs: Record<string, Tensor> = {};
-    for (let line = 0; line < NETWORK_BATCH_SIZE; line++) {
-      const { width, height, pixels } = batch[line] ?? FILLER_IMAGE;
-      inputs[`pixels${line}`] = new onnxRuntime.Tensor('uint8', pixels, [height, width, 4]);
+    for (let batchIndex = 0; batchIndex < NETWORK_BATCH_SIZE; batchIndex++) {
+      const { width, height, pixels } = batch[batchIndex] ?? FILLER_IMAGE;
+      inputs[`pixels${batchIndex}`] = new onnxRuntime.Tensor('uint8', pixels, [height, width, 4]);
     }
     const outputs = await session.run(inputs);
-    return batch.map((_, line) => ({
-      codes: outputs[`codes${line}`].data as Int32Array,
-      probabilities: outputs[`probabilities${line}`].data as Float32Array,
+    return batch.map((_, batchIndex) => ({
+      codes: outputs[`codes${batchIndex}`].data as Int32Array,
+      probabilities: outputs[`probabilities${batchIndex}`].data as Float32Array,
     }));
   }
 
@@ -78,7 +78,7 @@ export function createInferenceRuntime(
               session,
               indexes.map((index) => lineImages[index]),
             );
-            indexes.forEach((index, line) => (outputs[index] = batchOutputs[line]));
+            indexes.forEach((index, batchIndex) => (outputs[index] = batchOutputs[batchIndex]));
           }
           return outputs;
         } catch (error) {

@@ -1,4 +1,4 @@
-import { ELEMENT_TYPES, type GraphBuilder } from './graph-builder';
+import { ELEMENT_TYPES, OMITTED_INPUT, type GraphBuilder } from './graph-builder';
 
 /** The sequences of several lines, padded to the longest. */
 export interface Batch {
@@ -13,11 +13,11 @@ export function addBatch(graph: GraphBuilder, sequences: string[]): Batch {
   const zero = graph.addConstant('int64', [0]);
   const lengths = sequences.map((sequence) => graph.addNode('Shape', [sequence], { end: 1 }));
   const maxLength = graph.addNode('Max', lengths);
-  const paddedSequences = sequences.map((sequence, line) => {
-    const padding = graph.addNode('Concat', [zero, graph.addNode('Sub', [maxLength, lengths[line]])], {
+  const paddedSequences = sequences.map((sequence, lineIndex) => {
+    const padding = graph.addNode('Concat', [zero, graph.addNode('Sub', [maxLength, lengths[lineIndex]])], {
       axis: 0,
     });
-    return graph.addNode('Pad', [sequence, padding, '', zero]);
+    return graph.addNode('Pad', [sequence, padding, OMITTED_INPUT, zero]);
   });
   return {
     sequences: graph.addNode('Concat', paddedSequences, { axis: 1 }),
@@ -27,11 +27,15 @@ export function addBatch(graph: GraphBuilder, sequences: string[]): Batch {
   };
 }
 
-/** Returns one `line` of `batch` as [time, features], without its padding. */
-export function addLineSequence(graph: GraphBuilder, { sequences, lengths }: Batch, line: number): string {
-  const paddedSequence = graph.addNode('Gather', [sequences, graph.addConstant('int64', [line], [])], {
+/** Returns one line of `batch` as [time, features], without its padding. */
+export function addLineSequence(
+  graph: GraphBuilder,
+  { sequences, lengths }: Batch,
+  lineIndex: number,
+): string {
+  const paddedSequence = graph.addNode('Gather', [sequences, graph.addConstant('int64', [lineIndex], [])], {
     axis: 1,
   });
-  const length = graph.addNode('Gather', [lengths, graph.addConstant('int64', [line])]);
+  const length = graph.addNode('Gather', [lengths, graph.addConstant('int64', [lineIndex])]);
   return graph.addNode('Slice', [paddedSequence, graph.addConstant('int32', [0]), length]);
 }

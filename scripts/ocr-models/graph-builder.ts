@@ -3,6 +3,8 @@ import path from 'node:path';
 import { loadSync } from 'protobufjs';
 
 export const ELEMENT_TYPES = { float32: 1, uint8: 2, int8: 3, int32: 6, int64: 7 };
+/** Stands for an optional input of a node. */
+export const OMITTED_INPUT = '';
 export const MICROSOFT_DOMAIN = 'com.microsoft';
 
 const IR_VERSION = 8;

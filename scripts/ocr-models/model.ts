@@ -1,6 +1,12 @@
 import { NETWORK_BATCH_SIZE } from '../../lib/ocr/network';
 import { addBatch, addLineSequence, type Batch } from './batching';
-import { createGraphBuilder, ELEMENT_TYPES, MICROSOFT_DOMAIN, type GraphBuilder } from './graph-builder';
+import {
+  createGraphBuilder,
+  ELEMENT_TYPES,
+  MICROSOFT_DOMAIN,
+  OMITTED_INPUT,
+  type GraphBuilder,
+} from './graph-builder';
 import type { Layer, LstmLayer, Neuron } from './layers';
 import { addPreprocessing } from './preprocessing';
 
@@ -31,7 +37,7 @@ function addConvolution(graph: GraphBuilder, image: string, neurons: Neuron[]): 
 
 /**
  * Maps `sequences` [time, batch, features] to [time, 1, batch, features]. The `down` direction returns only its
- * last step. Empty `lengths` mean that no sequence is padded.
+ * last step. `lengths` is `OMITTED_INPUT` if no sequence is padded.
  */
 function addLstm(graph: GraphBuilder, { sequences, lengths }: Batch, layer: LstmLayer): string {
   const { direction, inputSize, gates } = layer;
@@ -53,7 +59,7 @@ function addLstm(graph: GraphBuilder, { sequences, lengths }: Batch, layer: Lstm
     addWeights(inputSize, inputSize + hiddenSize),
     graph.addConstant('float32', [...getBiases(neurons), ...recurrentBiases], [1, 2 * neurons.length]),
     lengths,
-    ...['', '', ''], // No initial states or peepholes.
+    ...[OMITTED_INPUT, OMITTED_INPUT, OMITTED_INPUT], // No initial states or peepholes.
     ...quantization,
     ...quantization,
   ];
@@ -69,7 +75,7 @@ function addLstm(graph: GraphBuilder, { sequences, lengths }: Batch, layer: Lstm
 function addColumnLstm(graph: GraphBuilder, image: string, layer: LstmLayer): string {
   const features = graph.addNode('Squeeze', [image, graph.addConstant('int64', [0])]);
   const sequences = graph.addNode('Transpose', [features], { perm: [1, 2, 0] });
-  const output = addLstm(graph, { sequences, lengths: '' }, layer);
+  const output = addLstm(graph, { sequences, lengths: OMITTED_INPUT }, layer);
   return graph.addNode('Reshape', [output, graph.addConstant('int64', [-1, 1, layer.gates.cell.length])]);
 }
 
@@ -114,13 +120,13 @@ function addLineLayer(graph: GraphBuilder, input: string, layer: Layer): string 
   }
 }
 
-function addOutputs(graph: GraphBuilder, distributions: string, line: number): void {
+function addOutputs(graph: GraphBuilder, distributions: string, lineIndex: number): void {
   const codes = graph.addNode('ArgMax', [distributions], { axis: 1, keepdims: 0 });
   const probabilities = graph.addNode('ReduceMax', [distributions, graph.addConstant('int64', [1])], {
     keepdims: 0,
   });
-  graph.setOutput(`codes${line}`, 'int32', graph.addNode('Cast', [codes], { to: ELEMENT_TYPES.int32 }));
-  graph.setOutput(`probabilities${line}`, 'float32', probabilities);
+  graph.setOutput(`codes${lineIndex}`, 'int32', graph.addNode('Cast', [codes], { to: ELEMENT_TYPES.int32 }));
+  graph.setOutput(`probabilities${lineIndex}`, 'float32', probabilities);
 }
 
 function isRowLstm(layer: Layer): layer is LstmLayer {
@@ -135,16 +141,16 @@ export function buildModel(name: string, layers: Layer[]): Uint8Array {
   const leadingLayers = layers.slice(0, layers.findIndex(isRowLstm));
   const rowLstms = layers.filter(isRowLstm);
   const trailingLayers = layers.slice(leadingLayers.length + rowLstms.length);
-  const lines = [...Array(NETWORK_BATCH_SIZE).keys()];
+  const lineIndexes = [...Array(NETWORK_BATCH_SIZE).keys()];
 
-  const sequences = lines.map((line) =>
-    addLineLayers(graph.addInput(`pixels${line}`, 'uint8'), leadingLayers),
+  const sequences = lineIndexes.map((lineIndex) =>
+    addLineLayers(graph.addInput(`pixels${lineIndex}`, 'uint8'), leadingLayers),
   );
   const batch = rowLstms.reduce(
     (input, layer) => addRowLstm(graph, input, layer),
     addBatch(graph, sequences),
   );
-  for (const line of lines)
-    addOutputs(graph, addLineLayers(addLineSequence(graph, batch, line), trailingLayers), line);
+  for (const lineIndex of lineIndexes)
+    addOutputs(graph, addLineLayers(addLineSequence(graph, batch, lineIndex), trailingLayers), lineIndex);
   return graph.encodeModel(name);
 }

@@ -1,5 +1,5 @@
 import { GREEN_OFFSET } from '../../lib/ocr/layout/sample-grid';
-import { ELEMENT_TYPES, type GraphBuilder } from './graph-builder';
+import { ELEMENT_TYPES, OMITTED_INPUT, type GraphBuilder } from './graph-builder';
 
 const HEIGHT_AXIS = 2;
 const WIDTH_AXIS = 3;
@@ -22,7 +22,7 @@ function addScaledImage(graph: GraphBuilder, pixels: string, targetHeight: numbe
   const image = graph.addNode('Unsqueeze', [levels, graph.addConstant('int64', [0, 1])]);
   return graph.addNode(
     'Resize',
-    [image, '', '', graph.addConstant('int64', [targetHeight, UNBOUNDED_WIDTH])],
+    [image, OMITTED_INPUT, OMITTED_INPUT, graph.addConstant('int64', [targetHeight, UNBOUNDED_WIDTH])],
     {
       mode: 'linear',
       antialias: 1,

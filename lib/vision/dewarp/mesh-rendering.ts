@@ -98,7 +98,10 @@ export function createPhotoShader(photo: SkImage, { sourcePoints }: PageMesh) {
   return photo.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.None);
 }
 
-/** Draws `viewport` of the flat page in the photo's colours. It is transparent outside the photo. */
+/**
+ * Draws `viewport` of the flat page in the photo's colours. Outside the photo the page is transparent, which the
+ * default `blendMode` leaves undrawn. `BlendMode.Src` is faster.
+ */
 export function drawFlatPage(
   skia: SkiaApi,
   canvas: SkCanvas,
