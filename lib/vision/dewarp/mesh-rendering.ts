@@ -21,7 +21,7 @@ import {
   type SkiaApi,
   type SkImage,
 } from '../images/skia';
-import { getGridPoints, getTriangleIndices } from './page-mesh';
+import { getGridPoints, getTexturePoints, getTriangleIndices } from './page-mesh';
 import { measureQuad } from './page-size';
 import type { PageMesh, PageOutline } from './types';
 
@@ -76,10 +76,7 @@ export function applyViewport(canvas: SkCanvas, { size, region }: PageViewport):
  * The caller disposes the result.
  */
 export function createMeshVertices(skia: SkiaApi, mesh: PageMesh, photoSize: Size, colors?: SkColor[]) {
-  const texturePoints = mesh.sourcePoints.map(({ x, y }) => ({
-    x: x * photoSize.width,
-    y: y * photoSize.height,
-  }));
+  const texturePoints = getTexturePoints(mesh, photoSize);
   const indices = getTriangleIndices(mesh);
   return skia.MakeVertices(VertexMode.Triangles, getGridPoints(mesh), texturePoints, colors, indices);
 }

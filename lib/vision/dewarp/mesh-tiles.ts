@@ -1,6 +1,6 @@
 import type { Box, Point, Size } from '../geometry/types';
 import { VertexMode, type SkiaApi, type SkVertices } from '../images/skia';
-import { FULL_MESH_RESOLUTION, getGridPoints, getTriangleIndices } from './page-mesh';
+import { FULL_MESH_RESOLUTION, getGridPoints, getTexturePoints, getTriangleIndices } from './page-mesh';
 import type { PageMesh } from './types';
 
 /** In quads. It divides the number of quads along both sides of the mesh. */
@@ -9,22 +9,16 @@ const TILE_COLUMN_COUNT = (FULL_MESH_RESOLUTION.columnCount - 1) / TILE_SIDE;
 const TILE_ROW_COUNT = (FULL_MESH_RESOLUTION.rowCount - 1) / TILE_SIDE;
 const TILE_RESOLUTION = { columnCount: TILE_SIDE + 1, rowCount: TILE_SIDE + 1 };
 
-function createTile(skia: SkiaApi, mesh: PageMesh, photoSize: Size, tileIndex: number): SkVertices {
-  const gridPoints = getGridPoints(mesh);
+/** Returns those of a mesh's row-major `points` that belong to one tile. */
+function selectTilePoints(points: Point[], tileIndex: number): Point[] {
   const firstColumn = (tileIndex % TILE_COLUMN_COUNT) * TILE_SIDE;
   const firstRow = Math.floor(tileIndex / TILE_COLUMN_COUNT) * TILE_SIDE;
-  const positions: Point[] = [];
-  const texturePoints: Point[] = [];
+  const tilePoints: Point[] = [];
   for (let row = firstRow; row <= firstRow + TILE_SIDE; row++) {
-    for (let column = firstColumn; column <= firstColumn + TILE_SIDE; column++) {
-      const vertex = row * mesh.columnCount + column;
-      const { x, y } = mesh.sourcePoints[vertex];
-      positions.push(gridPoints[vertex]);
-      texturePoints.push({ x: x * photoSize.width, y: y * photoSize.height });
-    }
+    const start = row * FULL_MESH_RESOLUTION.columnCount + firstColumn;
+    tilePoints.push(...points.slice(start, start + TILE_RESOLUTION.columnCount));
   }
-  const indices = getTriangleIndices(TILE_RESOLUTION);
-  return skia.MakeVertices(VertexMode.Triangles, positions, texturePoints, undefined, indices);
+  return tilePoints;
 }
 
 /**
@@ -33,8 +27,15 @@ function createTile(skia: SkiaApi, mesh: PageMesh, photoSize: Size, tileIndex: n
  * The caller disposes them.
  */
 export function createMeshTiles(skia: SkiaApi, mesh: PageMesh, photoSize: Size): SkVertices[] {
+  const texturePoints = getTexturePoints(mesh, photoSize);
   return Array.from({ length: TILE_COLUMN_COUNT * TILE_ROW_COUNT }, (_, tileIndex) =>
-    createTile(skia, mesh, photoSize, tileIndex),
+    skia.MakeVertices(
+      VertexMode.Triangles,
+      selectTilePoints(getGridPoints(mesh), tileIndex),
+      selectTilePoints(texturePoints, tileIndex),
+      undefined,
+      getTriangleIndices(TILE_RESOLUTION),
+    ),
   );
 }
 

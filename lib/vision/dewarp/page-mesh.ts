@@ -1,4 +1,4 @@
-import type { Point } from '../geometry/types';
+import type { Point, Size } from '../geometry/types';
 import type { FlatPage, MeshResolution, PageMesh } from './types';
 
 /** Fine enough that a triangle's affine map stays within a fraction of a pixel of the surface. */
@@ -42,6 +42,11 @@ export const getGridPoints = cacheByResolution(computeGridPoints);
 
 /** Returns three vertex indices for each triangle of a mesh. Callers share the result. */
 export const getTriangleIndices = cacheByResolution(computeTriangleIndices);
+
+/** Returns the vertices of `mesh` in the pixels of its photo. */
+export function getTexturePoints({ sourcePoints }: PageMesh, { width, height }: Size): Point[] {
+  return sourcePoints.map(({ x, y }) => ({ x: x * width, y: y * height }));
+}
 
 export function buildPageMesh(page: FlatPage, resolution: MeshResolution): PageMesh {
   return { ...resolution, aspect: page.aspect, sourcePoints: getGridPoints(resolution).map(page.mapToPhoto) };

@@ -20,7 +20,7 @@ import {
   type SkVertices,
 } from '../images/skia';
 import { LUMINANCE_WEIGHTS } from './cell-grid';
-import { computePictureZone } from './picture-gains';
+import { computePictureZone } from './picture-zone';
 import { computeToneLevels } from './tone-levels';
 import { groupIntoZones, type ToneZone } from './tone-zones';
 import type { PageAnalysis } from './types';

@@ -112,7 +112,7 @@ function isOcclusion(region: Region, grid: CellGrid, paper: Mask): boolean {
 }
 
 /** Returns whether `box` is one end of a band that is printed across the page, clear of its top and bottom. */
-function isEndOfBand(box: Box, darkCells: Mask, { width, height }: Size): boolean {
+function isEndOfPrintedBand(box: Box, darkCells: Mask, { width, height }: Size): boolean {
   if (box.y <= BORDER_BAND_WIDTH || box.y + box.height >= height - BORDER_BAND_WIDTH) return false;
   // The middle half of the rows: a rule is dark across the page too, but only in one row.
   const inset = box.height >> 2;
@@ -122,11 +122,11 @@ function isEndOfBand(box: Box, darkCells: Mask, { width, height }: Size): boolea
 /** Returns whether `box` touches `picture` and continues it to one side, as a part cut off by a pale stripe does. */
 function continuesPicture(box: Box, picture: Box): boolean {
   const { x, y, width, height } = growBox(picture, 1);
-  const touches =
+  const isAdjacent =
     box.x <= x + width && box.x + box.width >= x && box.y <= y + height && box.y + box.height >= y;
   const isWithinRows = box.y >= y && box.y + box.height <= y + height;
   const isWithinColumns = box.x >= x && box.x + box.width <= x + width;
-  return touches && (isWithinRows || isWithinColumns);
+  return isAdjacent && (isWithinRows || isWithinColumns);
 }
 
 /** Sorts what is not paper into pictures, which are kept, and occlusions, which are erased. */
@@ -136,11 +136,11 @@ export function classifyNonPaperRegions(
 ): NonPaperRegions {
   const darkCells = findDarkCells(grid.darkest, paperBrightness);
   const marks = subtractMask(darkCells, text);
-  const band = uniteMasks(
+  const borderBand = uniteMasks(
     drawBorderBand(grid, BORDER_BAND_WIDTH),
     dilateMask(grid.outside, grid, BORDER_BAND_WIDTH),
   );
-  const bandEdge = uniteMasks(
+  const borderBandEdge = uniteMasks(
     drawBorderBand(grid, BORDER_BAND_WIDTH + 1),
     dilateMask(grid.outside, grid, BORDER_BAND_WIDTH + 1),
   );
@@ -149,19 +149,19 @@ export function classifyNonPaperRegions(
     printArea,
   );
   for (const region of findRegions(occlusions, grid)) {
-    if (countCellsInMask(region, band) === 0) fillRegion(occlusions, region, 0);
+    if (countCellsInMask(region, borderBand) === 0) fillRegion(occlusions, region, 0);
   }
 
   // A picture with highlights all over is classified as paper, but has no blank cell.
   const texturedPictures = findSolidAreas(subtractMask(marks, invertMask(printArea)), grid, MIN_SOLID_SIDE);
   const objects = uniteMasks(subtractMask(marks, paper), texturedPictures);
-  // Without the band, a finger and a picture are separate regions even when a sliver of desk joins them.
-  const regions = findRegions(subtractMask(objects, band), grid).filter(
+  // Without the border band, a finger and a picture are separate regions even when a sliver of desk joins them.
+  const regions = findRegions(subtractMask(objects, borderBand), grid).filter(
     ({ box, cells }) =>
       cells.length >= MIN_OBJECT_CELL_COUNT && Math.min(box.width, box.height) >= MIN_OBJECT_SIDE,
   );
   const occlusionCandidates = regions.filter(
-    (region) => countCellsInMask(region, bandEdge) > 0 && isOcclusion(region, grid, paper),
+    (region) => countCellsInMask(region, borderBandEdge) > 0 && isOcclusion(region, grid, paper),
   );
   const getPictureBox = ({ box }: Region) => extendToBorder(growPictureBox(box, marks, grid), grid);
   const confirmedPictureBoxes = regions
@@ -170,7 +170,7 @@ export function classifyNonPaperRegions(
   const pictureBoxes = [...confirmedPictureBoxes];
   for (const region of occlusionCandidates) {
     const { box } = region;
-    if (isEndOfBand(box, darkCells, grid)) pictureBoxes.push({ ...box, x: 0, width: grid.width });
+    if (isEndOfPrintedBand(box, darkCells, grid)) pictureBoxes.push({ ...box, x: 0, width: grid.width });
     else if (confirmedPictureBoxes.some((picture) => continuesPicture(box, picture)))
       pictureBoxes.push(getPictureBox(region));
     else fillRegion(occlusions, region, 1);

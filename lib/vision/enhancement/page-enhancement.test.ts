@@ -97,7 +97,7 @@ it('erases a finger in the margin beside a picture', () => {
   expect(getDarkestLevel(page, finger)).toBe(255);
 });
 
-it.each([0.6, 0.63])('does not take a finger at y=%d on ruled paper for a printed band', (y) => {
+it.each([0.6, 0.61, 0.63])('does not take a finger at y=%d on ruled paper for a printed band', (y) => {
   const rules = Array.from({ length: 28 }, (_, index) => ({
     x: 0,
     y: 0.105 + 0.03 * index,
